@@ -1,0 +1,35 @@
+import { z } from '../zod';
+import { claimStatusSchema } from './claim';
+import {
+  amountCentsSchema,
+  calendarDateSchema,
+  idSchema,
+  instantSchema,
+  labelSchema,
+  noteSchema,
+} from './valueSchemas';
+
+/** The event types that the user can add. The app writes `statusChange` itself. */
+export const userEventTypeSchema = z.enum(['call', 'decision', 'payment', 'followUp', 'note']);
+
+export const payeeSchema = z.enum(['me', 'clinic']);
+
+export const timelineEventSchema = z.object({
+  id: idSchema,
+  claimId: idSchema,
+  type: z.enum([...userEventTypeSchema.options, 'statusChange']),
+  at: instantSchema,
+  summary: noteSchema,
+  contactRef: labelSchema.optional(),
+  amountCents: amountCentsSchema.optional(),
+  /** Defaults to `me`. */
+  payee: payeeSchema.optional(),
+  dueDate: calendarDateSchema.optional(),
+  done: z.boolean(),
+  previousStatus: claimStatusSchema.optional(),
+  nextStatus: claimStatusSchema.optional(),
+});
+
+export type UserEventType = z.infer<typeof userEventTypeSchema>;
+export type Payee = z.infer<typeof payeeSchema>;
+export type TimelineEvent = z.infer<typeof timelineEventSchema>;

@@ -1,0 +1,50 @@
+import type { ProFeature } from '../domain/pro/proFeature';
+import type { ClaimStatus } from '../domain/records/claim';
+import type { UserEventType } from '../domain/records/timelineEvent';
+
+export type ClaimTab = 'lines' | 'math' | 'timeline' | 'evidence' | 'packet';
+
+/** Each route's parameters, which are also the props of its screen. */
+export type RouteParameters = {
+  home: undefined;
+  search: undefined;
+  petDetail: { petId: string };
+  petEditor: { petId?: string };
+  policyEditor: { petId: string; policyId?: string };
+  policyYear: { policyId: string };
+  claimEditor: { petId?: string; claimId?: string };
+  claimDetail: { claimId: string; initialTab?: ClaimTab };
+  claimMenu: { claimId: string };
+  lineEditor: { claimId: string; lineId?: string };
+  invoicePaste: { claimId: string };
+  bulkDecision: { claimId: string; lineIds: string[] };
+  lineMove: { claimId: string; lineIds: string[] };
+  overrideEditor: { claimId: string; overrideKind: 'allowed' | 'deductible' | 'annualLimit' };
+  callNotes: { claimId: string };
+  callLog: { claimId: string };
+  statusPicker: { claimId: string };
+  statusChange: { claimId: string; nextStatus: ClaimStatus };
+  eventEditor: { claimId: string; eventId?: string; initialType?: UserEventType };
+  discrepancyHistory: { petId?: string; claimId?: string };
+  discrepancyResolution: { discrepancyId: string };
+  evidenceEditor: { claimId: string; evidenceItemId?: string };
+  photoGrid: { maxImageCount: number; onPick: (uris: string[]) => void };
+  imageViewer: { attachmentUri: string };
+  packet: { claimId: string };
+  upgrade: { proFeature?: ProFeature };
+  settings: undefined;
+  legalDocument: { documentName: 'privacy' | 'terms' };
+  contact: undefined;
+  backupExport: undefined;
+  backupRestore: undefined;
+  dataDeletion: undefined;
+};
+
+export type RouteName = keyof RouteParameters;
+
+/** A route name with its parameters, such as `{ name: 'petDetail', petId }`. */
+export type Route = {
+  [Name in RouteName]: RouteParameters[Name] extends undefined
+    ? { name: Name }
+    : { name: Name } & RouteParameters[Name];
+}[RouteName];

@@ -1,0 +1,11 @@
+import { createContext, useContext } from 'react';
+
+import type { Services } from './services';
+
+export const ServicesContext = createContext<Services | undefined>(undefined);
+
+export function useServices(): Services {
+  const services = useContext(ServicesContext);
+  if (services === undefined) throw new Error('useServices was called outside ServicesContext');
+  return services;
+}
