@@ -1,0 +1,32 @@
+import { claimSchema } from '../records/claim';
+import { invoiceLineSchema } from '../records/invoiceLine';
+import { idSchema } from '../records/valueSchemas';
+import { z } from '../zod';
+
+const replacedLineSchema = z.object({
+  /** The decision that the status change wrote. A line with another decision was edited since. */
+  appliedDecision: invoiceLineSchema.shape.decision,
+  previousValues: invoiceLineSchema.pick({
+    id: true,
+    decision: true,
+    allowedCents: true,
+    explanation: true,
+    isDisputed: true,
+    disputeNote: true,
+  }),
+});
+
+/** Everything that one status change replaced or created, stored on its last `statusChange` event. */
+export const statusUndoStateSchema = z.object({
+  previousClaimValues: claimSchema.pick({
+    status: true,
+    submittedDate: true,
+    decisionDate: true,
+    appealDueDate: true,
+  }),
+  replacedLines: z.array(replacedLineSchema),
+  createdEventIds: z.array(idSchema),
+});
+
+export type ReplacedLine = z.infer<typeof replacedLineSchema>;
+export type StatusUndoState = z.infer<typeof statusUndoStateSchema>;
