@@ -1,0 +1,19 @@
+import type { CalendarDate } from '../dates/calendarDate';
+import type { Policy, PolicyTerms, TermChange } from '../records/policy';
+
+/** Returns the latest term change in effect on `date`, or undefined while the first terms apply. */
+export function findTermChangeOn(policy: Policy, date: CalendarDate): TermChange | undefined {
+  let latestChange: TermChange | undefined;
+  policy.termChanges.forEach((change) => {
+    if (change.effectiveDate > date) return;
+    if (latestChange === undefined || change.effectiveDate >= latestChange.effectiveDate) {
+      latestChange = change;
+    }
+  });
+  return latestChange;
+}
+
+/** Returns the terms in effect on `date`: `policy` itself or one of its `termChanges`. */
+export function getTermsOn(policy: Policy, date: CalendarDate): PolicyTerms {
+  return findTermChangeOn(policy, date) ?? policy;
+}
