@@ -12,7 +12,6 @@ const replacedLineSchema = z.object({
     allowedCents: true,
     explanation: true,
     isDisputed: true,
-    disputeNote: true,
   }),
 });
 

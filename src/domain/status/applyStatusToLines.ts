@@ -1,0 +1,71 @@
+import type { ClaimStatus } from '../records/claim';
+import type { InvoiceLine } from '../records/invoiceLine';
+import type { LineDenial, StatusChangeInput } from './statusChangeInput';
+import type { ReplacedLine } from './statusUndoState';
+
+export type LineUpdate = { line: InvoiceLine; replacedLine: ReplacedLine };
+
+export function listPendingLines(lines: readonly InvoiceLine[]): InvoiceLine[] {
+  return lines.filter((line) => line.billedCents >= 0 && line.decision === 'pending');
+}
+
+/** A rejected appeal leaves the earlier decisions as they are, so it denies only pending lines. */
+export function listDeniableLines(
+  lines: readonly InvoiceLine[],
+  status: ClaimStatus,
+): InvoiceLine[] {
+  if (status === 'appealed') return listPendingLines(lines);
+  return lines.filter((line) => line.billedCents >= 0);
+}
+
+function denyLine(line: InvoiceLine, denial: LineDenial): InvoiceLine {
+  const deniedLine: InvoiceLine = {
+    ...line,
+    decision: 'denied',
+    allowedCents: undefined,
+    isDisputed: denial.isDisputed || line.isDisputed,
+  };
+  const hasOwnDenialReason = line.decision === 'denied' && line.explanation !== undefined;
+  if (hasOwnDenialReason) return deniedLine;
+  return { ...deniedLine, explanation: denial.explanation?.trim() || line.explanation };
+}
+
+function createLineUpdate(previousLine: InvoiceLine, line: InvoiceLine): LineUpdate {
+  const { id, decision, allowedCents, explanation, isDisputed } = previousLine;
+  const previousValues = { id, decision, allowedCents, explanation, isDisputed };
+  return { line, replacedLine: { appliedDecision: line.decision, previousValues } };
+}
+
+/** Returns the lines that `input` decides, on a claim that currently has `status`. */
+export function applyStatusToLines(
+  lines: readonly InvoiceLine[],
+  status: ClaimStatus,
+  input: StatusChangeInput,
+): LineUpdate[] {
+  const { denial } = input;
+  if (input.nextStatus === 'denied' && denial !== undefined) {
+    return listDeniableLines(lines, status).map((line) =>
+      createLineUpdate(line, denyLine(line, denial)),
+    );
+  }
+  if (input.nextStatus === 'paid' && input.shouldCoverPendingLines) {
+    return listPendingLines(lines).map((line) =>
+      createLineUpdate(line, { ...line, decision: 'covered', allowedCents: undefined }),
+    );
+  }
+  return [];
+}
+
+/** Reverts `line`, unless the user has changed its decision since the status change. */
+export function revertLine(line: InvoiceLine, replacedLine: ReplacedLine): InvoiceLine {
+  if (line.decision !== replacedLine.appliedDecision) return line;
+  const { decision, allowedCents, explanation, isDisputed } = replacedLine.previousValues;
+  return {
+    ...line,
+    decision,
+    // The billed amount can have been lowered since.
+    allowedCents: allowedCents === undefined ? undefined : Math.min(allowedCents, line.billedCents),
+    explanation,
+    isDisputed,
+  };
+}
