@@ -1,7 +1,9 @@
 import type { Claim } from '../records/claim';
 import type { Policy } from '../records/policy';
+import { compareClaims } from './compareClaims';
 import { getConditionKey } from './getConditionKey';
 import { getPolicyYearIndex } from './policyYearRange';
+import type { Reconciliation } from './reconciliation';
 
 type ScopedClaim = Pick<Claim, 'treatmentDate' | 'condition'>;
 
@@ -18,5 +20,19 @@ export function isSameDeductibleScope(
     deductibleBasis === 'perConditionLifetime' ||
     getPolicyYearIndex(startDate, first.treatmentDate) ===
       getPolicyYearIndex(startDate, second.treatmentDate)
+  );
+}
+
+/** Returns the claims before `claim` that used some of its deductible, in calculation order. */
+export function listEarlierDeductibleUses(
+  policy: Policy,
+  reconciliations: ReadonlyMap<string, Reconciliation>,
+  claim: Claim,
+): Reconciliation[] {
+  return [...reconciliations.values()].filter(
+    (other) =>
+      other.deductibleAppliedCents > 0 &&
+      compareClaims(other.claim, claim) < 0 &&
+      isSameDeductibleScope(policy, other.claim, claim),
   );
 }
