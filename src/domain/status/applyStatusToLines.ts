@@ -1,3 +1,4 @@
+import { isDiscountLine } from '../reconciliation/lineTotals';
 import type { ClaimStatus } from '../records/claim';
 import type { InvoiceLine } from '../records/invoiceLine';
 import type { LineDenial, StatusChangeInput } from './statusChangeInput';
@@ -6,7 +7,7 @@ import type { ReplacedLine } from './statusUndoState';
 export type LineUpdate = { line: InvoiceLine; replacedLine: ReplacedLine };
 
 export function listPendingLines(lines: readonly InvoiceLine[]): InvoiceLine[] {
-  return lines.filter((line) => line.billedCents >= 0 && line.decision === 'pending');
+  return lines.filter((line) => !isDiscountLine(line) && line.decision === 'pending');
 }
 
 /** A rejected appeal leaves the earlier decisions as they are, so it denies only pending lines. */
@@ -15,7 +16,7 @@ export function listDeniableLines(
   status: ClaimStatus,
 ): InvoiceLine[] {
   if (status === 'appealed') return listPendingLines(lines);
-  return lines.filter((line) => line.billedCents >= 0);
+  return lines.filter((line) => !isDiscountLine(line));
 }
 
 function denyLine(line: InvoiceLine, denial: LineDenial): InvoiceLine {

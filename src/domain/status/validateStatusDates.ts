@@ -1,4 +1,5 @@
 import type { CalendarDate } from '../dates/calendarDate';
+import { isDecidedStatus } from '../reconciliation/reconciliation';
 import type { Claim } from '../records/claim';
 
 export type FieldError = { fieldName: string; message: string };
@@ -18,8 +19,7 @@ function validateSubmittedDate(claim: StatusDates, today: CalendarDate): string 
 
 function validateDecisionDate(claim: StatusDates, today: CalendarDate): string | undefined {
   if (claim.decisionDate === undefined) {
-    const isDecided = ['paid', 'denied', 'appealed'].includes(claim.status);
-    return isDecided ? 'Enter the date of the insurer’s decision' : undefined;
+    return isDecidedStatus(claim.status) ? 'Enter the date of the insurer’s decision' : undefined;
   }
   if (claim.decisionDate < (claim.submittedDate ?? claim.treatmentDate)) {
     return 'Enter the day you sent the claim or a later one';

@@ -1,0 +1,46 @@
+import type { CalendarDate } from '../dates/calendarDate';
+import type { Reconciliation } from '../reconciliation/reconciliation';
+import type { Policy } from '../records/policy';
+import type { TimelineEvent } from '../records/timelineEvent';
+import { findLatestAppeal } from '../status/statusHistory';
+import { isDecisionStatus } from '../status/statusTransitions';
+import { getAppealDueDate, getFilingDueDate } from './deadlineDates';
+
+export type DeadlineKind = 'filingDeadline' | 'appealDeadline';
+
+export type ClaimDeadline = { kind: DeadlineKind; dueDate: CalendarDate };
+
+export const DEADLINE_LABELS: Record<DeadlineKind, string> = {
+  filingDeadline: 'Last day to file',
+  appealDeadline: 'Last day to appeal',
+};
+
+/** The records of one claim that decide whether a deadline applies to it. */
+export type DeadlineRecords = {
+  reconciliation: Reconciliation;
+  events: readonly TimelineEvent[];
+  hasOpenDifference: boolean;
+};
+
+function isAppealDeadlineShown(records: DeadlineRecords): boolean {
+  const { claim, diffCents, lineTotals } = records.reconciliation;
+  if (!isDecisionStatus(claim.status)) return false;
+  const isUnderpaid = records.hasOpenDifference && diffCents < 0;
+  if (claim.status !== 'denied' && !isUnderpaid && lineTotals.disputedLineCount === 0) return false;
+  // The policy's window covers the first appeal. A further one needs a date from the user.
+  return claim.appealDueDate !== undefined || findLatestAppeal(records.events) === undefined;
+}
+
+/** Returns the deadline that applies to the claim in its current state, if it has one. */
+export function getClaimDeadline(
+  policy: Policy,
+  records: DeadlineRecords,
+): ClaimDeadline | undefined {
+  const { claim } = records.reconciliation;
+  if (claim.status === 'draft') {
+    const dueDate = getFilingDueDate(claim, policy);
+    return dueDate === undefined ? undefined : { kind: 'filingDeadline', dueDate };
+  }
+  const dueDate = isAppealDeadlineShown(records) ? getAppealDueDate(claim, policy) : undefined;
+  return dueDate === undefined ? undefined : { kind: 'appealDeadline', dueDate };
+}

@@ -1,0 +1,30 @@
+import { estimatePendingCovered } from '../reconciliation/estimates';
+import { isDecidedStatus, type Reconciliation } from '../reconciliation/reconciliation';
+
+export type ClaimOutcome =
+  | 'undecided'
+  | 'underpaid'
+  | 'overpaid'
+  | 'disputed'
+  | 'appealed'
+  | 'denied'
+  | 'linesPending'
+  | 'appliedToDeductible'
+  | 'nothingPaid'
+  | 'matched';
+
+/** Returns the fact that matters most about a claim. Only `matched` is the success state. */
+export function getClaimOutcome(reconciliation: Reconciliation): ClaimOutcome {
+  const { claim, lineTotals, diffCents } = reconciliation;
+  if (!isDecidedStatus(claim.status)) return 'undecided';
+  if (reconciliation.isFlagged) return diffCents < 0 ? 'underpaid' : 'overpaid';
+  if (lineTotals.disputedLineCount > 0) return 'disputed';
+  if (claim.status === 'appealed' || claim.status === 'denied') return claim.status;
+  if (estimatePendingCovered(reconciliation) !== undefined) return 'linesPending';
+  if (reconciliation.paidCents > 0) return 'matched';
+  return isAbsorbedByDeductible(reconciliation) ? 'appliedToDeductible' : 'nothingPaid';
+}
+
+export function isAbsorbedByDeductible(reconciliation: Reconciliation): boolean {
+  return reconciliation.deductibleAppliedCents > 0 && reconciliation.reimbursableCents === 0;
+}

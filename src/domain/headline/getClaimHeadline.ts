@@ -1,0 +1,104 @@
+import { joinDetails } from '../format/joinDetails';
+import { estimateDisputedCovered, estimatePendingCovered } from '../reconciliation/estimates';
+import type { Reconciliation } from '../reconciliation/reconciliation';
+import { getClaimOutcome, isAbsorbedByDeductible } from './claimOutcome';
+import { type ClaimSummaryInput, describeSubmission, type SummaryTone } from './getClaimSummary';
+
+type HeadlineFigure = {
+  /** Undefined when the claim has nothing to calculate yet. */
+  amountCents?: number;
+  /** Follows the amount: `less than expected`. */
+  label: string;
+  tone: SummaryTone;
+};
+
+export type ClaimHeadline = HeadlineFigure & {
+  /** `Expected $600.00 · Paid $550.00` */
+  details: string;
+};
+
+function getDisputedFigure(reconciliation: Reconciliation): HeadlineFigure {
+  const { disputedLineCount, disputedChargeCents } = reconciliation.lineTotals;
+  const additionalCents = estimateDisputedCovered(reconciliation)?.additionalCents ?? 0;
+  // A deductible or a limit can absorb the disputed lines, which leaves only their billed amount.
+  if (additionalCents === 0) {
+    return { amountCents: disputedChargeCents, label: 'questioned', tone: 'appeal' };
+  }
+  const subject = disputedLineCount === 1 ? 'line you question were' : 'lines you question were';
+  return { amountCents: additionalCents, label: `more if the ${subject} covered`, tone: 'appeal' };
+}
+
+function getUndecidedFigure(reconciliation: Reconciliation): HeadlineFigure {
+  const { lineTotals, expectedCents } = reconciliation;
+  if (lineTotals.lineCount === 0) return { label: 'No invoice lines yet', tone: 'neutral' };
+
+  const estimate = estimatePendingCovered(reconciliation);
+  if (estimate !== undefined) {
+    const subject = estimate.lineCount === 1 ? 'line is' : 'lines are';
+    const label = `if the pending ${subject} covered`;
+    return { amountCents: estimate.expectedCents, label, tone: 'neutral' };
+  }
+  if (isAbsorbedByDeductible(reconciliation)) {
+    const amountCents = reconciliation.deductibleAppliedCents;
+    return { amountCents, label: 'toward your deductible', tone: 'neutral' };
+  }
+  return { amountCents: expectedCents, label: 'expected', tone: 'neutral' };
+}
+
+function getFigure({ reconciliation, hasOpenDifference }: ClaimSummaryInput): HeadlineFigure {
+  const { billedCents, paidCents, diffCents } = reconciliation;
+  switch (getClaimOutcome(reconciliation)) {
+    case 'undecided':
+      return getUndecidedFigure(reconciliation);
+    case 'underpaid': {
+      const tone = hasOpenDifference ? 'danger' : 'neutral';
+      return { amountCents: -diffCents, label: 'less than expected', tone };
+    }
+    case 'overpaid':
+      return { amountCents: diffCents, label: 'more than expected', tone: 'neutral' };
+    case 'disputed':
+      return getDisputedFigure(reconciliation);
+    case 'appealed':
+      return { amountCents: paidCents, label: 'paid so far, under appeal', tone: 'appeal' };
+    case 'denied':
+      if (paidCents > 0) return { amountCents: paidCents, label: 'paid in all', tone: 'neutral' };
+      if (billedCents === 0) return { label: 'Nothing paid', tone: 'danger' };
+      return { amountCents: billedCents, label: 'billed, nothing paid', tone: 'danger' };
+    case 'linesPending':
+      return { amountCents: paidCents, label: 'paid, with lines still pending', tone: 'neutral' };
+    case 'appliedToDeductible':
+      return { amountCents: 0, label: 'Went toward your deductible', tone: 'neutral' };
+    case 'nothingPaid':
+      return { amountCents: 0, label: 'paid', tone: 'neutral' };
+    case 'matched':
+      return { amountCents: paidCents, label: 'paid, as expected', tone: 'accent' };
+  }
+}
+
+function getDetails({ reconciliation, formatter, currency, today }: ClaimSummaryInput): string {
+  const { claim, lineTotals, billedCents, expectedCents, paidCents } = reconciliation;
+  const billed = `Billed ${formatter.formatMoney(billedCents, currency)}`;
+  const expected = `Expected ${formatter.formatMoney(expectedCents, currency)}`;
+  const paid = `Paid ${formatter.formatMoney(paidCents, currency)}`;
+
+  switch (getClaimOutcome(reconciliation)) {
+    case 'undecided':
+      return joinDetails(
+        lineTotals.lineCount > 0 ? billed : undefined,
+        paidCents > 0 ? paid : undefined,
+        describeSubmission(claim, today),
+      );
+    case 'underpaid':
+    case 'overpaid':
+    case 'disputed':
+    case 'denied':
+      return joinDetails(expected, paid);
+    default:
+      return joinDetails(billed, expected);
+  }
+}
+
+/** Returns the one figure that leads a claim's screen, with its label. */
+export function getClaimHeadline(input: ClaimSummaryInput): ClaimHeadline {
+  return { ...getFigure(input), details: getDetails(input) };
+}
