@@ -1,0 +1,19 @@
+import type { CommandContext } from '../commandContext';
+import type { CommandResult } from '../commandResult';
+import { SUCCESS } from '../commandResults';
+import { datasetAtom } from '../records/datasetAtom';
+import { runTransaction } from '../transaction/runTransaction';
+import { listDiscrepancyUpdates } from './listDiscrepancyUpdates';
+
+/** Adds a history row for each flagged claim whose current amounts have none. */
+export function recordCurrentDifferences(context: CommandContext): CommandResult {
+  const dataset = context.store.get(datasetAtom);
+  return runTransaction(context, (transaction) => {
+    for (const policyId of dataset.policyRecordsById.keys()) {
+      for (const row of listDiscrepancyUpdates(transaction, policyId, dataset, dataset)) {
+        transaction.putRecord('discrepancies', row);
+      }
+    }
+    return SUCCESS;
+  });
+}

@@ -1,0 +1,84 @@
+import {
+  COLLECTION_NAMES,
+  type CollectionName,
+  type Collections,
+  type RecordTypes,
+} from '../../domain/records/collections';
+import type { RecordChanges } from '../../storage/recordChanges';
+import { type ChildIndex, groupChangesByParent, mergeChildren } from './childIndex';
+import { assertParentExists, collectPolicyRecords, type Dataset, listChildren } from './dataset';
+import { CHILD_COLLECTION_NAMES, type ChildCollectionName } from './relations';
+
+/** Returns the dataset after `changes`. It copies only the maps and lists that they touch. */
+export function applyChanges(previous: Dataset, changes: RecordChanges): Dataset {
+  const next: Dataset = {
+    collections: { ...previous.collections },
+    indexes: { ...previous.indexes },
+    policyRecordsById: new Map(previous.policyRecordsById),
+  };
+  for (const name of COLLECTION_NAMES) updateCollection(next.collections, name, changes[name]);
+  for (const name of CHILD_COLLECTION_NAMES) updateIndex(previous, next, name, changes[name]);
+
+  for (const policyId of findChangedPolicyIds(previous, next, changes)) {
+    const policy = next.collections.policies[policyId];
+    if (policy === undefined) next.policyRecordsById.delete(policyId);
+    else next.policyRecordsById.set(policyId, collectPolicyRecords(next.indexes, policy));
+  }
+  return next;
+}
+
+function updateCollection<Name extends CollectionName>(
+  collections: { [Key in Name]: Record<string, RecordTypes[Key]> },
+  name: Name,
+  changes: RecordChanges[Name],
+): void {
+  if (changes.size === 0) return;
+  const recordsById: Record<string, RecordTypes[Name]> = Object.assign({}, collections[name]);
+  changes.forEach((record, id) => {
+    if (record === undefined) delete recordsById[id];
+    else recordsById[id] = record;
+  });
+  collections[name] = recordsById;
+}
+
+function updateIndex<Name extends ChildCollectionName>(
+  previous: Dataset,
+  next: { collections: Collections; indexes: { [Key in Name]: ChildIndex<Key> } },
+  name: Name,
+  changes: RecordChanges[Name],
+): void {
+  if (changes.size === 0) return;
+  const index: ChildIndex<Name> = new Map(next.indexes[name]);
+  const changesByParentId = groupChangesByParent(name, previous.collections[name], changes);
+  changesByParentId.forEach((parentChanges, parentId) => {
+    const previousChildren = listChildren(previous, name, parentId);
+    const children = mergeChildren(name, parentId, previousChildren, parentChanges);
+    if (children.length === 0) {
+      index.delete(parentId);
+    } else {
+      assertParentExists(next.collections, name, parentId);
+      index.set(parentId, children);
+    }
+  });
+  next.indexes[name] = index;
+}
+
+/** Returns the ids of the policies whose `PolicyRecords` contain a changed record, before or after. */
+function findChangedPolicyIds(
+  previous: Dataset,
+  next: Dataset,
+  changes: RecordChanges,
+): Set<string> {
+  const policyIds = new Set(changes.policies.keys());
+  for (const { collections } of [previous, next]) {
+    const addPolicyOfClaim = (claimId: string | undefined): void => {
+      const claim = claimId === undefined ? undefined : collections.claims[claimId];
+      if (claim !== undefined) policyIds.add(claim.policyId);
+    };
+    changes.claims.forEach((_claim, id) => addPolicyOfClaim(id));
+    for (const name of ['invoiceLines', 'timelineEvents'] as const) {
+      changes[name].forEach((_record, id) => addPolicyOfClaim(collections[name][id]?.claimId));
+    }
+  }
+  return policyIds;
+}

@@ -1,0 +1,69 @@
+import { type Atom, atom } from 'jotai/vanilla';
+
+import type { CollectionName, RecordTypes } from '../../domain/records/collections';
+import { createAtomFamily } from './createAtomFamily';
+import { listChildren } from './dataset';
+import { committedStateAtom, datasetAtom } from './datasetAtom';
+import { type ChildCollectionName, compareText, RELATIONS } from './relations';
+
+export const metaAtom = atom((get) => get(committedStateAtom).meta);
+export const collectionsAtom = atom((get) => get(datasetAtom).collections);
+
+/** Each collection as a map by id. */
+export const collectionAtoms = {
+  pets: atom((get) => get(collectionsAtom).pets),
+  policies: atom((get) => get(collectionsAtom).policies),
+  claims: atom((get) => get(collectionsAtom).claims),
+  invoiceLines: atom((get) => get(collectionsAtom).invoiceLines),
+  timelineEvents: atom((get) => get(collectionsAtom).timelineEvents),
+  evidenceItems: atom((get) => get(collectionsAtom).evidenceItems),
+  discrepancies: atom((get) => get(collectionsAtom).discrepancies),
+};
+
+/** Oldest first. */
+export const petsAtom = atom((get) =>
+  Object.values(get(collectionAtoms.pets)).sort((first, second) =>
+    compareText(first.createdAt, second.createdAt),
+  ),
+);
+export const policiesAtom = atom((get) => Object.values(get(collectionAtoms.policies)));
+export const claimsAtom = atom((get) => Object.values(get(collectionAtoms.claims)));
+
+export const petAtom = createRecordAtomFamily('pets');
+export const policyAtom = createRecordAtomFamily('policies');
+export const claimAtom = createRecordAtomFamily('claims');
+export const invoiceLineAtom = createRecordAtomFamily('invoiceLines');
+export const timelineEventAtom = createRecordAtomFamily('timelineEvents');
+export const evidenceItemAtom = createRecordAtomFamily('evidenceItems');
+export const discrepancyAtom = createRecordAtomFamily('discrepancies');
+
+/** Latest start date first. */
+export const petPoliciesAtom = createChildrenAtomFamily('policies');
+/** Earliest treatment first. */
+export const policyClaimsAtom = createChildrenAtomFamily('claims');
+export const claimLinesAtom = createChildrenAtomFamily('invoiceLines');
+/** Oldest first. */
+export const claimEventsAtom = createChildrenAtomFamily('timelineEvents');
+export const claimEvidenceAtom = createChildrenAtomFamily('evidenceItems');
+/** Oldest first. */
+export const claimDiscrepanciesAtom = createChildrenAtomFamily('discrepancies');
+
+/** The claims on all of a pet's policies, latest treatment first. */
+export const petClaimsAtom = createAtomFamily((get, petId) =>
+  get(petPoliciesAtom(petId))
+    .flatMap((policy) => get(policyClaimsAtom(policy.id)))
+    .sort(RELATIONS.claims.compare)
+    .reverse(),
+);
+
+function createRecordAtomFamily<Name extends CollectionName>(
+  name: Name,
+): (id: string) => Atom<RecordTypes[Name] | undefined> {
+  return createAtomFamily((get, id) => get(collectionsAtom)[name][id]);
+}
+
+function createChildrenAtomFamily<Name extends ChildCollectionName>(
+  name: Name,
+): (parentId: string) => Atom<RecordTypes[Name][]> {
+  return createAtomFamily((get, parentId) => listChildren(get(datasetAtom), name, parentId));
+}

@@ -1,0 +1,61 @@
+import type { CollectionName, RecordTypes } from '../../domain/records/collections';
+
+/** The collections whose records belong to a record of another collection. */
+export type ChildCollectionName = Exclude<CollectionName, 'pets'>;
+
+type Relation<Child> = {
+  parentName: CollectionName;
+  getParentId: (child: Child) => string;
+  /** The order of one parent's children. */
+  compare: (first: Child, second: Child) => number;
+};
+
+export function compareText(first: string, second: string): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}
+
+export const RELATIONS: { [Name in ChildCollectionName]: Relation<RecordTypes[Name]> } = {
+  policies: {
+    parentName: 'pets',
+    getParentId: (policy) => policy.petId,
+    compare: (first, second) => compareText(second.startDate, first.startDate),
+  },
+  claims: {
+    parentName: 'policies',
+    getParentId: (claim) => claim.policyId,
+    compare: (first, second) =>
+      compareText(first.treatmentDate, second.treatmentDate) ||
+      compareText(first.createdAt, second.createdAt),
+  },
+  invoiceLines: {
+    parentName: 'claims',
+    getParentId: (line) => line.claimId,
+    compare: (first, second) => first.sortIndex - second.sortIndex,
+  },
+  timelineEvents: {
+    parentName: 'claims',
+    getParentId: (event) => event.claimId,
+    compare: (first, second) => compareText(first.at, second.at),
+  },
+  evidenceItems: {
+    parentName: 'claims',
+    getParentId: (item) => item.claimId,
+    compare: (first, second) => first.sortIndex - second.sortIndex,
+  },
+  discrepancies: {
+    parentName: 'claims',
+    getParentId: (discrepancy) => discrepancy.claimId,
+    compare: (first, second) => compareText(first.recordedAt, second.recordedAt),
+  },
+};
+
+/** Each collection comes after the collection of its parents. */
+export const CHILD_COLLECTION_NAMES: readonly ChildCollectionName[] = [
+  'policies',
+  'claims',
+  'invoiceLines',
+  'timelineEvents',
+  'evidenceItems',
+  'discrepancies',
+];
