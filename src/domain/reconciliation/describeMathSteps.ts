@@ -102,7 +102,7 @@ function describeLimits(reconciliation: Reconciliation, { formatCents }: FigureF
 function formatExpected({ claim, lineTotals }: Reconciliation): string {
   return lineTotals.pendingLineCount > 0 && claim.allowedTotalOverrideCents === undefined
     ? `So far, without ${formatCount(lineTotals.pendingLineCount, 'pending line')}`
-    : 'From your entries';
+    : 'From the figures entered';
 }
 
 function formatPaid(
@@ -153,7 +153,7 @@ export function describeMathSteps(
   };
   const rateStep: MathStep = {
     kind: 'rate',
-    label: `At your ${format.formatRate(terms.ratePct)} rate`,
+    label: `At the ${format.formatRate(terms.ratePct)} rate`,
     formula: formatRateStep(reconciliation, format),
     amountCents: reconciliation.amountAfterRateCents,
   };
