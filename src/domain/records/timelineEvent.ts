@@ -1,3 +1,4 @@
+import { statusUndoStateSchema } from '../status/statusUndoState';
 import { z } from '../zod';
 import { claimStatusSchema } from './claim';
 import {
@@ -7,6 +8,7 @@ import {
   instantSchema,
   labelSchema,
   noteSchema,
+  sortIndexSchema,
 } from './valueSchemas';
 
 /** The event types that the user can add. The app writes `statusChange` itself. */
@@ -28,6 +30,9 @@ export const timelineEventSchema = z.object({
   done: z.boolean(),
   previousStatus: claimStatusSchema.optional(),
   nextStatus: claimStatusSchema.optional(),
+  /** Orders a claim's status changes. `at` cannot, because it is the date that the user gave. */
+  statusIndex: sortIndexSchema.optional(),
+  undoState: statusUndoStateSchema.optional(),
 });
 
 export type UserEventType = z.infer<typeof userEventTypeSchema>;
