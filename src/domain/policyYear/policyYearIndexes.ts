@@ -1,0 +1,23 @@
+import type { CalendarDate } from '../dates/calendarDate';
+import { getPolicyYearIndex } from '../reconciliation/policyYearRange';
+import type { Claim } from '../records/claim';
+import type { Policy } from '../records/policy';
+
+/** Returns the index of the year that contains `today`, or of the policy's nearest year. */
+export function getCurrentYearIndex(policy: Policy, today: CalendarDate): number {
+  const date = policy.endDate !== undefined && policy.endDate < today ? policy.endDate : today;
+  return Math.max(0, getPolicyYearIndex(policy.startDate, date));
+}
+
+/** Returns the index of the current year, or of a later year that has one of `claims`. */
+export function getLastYearIndex(
+  policy: Policy,
+  claims: readonly Claim[],
+  today: CalendarDate,
+): number {
+  let latestDate = today;
+  claims.forEach((claim) => {
+    if (claim.treatmentDate > latestDate) latestDate = claim.treatmentDate;
+  });
+  return getCurrentYearIndex(policy, latestDate);
+}
