@@ -1,0 +1,121 @@
+import { joinDetails } from '../../domain/format/joinDetails';
+import { describeEstimates } from '../../domain/reconciliation/describeEstimates';
+import { describeMathSteps, type MathStep } from '../../domain/reconciliation/describeMathSteps';
+import { createFigureFormat, type FigureFormat } from '../../domain/reconciliation/figureFormat';
+import {
+  getPolicyYearIndex,
+  getPolicyYearRange,
+} from '../../domain/reconciliation/policyYearRange';
+import type { Reconciliation } from '../../domain/reconciliation/reconciliation';
+import type { CalculationOrder, DeductibleBasis } from '../../domain/records/policy';
+import type { PacketContent } from '../packetContent';
+import { html, type Html } from './html';
+import { type Fact, renderFacts } from './renderFacts';
+
+const BASIS_PHRASES: Record<DeductibleBasis, string> = {
+  policyYear: 'each policy year',
+  perCondition: 'per condition, each policy year',
+  perConditionLifetime: 'per condition, for life',
+};
+
+const ORDER_PHRASES: Record<CalculationOrder, string> = {
+  deductibleFirst: 'Deductible, then the rate',
+  rateFirst: 'Rate, then the deductible',
+};
+
+function listTermFacts(
+  { policy, claim, reconciliation }: PacketContent,
+  format: FigureFormat,
+): Fact[] {
+  const { deductibleCents, ratePct, calculationOrder, annualLimitCents, conditionLimit } =
+    reconciliation.terms;
+  const { formatCents, formatDate } = format;
+  const year = getPolicyYearRange(
+    policy,
+    getPolicyYearIndex(policy.startDate, claim.treatmentDate),
+  );
+  return [
+    [
+      'Deductible (excess)',
+      `${formatCents(deductibleCents)} ${BASIS_PHRASES[policy.deductibleBasis]}`,
+    ],
+    ['Reimbursement rate', format.formatRate(ratePct)],
+    ['Order applied', ORDER_PHRASES[calculationOrder]],
+    ['Policy year', `${formatDate(year.startDate)} – ${formatDate(year.endDate)}`],
+    ['Annual limit', annualLimitCents === undefined ? 'None' : formatCents(annualLimitCents)],
+    [
+      'Condition limit',
+      conditionLimit &&
+        `${formatCents(conditionLimit.amountCents)} ${BASIS_PHRASES[conditionLimit.basis]}`,
+    ],
+  ];
+}
+
+function renderStep(
+  { kind, label, formula, amountCents }: MathStep,
+  { formatCents }: FigureFormat,
+): Html {
+  return html`
+    <tbody class="${(kind === 'expected' || kind === 'difference') && 'total'}">
+      <tr>
+        <td class="narrow">${label}</td>
+        <td class="secondary">${formula}</td>
+        <td class="amount">${amountCents === undefined ? '–' : formatCents(amountCents)}</td>
+      </tr>
+    </tbody>
+  `;
+}
+
+function renderEarlierUse(
+  { claim, deductibleAppliedCents }: Reconciliation,
+  format: FigureFormat,
+): Html {
+  const description = joinDetails(
+    `Treatment on ${format.formatDate(claim.treatmentDate)}`,
+    claim.insurerClaimNo && `Claim ${claim.insurerClaimNo}`,
+    claim.status === 'draft' ? 'Not submitted yet' : undefined,
+  );
+  return html`<tbody>
+    <tr>
+      <td>${description}</td>
+      <td class="amount">${format.formatCents(deductibleAppliedCents)}</td>
+    </tr>
+  </tbody>`;
+}
+
+export function renderMath(content: PacketContent): Html {
+  const { reconciliation, earlierDeductibleUses, policy, formatter } = content;
+  const format = createFigureFormat(formatter, policy.currency);
+  // Without events, the paid step names no payment, so one that is left out stays unnamed.
+  const steps = describeMathSteps(reconciliation, format);
+  const estimates = describeEstimates(reconciliation, format).map(
+    ({ title, formula, summary }) =>
+      html`<div class="unbroken">
+        <h3>${title}</h3>
+        <p>${formula}</p>
+        <p class="secondary">${summary}</p>
+      </div>`,
+  );
+  return html`
+    <section class="unbroken">
+      <h2>Calculation</h2>
+      <p class="secondary">
+        The policy terms on the treatment date, as the owner entered them. These figures are not a
+        coverage decision.
+      </p>
+      ${renderFacts(listTermFacts(content, format))}
+      <h3>From the bill to the payment</h3>
+      <table class="headless">
+        ${steps.map((step) => renderStep(step, format))}
+      </table>
+    </section>
+    ${estimates}
+    ${
+      earlierDeductibleUses.length > 0 &&
+      html`<h3>Earlier claims that used the deductible</h3>
+        <table class="headless">
+          ${earlierDeductibleUses.map((use) => renderEarlierUse(use, format))}
+        </table>`
+    }
+  `;
+}

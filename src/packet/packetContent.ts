@@ -1,0 +1,41 @@
+import type { CalendarDate } from '../domain/dates/calendarDate';
+import type { Formatter } from '../domain/format/formatter';
+import type { Exhibit, FailedAttachment } from '../domain/packet/exhibit';
+import type { Reconciliation } from '../domain/reconciliation/reconciliation';
+import type { Claim, PacketOptions } from '../domain/records/claim';
+import type { EvidenceItem } from '../domain/records/evidenceItem';
+import type { InvoiceLine } from '../domain/records/invoiceLine';
+import type { Pet } from '../domain/records/pet';
+import type { Policy } from '../domain/records/policy';
+import type { TimelineEvent } from '../domain/records/timelineEvent';
+import type { PageLayout } from '../services/pdfPrinter';
+
+/** One claim's records, each list in display order, and how to present them. */
+export type PacketRequest = {
+  pet: Pet;
+  policy: Policy;
+  claim: Claim;
+  lines: readonly InvoiceLine[];
+  events: readonly TimelineEvent[];
+  evidenceItems: readonly EvidenceItem[];
+  reconciliation: Reconciliation;
+  /** The earlier claims that used some of this claim's deductible. */
+  earlierDeductibleUses: readonly Reconciliation[];
+  options: PacketOptions;
+  today: CalendarDate;
+  formatter: Formatter;
+  layout: PageLayout;
+};
+
+/** A request whose attachments have been read. */
+export type PacketContent = PacketRequest & {
+  exhibits: readonly Exhibit[];
+  failedAttachments: readonly FailedAttachment[];
+};
+
+/** `completedStepCount` of `stepCount` steps are done, and `stage` is running. */
+export type PacketProgress = {
+  stage: 'exhibits' | 'printing' | 'saving';
+  completedStepCount: number;
+  stepCount: number;
+};
