@@ -1,0 +1,4 @@
+export type LegalDocument = {
+  summary: string;
+  sections: { heading: string; paragraphs: string[] }[];
+};
