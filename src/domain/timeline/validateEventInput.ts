@@ -1,0 +1,46 @@
+import { type CalendarDate, toCalendarDate } from '../dates/calendarDate';
+import { MAX_LABEL_LENGTH, MAX_NOTE_LENGTH } from '../inputLimits';
+import type { Payee, UserEventType } from '../records/timelineEvent';
+import { type FieldError, FUTURE_DATE_MESSAGE } from '../status/validateStatusDates';
+
+export type EventInput = {
+  id: string;
+  claimId: string;
+  type: UserEventType;
+  at: string;
+  summary: string;
+  contactRef?: string;
+  /** Required for a payment, and ignored for any other type. */
+  amountCents?: number;
+  payee?: Payee;
+  /** Makes the event a task, whatever its type. */
+  dueDate?: CalendarDate;
+};
+
+const MISSING_SUMMARY_MESSAGES: Partial<Record<UserEventType, string>> = {
+  call: 'Enter what was said',
+  decision: 'Enter what the insurer decided',
+  followUp: 'Enter what to follow up on',
+  note: 'Enter your note',
+};
+
+export function validateEventInput(input: EventInput, today: CalendarDate): FieldError | undefined {
+  if (input.type === 'payment' && input.amountCents === undefined) {
+    return { fieldName: 'amountCents', message: 'Enter the amount paid' };
+  }
+  const summary = input.summary.trim();
+  const missingSummaryMessage = MISSING_SUMMARY_MESSAGES[input.type];
+  if (summary === '' && missingSummaryMessage !== undefined) {
+    return { fieldName: 'summary', message: missingSummaryMessage };
+  }
+  if (summary.length > MAX_NOTE_LENGTH) {
+    return { fieldName: 'summary', message: 'Use 10,000 characters or fewer' };
+  }
+  if ((input.contactRef?.trim().length ?? 0) > MAX_LABEL_LENGTH) {
+    return { fieldName: 'contactRef', message: `Use ${MAX_LABEL_LENGTH} characters or fewer` };
+  }
+  if (toCalendarDate(new Date(input.at)) > today) {
+    return { fieldName: 'at', message: FUTURE_DATE_MESSAGE };
+  }
+  return undefined;
+}

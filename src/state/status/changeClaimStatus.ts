@@ -1,0 +1,13 @@
+import type { StatusChangeInput } from '../../domain/status/statusChangeInput';
+import type { CommandContext } from '../commandContext';
+import type { CommandResult } from '../commandResult';
+import { runTransaction } from '../transaction/runTransaction';
+import { stageStatusChange } from './stageStatusChange';
+
+export function changeClaimStatus(
+  context: CommandContext,
+  claimId: string,
+  input: StatusChangeInput,
+): CommandResult {
+  return runTransaction(context, (transaction) => stageStatusChange(transaction, claimId, input));
+}

@@ -1,0 +1,17 @@
+import type { CommandContext } from '../commandContext';
+import type { CommandResult } from '../commandResult';
+import { RECORD_NOT_FOUND, SUCCESS } from '../commandResults';
+import { runTransaction } from '../transaction/runTransaction';
+
+export function setEventDone(
+  context: CommandContext,
+  eventId: string,
+  isDone: boolean,
+): CommandResult {
+  return runTransaction(context, (transaction) => {
+    const event = transaction.getRecord('timelineEvents', eventId);
+    if (event === undefined) return RECORD_NOT_FOUND;
+    transaction.putRecord('timelineEvents', { ...event, done: isDone });
+    return SUCCESS;
+  });
+}
