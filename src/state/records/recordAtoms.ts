@@ -1,10 +1,11 @@
 import { type Atom, atom } from 'jotai/vanilla';
 
+import { compareClaims } from '../../domain/reconciliation/compareClaims';
 import type { CollectionName, RecordTypes } from '../../domain/records/collections';
 import { createAtomFamily } from './createAtomFamily';
 import { listChildren } from './dataset';
 import { committedStateAtom, datasetAtom } from './datasetAtom';
-import { type ChildCollectionName, compareText, RELATIONS } from './relations';
+import { type ChildCollectionName, compareText } from './relations';
 
 export const metaAtom = atom((get) => get(committedStateAtom).meta);
 export const collectionsAtom = atom((get) => get(datasetAtom).collections);
@@ -52,7 +53,7 @@ export const claimDiscrepanciesAtom = createChildrenAtomFamily('discrepancies');
 export const petClaimsAtom = createAtomFamily((get, petId) =>
   get(petPoliciesAtom(petId))
     .flatMap((policy) => get(policyClaimsAtom(policy.id)))
-    .sort(RELATIONS.claims.compare)
+    .sort(compareClaims)
     .reverse(),
 );
 

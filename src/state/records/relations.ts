@@ -1,3 +1,4 @@
+import { compareClaims } from '../../domain/reconciliation/compareClaims';
 import type { CollectionName, RecordTypes } from '../../domain/records/collections';
 
 /** The collections whose records belong to a record of another collection. */
@@ -24,9 +25,7 @@ export const RELATIONS: { [Name in ChildCollectionName]: Relation<RecordTypes[Na
   claims: {
     parentName: 'policies',
     getParentId: (claim) => claim.policyId,
-    compare: (first, second) =>
-      compareText(first.treatmentDate, second.treatmentDate) ||
-      compareText(first.createdAt, second.createdAt),
+    compare: compareClaims,
   },
   invoiceLines: {
     parentName: 'claims',

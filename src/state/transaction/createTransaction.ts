@@ -13,7 +13,7 @@ import { mergeChildren } from '../records/childIndex';
 import { createDataset, type Dataset, getReconciliation, listChildren } from '../records/dataset';
 import { committedStateAtom } from '../records/datasetAtom';
 import { findDescendantIds } from '../records/findDescendantIds';
-import { parseRecord } from './parseRecord';
+import { isSameRecord, parseRecord } from './parseRecord';
 import type { MetaPatch, Transaction } from './transaction';
 
 /** What a transaction has staged so far. */
@@ -89,15 +89,4 @@ function stageRecord<Name extends CollectionName>(
   const baseRecord = baseDataset.collections[name][id];
   if (isSameRecord(name, baseRecord, record)) changes[name].delete(id);
   else changes[name].set(id, record);
-}
-
-function isSameRecord<Name extends CollectionName>(
-  name: Name,
-  baseRecord: RecordTypes[Name] | undefined,
-  parsedRecord: RecordTypes[Name] | undefined,
-): boolean {
-  if (baseRecord === undefined || parsedRecord === undefined) return baseRecord === parsedRecord;
-  // Parsing gives both records the same key order.
-  const result = parseRecord(name, baseRecord);
-  return result.ok && JSON.stringify(result.value) === JSON.stringify(parsedRecord);
 }

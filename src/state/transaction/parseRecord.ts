@@ -34,6 +34,19 @@ export function parseRecord<Name extends CollectionName>(
   return rejectInput(describeIssue(issue), issue?.path[0]?.toString());
 }
 
+/** Compares by value. Parsing gives both records the same key order. */
+export function isSameRecord<Name extends CollectionName>(
+  name: Name,
+  first: RecordTypes[Name] | undefined,
+  second: RecordTypes[Name] | undefined,
+): boolean {
+  if (first === undefined || second === undefined) return first === second;
+  const [firstText, secondText] = [first, second].map((record) =>
+    JSON.stringify(RECORD_SCHEMAS[name].safeParse(record).data ?? record),
+  );
+  return firstText === secondText;
+}
+
 function describeIssue(issue: z.core.$ZodIssue | undefined): string {
   if (issue?.code === 'too_big' && issue.origin === 'string') {
     return `Use ${issue.maximum} characters or fewer`;

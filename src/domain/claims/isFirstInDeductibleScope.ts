@@ -1,0 +1,29 @@
+import { isSameDeductibleScope } from '../reconciliation/deductibleScope';
+import { getTermsOn } from '../reconciliation/getTermsOn';
+import type { Claim } from '../records/claim';
+import type { Policy } from '../records/policy';
+
+/**
+ * True when `claim` has a deductible that none of the policy's other `claims` reaches before it.
+ * `claim` can be unsaved, in which case it follows the other claims of its treatment date.
+ */
+export function isFirstInDeductibleScope(
+  policy: Policy,
+  claims: readonly Claim[],
+  claim: Pick<Claim, 'id' | 'treatmentDate' | 'condition'>,
+): boolean {
+  if (getTermsOn(policy, claim.treatmentDate).deductibleCents === 0) return false;
+  const createdAt = claims.find(({ id }) => id === claim.id)?.createdAt;
+  const isEarlier = (other: Claim): boolean =>
+    other.treatmentDate === claim.treatmentDate
+      ? createdAt === undefined || other.createdAt < createdAt
+      : other.treatmentDate < claim.treatmentDate;
+
+  return !claims.some(
+    (other) =>
+      other.id !== claim.id &&
+      other.isDeductibleWaived !== true &&
+      isEarlier(other) &&
+      isSameDeductibleScope(policy, other, claim),
+  );
+}
