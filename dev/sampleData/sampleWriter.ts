@@ -9,13 +9,12 @@ import type { EventInput } from '../../src/domain/timeline/validateEventInput';
 import { type ClaimInput, saveClaim } from '../../src/state/claims/saveClaim';
 import type { CommandContext } from '../../src/state/commandContext';
 import type { CommandResult } from '../../src/state/commandResult';
-import { SUCCESS } from '../../src/state/commandResults';
 import { saveEvidenceItem } from '../../src/state/evidence/saveEvidenceItem';
+import { addLines } from '../../src/state/lines/addLines';
 import { type PetInput, savePet } from '../../src/state/pets/savePet';
 import { type PolicyInput, savePolicy } from '../../src/state/policies/savePolicy';
 import { changeClaimStatus } from '../../src/state/status/changeClaimStatus';
 import { saveEvent } from '../../src/state/timeline/saveEvent';
-import { runTransaction } from '../../src/state/transaction/runTransaction';
 
 export type SampleLine = Omit<InvoiceLine, 'claimId' | 'sortIndex'>;
 type SampleEvidenceItem = Omit<EvidenceItem, 'sortIndex' | 'imageUris' | 'pdfAttachments'>;
@@ -65,14 +64,7 @@ export function createSampleWriter(context: CommandContext): SampleWriter {
       assertSuccess(
         saveClaim(pastContext, { ...claim, status: 'draft', treatmentDate: getDate(daysAgo) }),
       );
-      assertSuccess(
-        runTransaction(pastContext, (transaction) => {
-          lines.forEach((line, sortIndex) =>
-            transaction.putRecord('invoiceLines', { ...line, claimId: claim.id, sortIndex }),
-          );
-          return SUCCESS;
-        }),
-      );
+      assertSuccess(addLines(pastContext, { claimId: claim.id, lines }));
     },
     changeStatus: (daysAgo, claimId, input) => {
       const date = getDate(daysAgo);

@@ -1,5 +1,5 @@
 import { validateClaim } from '../../domain/claims/validateClaim';
-import { createFormatter } from '../../domain/format/formatter';
+import { createFormatter, type Formatter } from '../../domain/format/formatter';
 import { isDecidedStatus } from '../../domain/reconciliation/reconciliation';
 import type { Claim, ClaimStatus } from '../../domain/records/claim';
 import type { Policy } from '../../domain/records/policy';
@@ -27,31 +27,40 @@ export type StatusChangeDetails = Omit<
 export function saveClaim(
   context: CommandContext,
   input: ClaimInput,
-  statusChangeDetails: StatusChangeDetails = {},
+  statusChangeDetails?: StatusChangeDetails,
 ): CommandResult {
   const formatter = createFormatter(context.services.locale);
-  return runTransaction(context, (transaction) => {
-    const policy = transaction.getRecord('policies', input.policyId);
-    if (policy === undefined) return RECORD_NOT_FOUND;
-    const storedClaim = transaction.getRecord('claims', input.id);
-    const claim = applyInput(storedClaim, input, transaction.now);
+  return runTransaction(context, (transaction) =>
+    stageClaim(transaction, formatter, input, statusChangeDetails),
+  );
+}
 
-    const currencyFailure = storedClaim && checkCurrency(transaction, storedClaim, policy);
-    if (currencyFailure !== undefined) return currencyFailure;
-    const error = validateClaim(claim, policy, transaction.today, formatter);
-    if (error !== undefined) return rejectInput(error.message, error.fieldName);
-    if (isSameRecord('claims', storedClaim, claim)) return SUCCESS;
+export function stageClaim(
+  transaction: Transaction,
+  formatter: Formatter,
+  input: ClaimInput,
+  statusChangeDetails?: StatusChangeDetails,
+): CommandResult {
+  const policy = transaction.getRecord('policies', input.policyId);
+  if (policy === undefined) return RECORD_NOT_FOUND;
+  const storedClaim = transaction.getRecord('claims', input.id);
+  const claim = applyInput(storedClaim, input, transaction.now);
 
-    const previousStatus = storedClaim?.status ?? 'draft';
-    const editedClaim = getClaimBeforeStatusChange(claim, previousStatus, storedClaim);
-    transaction.putRecord('claims', { ...editedClaim, updatedAt: transaction.now });
-    if (storedClaim !== undefined) stageStatusEventDates(transaction, storedClaim, editedClaim);
-    if (claim.status === previousStatus) return SUCCESS;
+  const currencyFailure = storedClaim && checkCurrency(transaction, storedClaim, policy);
+  if (currencyFailure !== undefined) return currencyFailure;
+  const error = validateClaim(claim, policy, transaction.today, formatter);
+  if (error !== undefined) return rejectInput(error.message, error.fieldName);
+  if (isSameRecord('claims', storedClaim, claim)) return SUCCESS;
 
-    const { status: nextStatus, submittedDate, decisionDate, appealDueDate } = claim;
-    const statusInput = { nextStatus, submittedDate, decisionDate, appealDueDate };
-    return stageStatusChange(transaction, claim.id, { ...statusChangeDetails, ...statusInput });
-  });
+  const previousStatus = storedClaim?.status ?? 'draft';
+  const editedClaim = getClaimBeforeStatusChange(claim, previousStatus, storedClaim);
+  transaction.putRecord('claims', { ...editedClaim, updatedAt: transaction.now });
+  if (storedClaim !== undefined) stageStatusEventDates(transaction, storedClaim, editedClaim);
+  if (claim.status === previousStatus) return SUCCESS;
+
+  const { status: nextStatus, submittedDate, decisionDate, appealDueDate } = claim;
+  const statusInput = { nextStatus, submittedDate, decisionDate, appealDueDate };
+  return stageStatusChange(transaction, claim.id, { ...statusChangeDetails, ...statusInput });
 }
 
 function applyInput(storedClaim: Claim | undefined, input: ClaimInput, now: string): Claim {
