@@ -1,8 +1,9 @@
+import type { StoredData } from '../storedData';
 import { InvalidDataError } from '../validation/invalidDataError';
-import { type UnvalidatedData, type ValidatedData, validateData } from '../validation/validateData';
+import { type UnvalidatedData, validateData } from '../validation/validateData';
 import { type Migration, MIGRATIONS } from './migrations';
 
-export type MigrationResult = { ok: true; value: ValidatedData } | { ok: false; message: string };
+export type MigrationResult = { ok: true; value: StoredData } | { ok: false; message: string };
 
 /**
  * Converts `data` from `schemaVersion` to the current schema and validates all of it.

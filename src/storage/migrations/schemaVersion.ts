@@ -1,3 +1,2 @@
-import { MIGRATIONS } from './migrations';
-
-export const CURRENT_SCHEMA_VERSION = MIGRATIONS.length + 1;
+/** One more than the number of entries in `MIGRATIONS`. */
+export const CURRENT_SCHEMA_VERSION = 1;

@@ -13,6 +13,7 @@ import { timelineEventSchema } from '../../domain/records/timelineEvent';
 import { z } from '../../domain/zod';
 import { describeRecord } from './describeRecord';
 import { describeSchemaError } from './describeSchemaError';
+import { importedInstantSchema } from './importedInstantSchema';
 import { InvalidDataError } from './invalidDataError';
 import { isJsonObject } from './isJsonObject';
 import { quoteText } from './quoteText';
@@ -55,18 +56,20 @@ export function parseCollections(collections: unknown): Collections {
     }
   }
 
+  const instant = importedInstantSchema;
   const termChanges = z.array(policySchema.shape.termChanges.element.strict());
+  const pet = petSchema.extend({ createdAt: instant });
+  const policy = policySchema.extend({ termChanges });
+  const claim = claimSchema.extend({ createdAt: instant, updatedAt: instant });
+  const event = timelineEventSchema.extend({ at: instant });
+  const discrepancy = discrepancySchema.extend({ recordedAt: instant });
   return {
-    pets: parseCollection(collections, 'pets', petSchema.strict()),
-    policies: parseCollection(
-      collections,
-      'policies',
-      policySchema.extend({ termChanges }).strict(),
-    ),
-    claims: parseCollection(collections, 'claims', claimSchema.strict()),
+    pets: parseCollection(collections, 'pets', pet.strict()),
+    policies: parseCollection(collections, 'policies', policy.strict()),
+    claims: parseCollection(collections, 'claims', claim.strict()),
     invoiceLines: parseCollection(collections, 'invoiceLines', invoiceLineSchema.strict()),
-    timelineEvents: parseCollection(collections, 'timelineEvents', timelineEventSchema.strict()),
+    timelineEvents: parseCollection(collections, 'timelineEvents', event.strict()),
     evidenceItems: parseCollection(collections, 'evidenceItems', evidenceItemSchema.strict()),
-    discrepancies: parseCollection(collections, 'discrepancies', discrepancySchema.strict()),
+    discrepancies: parseCollection(collections, 'discrepancies', discrepancy.strict()),
   };
 }

@@ -1,0 +1,43 @@
+import { installAttachments } from '../../storage/backup/installAttachments';
+import { discardFiles } from '../../storage/backup/temporaryFiles';
+import type { CommandContext } from '../commandContext';
+import { SUCCESS } from '../commandResults';
+import { loadStatusAtom } from '../load/loadStatusAtom';
+import { runTransaction } from '../transaction/runTransaction';
+import { discardInspectedBackup, type InspectedBackup } from './inspectBackup';
+import { runFileTask, type TaskOptions, type TaskResult } from './runFileTask';
+
+/**
+ * Replaces every record with those of `inspected` in one transaction, also during recovery.
+ * Whatever the result, `inspected` cannot be used again.
+ */
+export async function restoreBackup(
+  context: CommandContext,
+  inspected: InspectedBackup,
+  options: TaskOptions = {},
+): Promise<TaskResult> {
+  const { store, services } = context;
+  const { backup } = inspected.staged;
+
+  const result = await runFileTask(context, 'backup.restoreFailed', options, async () => {
+    const installed = await installAttachments(services, inspected.staged, options);
+    const transactionResult = runTransaction(context, (transaction) => {
+      // The device's own settings stay, unless they were lost with the store.
+      if (store.get(loadStatusAtom) !== 'ready') {
+        const { disclaimerAcceptedAt, areRemindersEnabled } = backup.meta;
+        transaction.updateMeta({ disclaimerAcceptedAt, areRemindersEnabled });
+      }
+      transaction.updateMeta({
+        lastExportedAt: backup.createdAt,
+        firstUnexportedChangeAt: undefined,
+        exportPromptDismissedAt: undefined,
+      });
+      transaction.replaceAll(installed.collections);
+      return SUCCESS;
+    });
+    if (!transactionResult.ok) discardFiles(services, installed.addedFileUris);
+    return transactionResult;
+  });
+  discardInspectedBackup(context, inspected);
+  return result;
+}

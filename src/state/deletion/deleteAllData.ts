@@ -1,0 +1,57 @@
+import {
+  DELETION_CONFIRMATION_WORD,
+  isDeletionConfirmed,
+} from '../../domain/backup/deletionConfirmation';
+import type { Logger } from '../../services/logger';
+import { STORAGE_KEYS } from '../../storage/storageKeys';
+import type { CommandContext } from '../commandContext';
+import type { CommandResult } from '../commandResult';
+import { rejectInput, succeed, WRITE_FAILED } from '../commandResults';
+import { loadStoredData } from '../load/loadStoredData';
+
+function tryDeletionStep(logger: Logger, runStep: () => void): boolean {
+  try {
+    runStep();
+    return true;
+  } catch (error) {
+    logger.logError('deletion.stepFailed', error);
+    return false;
+  }
+}
+
+/**
+ * Deletes everything except the entitlement, in any load status. After a failure the records are
+ * intact. `isComplete` is false when they are gone but a later step failed; the next launch removes
+ * the remaining files.
+ */
+export async function deleteAllData(
+  context: CommandContext,
+  confirmationText: string,
+): Promise<CommandResult<{ isComplete: boolean }>> {
+  if (!isDeletionConfirmed(confirmationText)) {
+    return rejectInput(`Type ${DELETION_CONFIRMATION_WORD} to confirm`, 'confirmationText');
+  }
+  const { fileStore, recordStore, logger, reminderScheduler } = context.services;
+
+  // Snapshots go first: one that outlived the records would be offered for recovery.
+  if (!tryDeletionStep(logger, () => fileStore.clearDirectory('snapshots'))) return WRITE_FAILED;
+
+  // `eraseAll` can throw after it has removed the keys, while it overwrites the file.
+  const isErased = tryDeletionStep(logger, () => recordStore.eraseAll());
+  if (STORAGE_KEYS.some((key) => recordStore.getString(key) !== undefined)) return WRITE_FAILED;
+  loadStoredData(context);
+
+  const stepResults = [
+    isErased,
+    tryDeletionStep(logger, () => fileStore.clearDirectory('attachments')),
+    tryDeletionStep(logger, () => fileStore.clearDirectory('temporary')),
+    tryDeletionStep(logger, () => logger.clearLog()),
+  ];
+  try {
+    await reminderScheduler.replaceReminders([]);
+  } catch (error) {
+    logger.logError('deletion.remindersFailed', error);
+    return succeed({ isComplete: false });
+  }
+  return succeed({ isComplete: stepResults.every(Boolean) });
+}

@@ -1,0 +1,35 @@
+import type { KeyValueStore } from '../../services/keyValueStore';
+import { STORAGE_KEYS } from '../storageKeys';
+import { type ArchiveSource, listArchiveSources } from './archiveLayout';
+import type { TaskOptions } from './progressTracker';
+import { createTemporaryUri, discardFiles, type FileServices } from './temporaryFiles';
+import { writeTextFile } from './writeTextFile';
+
+/** Writes a ZIP of every stored value, snapshot and attachment as it is, with no validation. */
+export async function writeRawDataArchive(
+  services: FileServices & { recordStore: KeyValueStore },
+  uri: string,
+  options: TaskOptions,
+): Promise<void> {
+  const { writeZip } = await import('./zip/writeZip');
+  const { fileStore, recordStore } = services;
+  const valueSources: ArchiveSource[] = [];
+  try {
+    for (const key of STORAGE_KEYS) {
+      const text = recordStore.getString(key);
+      if (text === undefined) continue;
+      const valueUri = createTemporaryUri(services);
+      const sizeBytes = writeTextFile(fileStore, valueUri, text);
+      valueSources.push({ entryName: `store/${key}.json`, uri: valueUri, sizeBytes });
+    }
+    const fileSources = (['snapshots', 'attachments'] as const).flatMap((directory) =>
+      listArchiveSources(fileStore, directory, fileStore.listFileNames(directory)),
+    );
+    await writeZip(fileStore, uri, [...valueSources, ...fileSources], options);
+  } finally {
+    discardFiles(
+      services,
+      valueSources.map((source) => source.uri),
+    );
+  }
+}
