@@ -27,7 +27,8 @@ function getBalanceDate(
   today: CalendarDate,
 ): CalendarDate {
   if (today > range.endDate) return range.endDate;
-  const latestDate = yearReconciliations.at(-1)?.claim.treatmentDate ?? range.startDate;
+  const latestClaim = yearReconciliations[yearReconciliations.length - 1]?.claim;
+  const latestDate = latestClaim?.treatmentDate ?? range.startDate;
   return latestDate > today ? latestDate : today;
 }
 

@@ -1,8 +1,10 @@
 import { type ContactInput, contactInputSchema } from '../../domain/contact/contactInput';
-import type { MailResult } from '../../services/mailer';
+import type { MailErrorCode } from '../../services/mailer';
 import type { CommandContext } from '../commandContext';
 
-export type ContactResult = MailResult | { ok: false; errorCode: 'invalidInput' };
+export type ContactErrorCode = MailErrorCode | 'invalidInput';
+
+type ContactResult = { ok: true } | { ok: false; errorCode: ContactErrorCode };
 
 /** Sends `input` and the app version. The privacy policy promises that nothing else is sent. */
 export async function sendContactMessage(

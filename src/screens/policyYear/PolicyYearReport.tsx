@@ -1,0 +1,81 @@
+import { useAtomValue } from 'jotai';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+
+import { Card } from '../../components/Card';
+import { ClaimStatusCounts } from '../../components/ClaimStatusCounts';
+import { ListScreen } from '../../components/ListScreen';
+import { SectionHeader } from '../../components/SectionHeader';
+import { Text } from '../../components/Text';
+import { FIGURES_DISCLAIMER } from '../../domain/format/disclaimers';
+import { getCurrentYearIndex, getLastYearIndex } from '../../domain/policyYear/policyYearIndexes';
+import { summarizePolicyYear } from '../../domain/policyYear/summarizePolicyYear';
+import type { Reconciliation } from '../../domain/reconciliation/reconciliation';
+import type { Policy } from '../../domain/records/policy';
+import { policyClaimsAtom } from '../../state/records/recordAtoms';
+import { todayAtom } from '../../state/today/todayAtom';
+import { BalancesCard } from './BalancesCard';
+import { ConditionCard } from './ConditionCard';
+import { ReimbursementCard } from './ReimbursementCard';
+import { YearPicker } from './YearPicker';
+
+type PolicyYearReportProps = {
+  policy: Policy;
+  reconciliations: ReadonlyMap<string, Reconciliation>;
+  policyPicker: ReactNode;
+  /** Undefined selects the current year. */
+  selectedYearIndex: number | undefined;
+  onChangeYear: (yearIndex: number) => void;
+};
+
+export function PolicyYearReport({
+  policy,
+  reconciliations,
+  policyPicker,
+  selectedYearIndex,
+  onChangeYear,
+}: PolicyYearReportProps): ReactElement {
+  const today = useAtomValue(todayAtom);
+  const claims = useAtomValue(policyClaimsAtom(policy.id));
+  const yearIndex = selectedYearIndex ?? getCurrentYearIndex(policy, today);
+  const summary = useMemo(
+    () => summarizePolicyYear(policy, reconciliations, yearIndex, today),
+    [policy, reconciliations, yearIndex, today],
+  );
+  const { conditions } = summary.balances;
+
+  return (
+    <ListScreen
+      header={
+        <>
+          {policyPicker}
+          <YearPicker
+            range={summary.range}
+            yearIndex={yearIndex}
+            lastYearIndex={getLastYearIndex(policy, claims, today)}
+            onChange={onChangeYear}
+          />
+          <ReimbursementCard summary={summary} currency={policy.currency} />
+          <BalancesCard summary={summary} policy={policy} />
+          {summary.claimCount > 0 && (
+            <Card>
+              <Text variant="bodyStrong" role="heading">
+                Claims
+              </Text>
+              <ClaimStatusCounts countByStatus={summary.claimCountsByStatus} />
+            </Card>
+          )}
+          {conditions.length > 0 && <SectionHeader title="By condition" />}
+        </>
+      }
+      items={conditions}
+      itemLayout="separate"
+      getItemKey={({ condition }) => condition}
+      renderItem={(balances) => <ConditionCard balances={balances} currency={policy.currency} />}
+      afterItems={
+        <Text variant="caption" color="secondaryText" align="center">
+          {FIGURES_DISCLAIMER}
+        </Text>
+      }
+    />
+  );
+}

@@ -1,0 +1,99 @@
+import { useAtomValue } from 'jotai';
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { useIsStackedLayout } from '../../components/hooks/useIsStackedLayout';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import type { RouteParameters } from '../../navigation/routes';
+import { useNavigation } from '../../navigation/useNavigation';
+import { isProAtom } from '../../state/entitlement/entitlementAtom';
+import { SPACING } from '../../theme/metrics';
+import { ProBenefitList } from './ProBenefitList';
+import { PurchaseNotice } from './PurchaseNotice';
+import { UpgradeHeader } from './UpgradeHeader';
+import { useProPrice } from './useProPrice';
+import { usePurchaseAction } from './usePurchaseAction';
+
+export function UpgradeScreen({ proFeature }: RouteParameters['upgrade']): ReactElement {
+  const { openRoute, closeRoute } = useNavigation();
+  const isStacked = useIsStackedLayout();
+  const isPro = useAtomValue(isProAtom);
+  const { isLoading, localizedPrice, reloadPrice } = useProPrice();
+  const { runningActionName, lastStatus, runAction } = usePurchaseAction();
+  const isStoreUnavailable = !isLoading && localizedPrice === undefined;
+
+  // Watching the entitlement also covers a pending purchase that completes while this is open.
+  useEffect(() => {
+    if (isPro) closeRoute();
+  }, [isPro, closeRoute]);
+
+  const mainButton = isStoreUnavailable ? (
+    <Button variant="secondary" label="Try again" onPress={reloadPrice} />
+  ) : (
+    <Button
+      label={isLoading ? 'Getting the price' : `Buy Pro for ${localizedPrice}`}
+      isLoading={isLoading || runningActionName === 'buy'}
+      isDisabled={runningActionName === 'restore'}
+      onPress={() => runAction('buy')}
+    />
+  );
+  const restoreButton = (
+    <Button
+      variant="plain"
+      label="Restore purchase"
+      isLoading={runningActionName === 'restore'}
+      isDisabled={runningActionName === 'buy'}
+      onPress={() => runAction('restore')}
+    />
+  );
+
+  // With large text, a second fixed button would leave too little of the screen to scroll.
+  return (
+    <Screen
+      footer={
+        <>
+          <PurchaseNotice
+            status={lastStatus ?? (isStoreUnavailable ? 'storeUnavailable' : undefined)}
+          />
+          {mainButton}
+          {!isStacked && restoreButton}
+        </>
+      }
+    >
+      <UpgradeHeader proFeature={proFeature} />
+      <ProBenefitList />
+      <View>
+        <Text variant="caption" color="secondaryText" align="center">
+          Pay once and keep it for life. A purchase belongs to the store where you make it, and does
+          not move between iPhone and Android.
+        </Text>
+        <View style={styles.links}>
+          <Button
+            variant="plain"
+            isCompact
+            label="Terms of use"
+            onPress={() => openRoute({ name: 'legalDocument', documentName: 'terms' })}
+          />
+          <Button
+            variant="plain"
+            isCompact
+            label="Privacy policy"
+            onPress={() => openRoute({ name: 'legalDocument', documentName: 'privacy' })}
+          />
+        </View>
+      </View>
+      {isStacked && restoreButton}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: SPACING.xl,
+  },
+});
