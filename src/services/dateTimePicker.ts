@@ -4,6 +4,6 @@ export type DateTimePickerProps = {
   label: string;
   value: Date;
   onChange: (value: Date) => void;
-  /** The user finished with the picker, with or without a change. */
+  /** The dialog closed, with or without a change. The inline picker never calls it. */
   onClose: () => void;
 };

@@ -9,7 +9,10 @@ export type GridPhotoLibrary = {
   requestAccess: () => Promise<'granted' | 'limited' | 'denied'>;
   /** Lists photos, newest first. */
   listPhotos: (cursor?: string) => Promise<PhotoPage>;
-  /** Lets a user with limited access change which photos the app can see. */
+  /**
+   * Lets a user with limited access change which photos the app can see. Resolves when the selection
+   * changes, and stays pending otherwise, because iOS reports no dismissal.
+   */
   editLimitedSelection: () => Promise<void>;
 };
 

@@ -61,9 +61,10 @@ export type FakeImageProcessor = ImageProcessor & {
   unreadableUris: string[];
 };
 
-const JPEG_START_MARKER = [0xff, 0xd8, 0xff];
+/** The start marker and the frame header of a 64 by 48 pixel JPEG. */
+const JPEG_HEADER = [0xff, 0xd8, 0xff, 0xc0, 0, 11, 8, 0, 48, 0, 64, 1, 1, 0x11, 0];
 
-/** Writes a JPEG start marker followed by `sourceUri`, so that each copy has distinct bytes. */
+/** Writes a JPEG header followed by `sourceUri`, so that each copy has distinct bytes. */
 export function createFakeImageProcessor(
   fileStore: FileStore,
   idGenerator: IdGenerator,
@@ -78,7 +79,7 @@ export function createFakeImageProcessor(
       const uri = fileStore.getFileUri('temporary', `${idGenerator.createId()}.jpg`);
       fileStore.writeFile(
         uri,
-        Uint8Array.of(...JPEG_START_MARKER, ...new TextEncoder().encode(sourceUri)),
+        Uint8Array.of(...JPEG_HEADER, ...new TextEncoder().encode(sourceUri)),
       );
       return uri;
     },
