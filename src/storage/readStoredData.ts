@@ -1,5 +1,7 @@
 import { appMetaSchema } from '../domain/records/appMeta';
 import { COLLECTION_NAMES, type Collections } from '../domain/records/collections';
+import { petSchema } from '../domain/records/pet';
+import { z } from '../domain/zod';
 import type { KeyValueStore } from '../services/keyValueStore';
 import { readRollbackValues } from './journal';
 import { migrateData } from './migrations/migrateData';
@@ -15,6 +17,7 @@ export type ReadResult =
   | { status: 'newerSchema' };
 
 const versionSchema = appMetaSchema.pick({ schemaVersion: true });
+const petMapSchema = z.record(z.string(), petSchema);
 
 /**
  * Reads the last committed data, with any journal applied in memory. It never writes.
@@ -43,7 +46,9 @@ export function readStoredData(store: KeyValueStore): ReadResult {
     if (!result.ok) throw new Error(`migration from schema ${schemaVersion} failed`);
     return { status: 'migrated', data: result.value };
   }
-  // Every record was validated when it was written, and validating it again would dominate launch.
+  // Every record was validated when it was written, and validating all again would dominate launch.
+  // Indexing checks the reference of each record to its parent. Pets have none, and they are few.
+  petMapSchema.parse(collections.pets);
   const data = { meta: appMetaSchema.parse(meta), collections: collections as Collections };
   return { status: 'current', data };
 }
