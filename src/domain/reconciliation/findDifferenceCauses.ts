@@ -10,6 +10,7 @@ import {
 import {
   assumeDraftsTookNoDeductible,
   assumeOtherOrder,
+  assumeOtherPolicyRates,
   listPrecedingClaims,
 } from './causes/policyScenarios';
 import {
@@ -18,11 +19,11 @@ import {
   assumeOtherRates,
   assumeSecondDeductible,
 } from './causes/termScenarios';
+import { CENTS_PER_UNIT } from './centsArithmetic';
 import { reconcileClaims } from './reconcileClaims';
 import type { Reconciliation } from './reconciliation';
 
 const MAX_CAUSE_COUNT = 3;
-const CENTS_PER_UNIT = 100;
 
 /** Whole amounts leave so few distinct payments that some line matches by chance. */
 function hasMostlyWholeAmounts(lines: readonly InvoiceLine[]): boolean {
@@ -120,7 +121,10 @@ export function findDifferenceCauses(
     ...appliedAgainMatch,
     ...findMatch(assumeDeductibleAlreadyMet(target)),
     ...findMatch(assumeSecondDeductible(target)),
-    ...findMatch(assumeOtherRates(target)),
+    ...findMatch([
+      ...assumeOtherPolicyRates(policy, precedingClaims, target),
+      ...assumeOtherRates(target),
+    ]),
     ...findExclusion(target),
     ...findMatch(assumeLinesIncluded(target, charges)),
     ...findRounding(target),

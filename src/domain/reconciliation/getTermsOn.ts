@@ -15,5 +15,6 @@ export function findTermChangeOn(policy: Policy, date: CalendarDate): TermChange
 
 /** Returns the terms in effect on `date`: `policy` itself or one of its `termChanges`. */
 export function getTermsOn(policy: Policy, date: CalendarDate): PolicyTerms {
+  if (policy.termChanges.length === 0) return policy;
   return findTermChangeOn(policy, date) ?? policy;
 }

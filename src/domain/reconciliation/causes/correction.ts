@@ -1,9 +1,8 @@
 import type { Claim } from '../../records/claim';
 import type { InvoiceLine } from '../../records/invoiceLine';
-import type { CalculationOrder, Policy } from '../../records/policy';
+import type { CalculationOrder } from '../../records/policy';
 import type { PolicyRecords } from '../../records/policyRecords';
-import { findTermChangeOn } from '../getTermsOn';
-import { setCalculationOrder } from './policyScenarios';
+import { setCalculationOrder, setRate } from './policyEdits';
 
 /** An edit of the user's own entries that adopts the assumptions of a cause. */
 export type Correction = {
@@ -16,15 +15,6 @@ export type Correction = {
   waivedClaimIds?: string[];
   lineDecision?: { lineIds: string[]; decision: 'covered' | 'denied' };
 };
-
-function setRate(policy: Policy, claim: Claim, ratePct: number): Policy {
-  const currentChange = findTermChangeOn(policy, claim.treatmentDate);
-  if (currentChange === undefined) return { ...policy, ratePct };
-  const termChanges = policy.termChanges.map((change) =>
-    change === currentChange ? { ...change, ratePct } : change,
-  );
-  return { ...policy, termChanges };
-}
 
 /** Returns `records` with `correction` applied for `claim`. Unchanged records keep their identity. */
 export function correctRecords(

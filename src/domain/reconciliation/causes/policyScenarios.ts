@@ -1,15 +1,12 @@
-import type { CalculationOrder, Policy } from '../../records/policy';
+import type { Policy } from '../../records/policy';
 import { compareClaims } from '../compareClaims';
 import { isSameDeductibleScope } from '../deductibleScope';
 import { getAnniversary, getPolicyYearIndex } from '../policyYearRange';
 import { type ClaimTotals, reconcileTotals } from '../reconcileClaims';
 import type { Reconciliation } from '../reconciliation';
 import type { Assumption, Scenario } from './differenceCause';
-
-export function setCalculationOrder(policy: Policy, calculationOrder: CalculationOrder): Policy {
-  const termChanges = policy.termChanges.map((change) => ({ ...change, calculationOrder }));
-  return { ...policy, calculationOrder, termChanges };
-}
+import { setCalculationOrder, setRate } from './policyEdits';
+import { listOtherRates } from './termScenarios';
 
 /** Returns the earlier claims that can change the remainders of `target`, in calculation order. */
 export function listPrecedingClaims(
@@ -74,4 +71,27 @@ export function assumeDraftsTookNoDeductible(
   );
   const draftClaims = [...drafts].map(({ claim }) => claim);
   return [rerunPolicy({ kind: 'draftClaim', draftClaims }, policy, changedClaims, target)];
+}
+
+/**
+ * With the rate first, another rate also changes how much of an unmet deductible the earlier claims
+ * used, so they are rerun. `assumeOtherRates` changes the rate of the one claim only.
+ */
+export function assumeOtherPolicyRates(
+  policy: Policy,
+  precedingClaims: readonly Reconciliation[],
+  target: Reconciliation,
+): Scenario[] {
+  const { terms, deductibleRemainingCents } = target;
+  const isPartlyMet =
+    deductibleRemainingCents > 0 && deductibleRemainingCents < terms.deductibleCents;
+  if (terms.calculationOrder !== 'rateFirst' || !isPartlyMet) return [];
+  return listOtherRates(terms.ratePct).map((ratePct) =>
+    rerunPolicy(
+      { kind: 'differentRate', ratePct },
+      setRate(policy, target.claim, ratePct),
+      precedingClaims,
+      target,
+    ),
+  );
 }

@@ -35,12 +35,16 @@ export function assumeSecondDeductible(base: Payout): Scenario[] {
 }
 
 /** The nearest rate comes first, because a limit can make several rates give the same amount. */
+export function listOtherRates(currentRatePct: number): number[] {
+  const getDistance = (ratePct: number): number => Math.abs(ratePct - currentRatePct);
+  return COMMON_RATES_PCT.filter((ratePct) => ratePct !== currentRatePct).sort(
+    (first, second) => getDistance(first) - getDistance(second),
+  );
+}
+
 export function assumeOtherRates(base: Payout): Scenario[] {
-  const getDistance = (ratePct: number): number => Math.abs(ratePct - base.terms.ratePct);
-  return COMMON_RATES_PCT.filter((ratePct) => ratePct !== base.terms.ratePct)
-    .sort((first, second) => getDistance(first) - getDistance(second))
-    .map((ratePct) => ({
-      assumption: { kind: 'differentRate', ratePct },
-      payout: calculatePayout({ ...base, terms: { ...base.terms, ratePct } }),
-    }));
+  return listOtherRates(base.terms.ratePct).map((ratePct) => ({
+    assumption: { kind: 'differentRate', ratePct },
+    payout: calculatePayout({ ...base, terms: { ...base.terms, ratePct } }),
+  }));
 }

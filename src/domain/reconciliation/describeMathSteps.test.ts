@@ -1,0 +1,62 @@
+import {
+  type ClaimSpec,
+  createPolicyRecords,
+  reconcileLastClaim,
+  USD_FORMAT,
+} from '../../../test/reconciliation/createPolicyRecords';
+import type { Policy } from '../records/policy';
+import { describeMathSteps, type MathStep } from './describeMathSteps';
+
+function describeLast(policy: Partial<Policy>, ...claims: ClaimSpec[]) {
+  return describeMathSteps(reconcileLastClaim(createPolicyRecords(policy, claims)), USD_FORMAT);
+}
+
+test('gives each step its formula with the real numbers', () => {
+  const lines: ClaimSpec['lines'] = [100_000, { billedCents: 11_200, decision: 'denied' }];
+
+  const steps = describeLast({ annualLimitCents: 1_000_000 }, { lines, paidCents: 55_000 });
+
+  expect(steps.map(({ label, formula, amountCents }) => [label, formula, amountCents])).toEqual([
+    ['Billed', '2 invoice lines', 111_200],
+    ['Allowed', '$1,112.00 − $112.00 not allowed', 100_000],
+    ['Deductible applied', '$250.00 was left', -25_000],
+    ['At the 80% rate', '($1,000.00 − $250.00) × 80%', 60_000],
+    ['Annual limit', 'Within the $10,000.00 left', 60_000],
+    ['Expected', 'From the figures entered', 60_000],
+    ['Paid', '1 payment', 55_000],
+    ['Difference', '$550.00 − $600.00', -5000],
+  ]);
+});
+
+test('puts the rate before the deductible when the terms do', () => {
+  const steps = describeLast({ calculationOrder: 'rateFirst' }, {});
+
+  expect(steps.slice(2, 4).map(({ formula }) => formula)).toEqual([
+    '$1,000.00 × 80%',
+    '$800.00 − the $250.00 left',
+  ]);
+});
+
+test.each<[MathStep['kind'], string, Partial<Policy>, ClaimSpec[]]>([
+  ['billed', '2 invoice lines: $1,000.00 − $50.00 off', {}, [{ lines: [100_000, -5000] }]],
+  ['allowed', '$1,000.00 − $1,000.00 pending', {}, [{ lines: [{ decision: 'pending' }] }]],
+  ['allowed', 'The insurer’s total, as entered', {}, [{ allowedTotalOverrideCents: 90_000 }]],
+  ['deductible', '$100.00 of the $250.00 left', {}, [{ lines: [10_000] }]],
+  ['deductible', 'The $250.00 was already met', {}, [{}, {}]],
+  ['deductible', '$90.00 was left, as entered', {}, [{ deductibleRemainingOverrideCents: 9000 }]],
+  ['deductible', 'Waived for this claim', {}, [{ isDeductibleWaived: true }]],
+  ['annualLimit', '$600.00 capped at the $500.00 left', { annualLimitCents: 50_000 }, [{}]],
+  [
+    'conditionLimit',
+    '$600.00 capped at the $400.00 left',
+    { conditionLimit: { amountCents: 40_000, basis: 'perCondition' } },
+    [{}],
+  ],
+  ['expected', 'So far, without 1 pending line', {}, [{ lines: [{ decision: 'pending' }] }]],
+])('describes the %s step as "%s"', (kind, formula, policy, claims) => {
+  expect(describeLast(policy, ...claims).find((step) => step.kind === kind)?.formula).toBe(formula);
+});
+
+test('states no difference before a decision', () => {
+  expect(describeLast({}, {}).at(-1)).toMatchObject({ kind: 'difference', amountCents: undefined });
+});
