@@ -1,0 +1,140 @@
+import {
+  AMBIGUOUS_PAYMENT_WORDS,
+  DISCOUNT_WORDS,
+  DUE_WORDS,
+  FEE_WORDS,
+  METADATA_SUFFIX_WORDS,
+  METADATA_WORDS,
+  NEUTRAL_WORDS,
+  NOTE_WORDS,
+  PARTIAL_TOTAL_WORDS,
+  PAYMENT_WORDS,
+  ROUNDING_WORDS,
+  SUBTOTAL_WORDS,
+  TAX_WORDS,
+  TOTAL_WORDS,
+} from './labelVocabulary';
+import { getLabelWords } from './labelWords';
+
+export type LabelKind =
+  | 'item'
+  /** A card surcharge or rounding, which may be printed below the total. */
+  | 'fee'
+  | 'tax'
+  | 'discount'
+  /** `Total tax` or `Includes VAT`: usually a restatement, but at times the only tax row. */
+  | 'taxSummary'
+  | 'discountSummary'
+  | 'total'
+  | 'subtotal'
+  /** `Biscuit total` or `Total Health profile`: only the amount can tell. */
+  | 'totalOrItem'
+  | 'due'
+  | 'previousBalance'
+  | 'payment'
+  /** `Insurance` or `Check` beside other words: a payment when the amount is negative. */
+  | 'paymentOrItem'
+  | 'metadata'
+  | 'note';
+
+const SUMMARY_VOCABULARY = [
+  TOTAL_WORDS,
+  SUBTOTAL_WORDS,
+  PARTIAL_TOTAL_WORDS,
+  DUE_WORDS,
+  TAX_WORDS,
+  DISCOUNT_WORDS,
+  AMBIGUOUS_PAYMENT_WORDS,
+  NEUTRAL_WORDS,
+];
+const PREVIOUS_BALANCE =
+  /\b(?:(?:previous|prior|old|opening|beginning|starting|past|last) (?:\w+ )?(?:balance|due)|(?:carried|brought|balance) (?:forward|fwd|over)|balance [bc] f|overdue|ubertrag)\b/;
+const BALANCE_AGES = /\b30\b.{0,16}\b60\b.{0,16}\b90\b/;
+const MASKED_CARD_NUMBER = /[x*•]{4} ?\d{4}|ending (?:in )?\d{4}/i;
+const LABORATORY_TOTAL = /\b(?:t[34]|thyroxine|protein|bilirubin|calcium|solids|ige)\b/;
+const INCLUDED_TAX =
+  /\b(?:includes|included|which|davon|enthaltene?|varav|hera[fv]|dont|waarvan)\b/;
+const TAX_QUALIFIER =
+  /\b(?:in[ck]l?|including|inclusive|ex[ck]?l?|ekskl|excluding|before|pre|after|with|plus|no)\b/;
+const DISCOUNTED_PRICE = /\b(?:after|with|incl?|includes|including) (?:\w+ )?discount\b/;
+
+/** Tells from the wording of `label` what the amount beside it is. */
+export function classifyLabel(label: string): LabelKind {
+  const words = getLabelWords(label);
+  const phrase = words.join(' ');
+  const has = (wordSet: ReadonlySet<string>): boolean => words.some((word) => wordSet.has(word));
+
+  if (PREVIOUS_BALANCE.test(phrase) || BALANCE_AGES.test(label)) return 'previousBalance';
+  if (has(ROUNDING_WORDS)) return 'fee';
+  if (isMetadata(label, words)) return 'metadata';
+
+  const hasPaymentWord = has(PAYMENT_WORDS) || MASKED_CARD_NUMBER.test(label);
+  const isSummary = words.every((word) => SUMMARY_VOCABULARY.some((set) => set.has(word)));
+  if (isSummary && !hasPaymentWord) return classifySummary(words);
+  if (has(FEE_WORDS) && !has(TOTAL_WORDS) && !has(NOTE_WORDS)) {
+    return hasPaymentWord || /\b(?:card|surcharge)\b/.test(phrase) ? 'fee' : 'item';
+  }
+  if (hasPaymentWord && !has(DISCOUNT_WORDS)) return 'payment';
+  if (/\bsaved\b/.test(phrase)) return 'note';
+  if (has(NOTE_WORDS)) return 'note';
+  if (has(SUBTOTAL_WORDS) || /\b(?:sub total|totals? for)\b/.test(phrase)) return 'subtotal';
+  if (isDiscount(label)) return has(TOTAL_WORDS) ? 'discountSummary' : 'discount';
+  if (/\b(?:balance|amount|total) due\b/.test(phrase)) return 'due';
+  if (has(TOTAL_WORDS)) return LABORATORY_TOTAL.test(phrase) ? 'item' : 'totalOrItem';
+  if (/\btax$|\bsales tax\b|^(?:tax|vat|gst|hst)\b/.test(phrase) && !TAX_QUALIFIER.test(phrase)) {
+    return 'tax';
+  }
+  return has(AMBIGUOUS_PAYMENT_WORDS) ? 'paymentOrItem' : 'item';
+}
+
+/** Classifies a label that has no word of an item in it. */
+function classifySummary(words: string[]): LabelKind {
+  const phrase = words.join(' ');
+  const has = (wordSet: ReadonlySet<string>): boolean => words.some((word) => wordSet.has(word));
+  const isTotal = has(TOTAL_WORDS) || has(SUBTOTAL_WORDS) || phrase === 'i alt';
+  const isQualified = TAX_QUALIFIER.test(phrase);
+
+  if (has(TAX_WORDS)) {
+    if (INCLUDED_TAX.test(phrase)) return 'taxSummary';
+    if (!isQualified) return isTotal ? 'taxSummary' : 'tax';
+    if (!isTotal && !has(DUE_WORDS) && !has(PARTIAL_TOTAL_WORDS)) return 'taxSummary';
+  }
+  if (has(DISCOUNT_WORDS) && !isQualified) {
+    return isTotal || has(NOTE_WORDS) ? 'discountSummary' : 'discount';
+  }
+  if (has(DUE_WORDS)) return 'due';
+  if (has(AMBIGUOUS_PAYMENT_WORDS)) return 'payment';
+  if (has(SUBTOTAL_WORDS) || has(PARTIAL_TOTAL_WORDS)) return 'subtotal';
+  if (isTotal || /\b(?:amount|gross|(?:current|new|today) charges)\b/.test(phrase)) return 'total';
+  if (/\bcredit\b/.test(phrase)) return 'payment';
+  return has(NOTE_WORDS) ? 'note' : 'item';
+}
+
+/** `Exam (10% discount)` and `Exam after discount` are items at a reduced price. */
+function isDiscount(label: string): boolean {
+  const words = getLabelWords(label.replace(/\([^()]*\)/g, ''));
+  const phrase = words.join(' ');
+  // `disc` alone is also an intervertebral disc.
+  const hasDiscountWord = words.some((word) => word !== 'disc' && DISCOUNT_WORDS.has(word));
+  return hasDiscountWord && !DISCOUNTED_PRICE.test(phrase);
+}
+
+/** Matches `Weight`, `Invoice no.` and `Patient: Biscuit`, but not `Weight management diet`. */
+function isMetadata(label: string, words: string[]): boolean {
+  const [firstWord = '', ...otherWords] = words;
+  if (
+    /^(?:tax invoice|bill (?:no|number)|(?:vat|gst|hst|tax) (?:no|number|reg|registration|id))\b/.test(
+      words.join(' '),
+    )
+  ) {
+    return !words.some((word) => TOTAL_WORDS.has(word));
+  }
+  if (!METADATA_WORDS.has(firstWord)) return false;
+  if (otherWords.every((word) => METADATA_SUFFIX_WORDS.has(word))) return true;
+
+  const separatorIndex = label.search(/[:#]/);
+  if (separatorIndex === -1 || words.some((word) => TOTAL_WORDS.has(word))) return false;
+  return getLabelWords(label.slice(0, separatorIndex))
+    .slice(1)
+    .every((word) => METADATA_SUFFIX_WORDS.has(word));
+}

@@ -1,0 +1,60 @@
+import { isNumeric, multiplyTokens, type Token } from './createToken';
+import type { InvoiceRow } from './readRow';
+
+/** Which of a row's cells hold the line's amount. */
+export type AmountColumn = 'last' | 'beforeLast' | 'quantityTimesPrice';
+
+export type RowAmount = {
+  /** Absent when the cell is not a valid amount. */
+  amountCents?: number;
+  /** The number may not be money at all: `exam 65`, but also `Suite 200`. */
+  isPlainNumber: boolean;
+  isUncertain: boolean;
+};
+
+const MULTIPLICATION_SIGN = /^[x×@]$/i;
+const POSTAL_CODE = /^\d{5}$/;
+const UNIT_PRICE_SUFFIX = /^(?:ea\.?|each)$/i;
+
+/** Returns the amount of `row`, or `undefined` when it has no number. */
+export function selectAmount(row: InvoiceRow, amountColumn: AmountColumn): RowAmount | undefined {
+  const { cells } = row;
+  const amountCells = getAmountCells(cells);
+  let cell = amountCells[amountCells.length - 1];
+  if (cell === undefined) return undefined;
+
+  if (amountColumn === 'beforeLast') {
+    // A statement prints 0.00 in the charge or payment column that a row does not use.
+    const earlierCells = amountCells.slice(0, -1).reverse();
+    cell = earlierCells.find(({ amountCents }) => amountCents !== 0) ?? earlierCells[0] ?? cell;
+  }
+
+  const cellIndex = cells.indexOf(cell);
+  const quantityCell = cells.slice(0, cellIndex).filter(isNumeric).pop();
+  const isUnitPrice =
+    amountColumn === 'quantityTimesPrice' ||
+    MULTIPLICATION_SIGN.test(cells[cellIndex - 1]?.text ?? '') ||
+    UNIT_PRICE_SUFFIX.test(cells[cellIndex + 1]?.text ?? '');
+  const isProduct = isUnitPrice && quantityCell !== undefined && !quantityCell.hasCurrency;
+
+  return {
+    amountCents: isProduct ? multiplyTokens(quantityCell, cell) : cell.amountCents,
+    isPlainNumber: cell.kind === 'number' || (row.isAmountEmbedded && !cell.hasCurrency),
+    isUncertain:
+      isUnitPrice ||
+      row.isAmountEmbedded ||
+      cell.isAmbiguous === true ||
+      POSTAL_CODE.test(cell.text),
+  };
+}
+
+/** Returns the cells that look most like money. */
+function getAmountCells(cells: Token[]): Token[] {
+  const moneyCells = cells.filter((cell) => cell.kind === 'money');
+  if (moneyCells.length === 0) return cells.filter(isNumeric);
+  // An unreadable cell may have lost its currency sign, and must not give way to a unit price.
+  const hasCurrency = moneyCells.some((cell) => cell.hasCurrency);
+  return hasCurrency
+    ? moneyCells.filter((cell) => cell.hasCurrency || cell.amountCents === undefined)
+    : moneyCells;
+}

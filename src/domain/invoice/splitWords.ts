@@ -1,0 +1,46 @@
+export type Word = {
+  text: string;
+  /** A tab or a column gap precedes the word. */
+  isCellStart: boolean;
+};
+
+const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6}\\.?';
+const DAY = '\\d{1,2}(?:st|nd|rd|th)?';
+const GAP = ' {1,3}';
+const DATE_OR_TIME_WITH_SPACES = new RegExp(
+  `\\b(?:${DAY}${GAP}${MONTH},?${GAP}(?:20)?\\d\\d|${MONTH}${GAP}${DAY},?${GAP}20\\d\\d|\\d:\\d\\d${GAP}[ap]m|\\d\\d:\\d\\d${GAP}[ap]m)(?![\\d.,]?\\d)`,
+  'gi',
+);
+/** `exam:65`, `exam$65` and `exam-65.00`. */
+const UNSPACED_AMOUNT = /([a-z)]{3})(?:[:=](?=[$£€]?\d)|-?(?=[$£€]\d)|-(?=\d{1,7}[.,]\d\d$))/gi;
+/** Text recognition often puts a space beside the decimal point. */
+const SPLIT_DECIMALS = /(\d)(?:\. | \.)(\d\d)$/;
+const NO_CHARGE = /\b(?:n\/c|no {1,3}charge)$/i;
+
+/** Returns the width of an ordinary space in `rows`: the smallest gap between two letters. */
+export function measureWordSpacing(rows: string[]): number {
+  const text = rows.join('\n');
+  if (/[a-z] [a-z]/i.test(text)) return 1;
+  return /[a-z] {2}[a-z]/i.test(text) ? 2 : 1;
+}
+
+/** Splits `row` at white space. A date or time stays one word. */
+export function splitWords(row: string, wordSpacing: number): Word[] {
+  const parts = row
+    .replace(DATE_OR_TIME_WITH_SPACES, (match) => match.replace(/ +/g, '\u00a0'))
+    .replace(UNSPACED_AMOUNT, '$1 ')
+    .replace(SPLIT_DECIMALS, '$1.$2')
+    .replace(NO_CHARGE, '0.00')
+    .split(/([ \t]+)/);
+  const hasTabs = row.includes('\t');
+
+  // The capturing split alternates words and gaps.
+  const words: Word[] = [];
+  for (let index = 0; index < parts.length; index += 2) {
+    const gap = parts[index - 1];
+    const isCellStart =
+      gap === undefined || (hasTabs ? gap.includes('\t') : gap.length > wordSpacing);
+    words.push({ text: parts[index] ?? '', isCellStart });
+  }
+  return words;
+}
