@@ -47,6 +47,15 @@ describe('a commit', () => {
     expect(listFileNames(context)).toEqual(['invoice.jpg', 'letter.pdf', 'unsaved.jpg']);
   });
 
+  it('deletes the files of a removed record that a snapshot names', async () => {
+    const context = createContext();
+    await takeSnapshot(context);
+
+    deleteClaim(context, 'claim-1');
+
+    expect(listFileNames(context)).toEqual(['photo.jpg', 'unsaved.jpg']);
+  });
+
   it('succeeds when a file cannot be deleted', () => {
     const context = createContext();
     jest.spyOn(context.services.fileStore, 'deleteFile').mockImplementation(() => {

@@ -5,7 +5,7 @@ import type { CommandContext } from '../commandContext';
 import { loadStatusAtom } from '../load/loadStatusAtom';
 import { collectionsAtom } from '../records/recordAtoms';
 
-/** Deletes the files that `previousCollections` named and that are now unused. */
+/** Deletes the files that `previousCollections` named and that no record names now. */
 export function deleteDroppedAttachments(
   context: CommandContext,
   previousCollections: Collections,
@@ -14,31 +14,34 @@ export function deleteDroppedAttachments(
   if (pets === previousCollections.pets && evidenceItems === previousCollections.evidenceItems) {
     return;
   }
-  deleteIfUnused(context, () => Array.from(listAttachmentUris(previousCollections)));
+  const previousUris = Array.from(listAttachmentUris(previousCollections));
+  deleteAttachments(context, () => filterUnnamedUris(context, previousUris));
 }
 
 /**
- * Deletes every unused file, such as one that an interrupted command left. Call it once after the
- * first render: later, an open form can hold a file whose record is not saved yet.
+ * Deletes every file that neither a record nor a snapshot names, such as one that an interrupted
+ * command left. Call it once after the first render: later, an open form can hold a file whose
+ * record is not saved yet.
  */
 export function deleteUnusedAttachments(context: CommandContext): void {
   if (context.store.get(loadStatusAtom) !== 'ready') return;
-  deleteIfUnused(context, () => context.services.fileStore.listFileNames('attachments'));
+  const { fileStore } = context.services;
+  deleteAttachments(context, () => {
+    const uris = filterUnnamedUris(context, fileStore.listFileNames('attachments'));
+    const snapshotUris = new Set(filterUrisNamedBySnapshots(fileStore, uris));
+    return uris.filter((uri) => !snapshotUris.has(uri));
+  });
 }
 
-/** A file is unused when neither a record nor a snapshot names it. */
-function deleteIfUnused(
-  { store, services }: CommandContext,
-  listCandidateUris: () => string[],
-): void {
+function filterUnnamedUris({ store }: CommandContext, uris: string[]): string[] {
+  const recordUris = listAttachmentUris(store.get(collectionsAtom));
+  return uris.filter((uri) => !recordUris.has(uri));
+}
+
+function deleteAttachments({ services }: CommandContext, listUris: () => string[]): void {
   const { fileStore, logger } = services;
   try {
-    const recordUris = listAttachmentUris(store.get(collectionsAtom));
-    const uris = listCandidateUris().filter((uri) => !recordUris.has(uri));
-    const snapshotUris = new Set(filterUrisNamedBySnapshots(fileStore, uris));
-    for (const uri of uris) {
-      if (!snapshotUris.has(uri)) fileStore.deleteFile(fileStore.getFileUri('attachments', uri));
-    }
+    for (const uri of listUris()) fileStore.deleteFile(fileStore.getFileUri('attachments', uri));
   } catch (error) {
     // The records are already consistent, and the next launch deletes the remaining files.
     logger.logError('attachments.deletionFailed', error);
