@@ -1,0 +1,18 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../theme/metrics';
+
+/** Buttons that share a row and wrap to full width when their labels do not fit. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  cell: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
+});

@@ -1,0 +1,98 @@
+import { type ReactElement, useRef } from 'react';
+import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
+
+import { RADIUS, SPACING } from '../theme/metrics';
+import { useTheme } from '../theme/useTheme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export type Option<Value extends string> = { value: Value; label: string; description?: string };
+
+type SegmentedControlProps<Value extends string> = {
+  label: string;
+  options: readonly Option<Value>[];
+  value: string;
+  onChange: (value: Value) => void;
+  /** When the options do not fit, tabs scroll and radio buttons wrap. */
+  role?: 'tab' | 'radio';
+};
+
+const SCROLL_MARGIN = 48;
+
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  role = 'radio',
+}: SegmentedControlProps<Value>): ReactElement {
+  const { colors } = useTheme();
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  function scrollToSegment(event: LayoutChangeEvent): void {
+    scrollViewRef.current?.scrollTo({
+      x: Math.max(0, event.nativeEvent.layout.x - SCROLL_MARGIN),
+      animated: false,
+    });
+  }
+
+  const segments = options.map((option) => {
+    const isSelected = option.value === value;
+    return (
+      <Touchable
+        key={option.value}
+        role={role}
+        aria-label={option.label}
+        {...(role === 'tab' ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected })}
+        onPress={() => onChange(option.value)}
+        onLayout={isSelected ? scrollToSegment : undefined}
+        style={styles.segment}
+      >
+        <View style={[styles.thumb, isSelected && { backgroundColor: colors.raisedSurface }]}>
+          <Text
+            variant={isSelected ? 'secondaryStrong' : 'secondary'}
+            color={isSelected ? 'text' : 'secondaryText'}
+            align="center"
+          >
+            {option.label}
+          </Text>
+        </View>
+      </Touchable>
+    );
+  });
+
+  const trackStyle = [styles.track, { backgroundColor: colors.muted }];
+  if (role === 'radio') {
+    return (
+      <View role="radiogroup" aria-label={label} style={[trackStyle, styles.wrappingContent]}>
+        {segments}
+      </View>
+    );
+  }
+  return (
+    <View role="tablist" aria-label={label} style={trackStyle}>
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.scrollContent}
+      >
+        {segments}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { borderRadius: RADIUS.tile + 2, paddingHorizontal: 3, overflow: 'hidden' },
+  wrappingContent: { flexDirection: 'row', flexWrap: 'wrap' },
+  scrollContent: { flexGrow: 1 },
+  segment: { flexGrow: 1, maxWidth: '100%', paddingVertical: 3 },
+  thumb: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: 7,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.tile - 1,
+  },
+});

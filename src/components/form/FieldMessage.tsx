@@ -1,0 +1,43 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../theme/metrics';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+
+/** The line under a field: its error when it has one, otherwise its hint. */
+export function FieldMessage({
+  error,
+  hint,
+}: {
+  error?: string;
+  hint?: string;
+}): ReactElement | null {
+  useAnnouncement(error);
+  const message = error ?? hint;
+  if (message === undefined) return null;
+  return (
+    <View style={styles.message}>
+      {error !== undefined && (
+        <View style={styles.icon}>
+          <Icon icon={TriangleAlert} color="danger" size={16} />
+        </View>
+      )}
+      <Text
+        variant="secondary"
+        color={error === undefined ? 'secondaryText' : 'danger'}
+        style={styles.text}
+      >
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { flexDirection: 'row', gap: 6, paddingHorizontal: SPACING.xs, paddingTop: 6 },
+  icon: { paddingTop: 2 },
+  text: { flex: 1 },
+});
