@@ -14,6 +14,7 @@ function createPhoneProject(platform) {
     displayName: platform,
     haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
     roots: ['<rootDir>/src', '<rootDir>/test'],
+    setupFilesAfterEnv: ['<rootDir>/test/setUpPhoneTests.js'],
     testMatch: ['**/*.test.tsx', '<rootDir>/src/native/**/*.test.ts'],
     transform: { '\\.(m?js|tsx?)$': ['babel-jest', { caller: { name: 'metro', platform } }] },
     transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGE_PATTERN})/)`],

@@ -4,11 +4,14 @@ import type { UserEventType } from '../domain/records/timelineEvent';
 
 export type ClaimTab = 'lines' | 'math' | 'timeline' | 'evidence' | 'packet';
 
+/** `difference` selects the claims with an open difference. */
+export type ClaimFilter = 'all' | 'difference' | ClaimStatus;
+
 /** Each route's parameters, which are also the props of its screen. */
 export type RouteParameters = {
   home: undefined;
   search: undefined;
-  petDetail: { petId: string };
+  petDetail: { petId: string; initialFilter?: ClaimFilter };
   petEditor: { petId?: string };
   policyEditor: { petId: string; policyId?: string };
   policyYear: { policyId: string };

@@ -1,0 +1,50 @@
+import { useAtomValue, useStore } from 'jotai/react';
+import { atom } from 'jotai/vanilla';
+import { useCallback, useContext, useEffect } from 'react';
+
+import { useServices } from '../services/ServicesContext';
+import { closeEntriesAtom } from './routeStack';
+import { RouteKeyContext } from './useNavigation';
+
+type DismissGuard = { routeKey: string | undefined; hasUnsavedChanges: () => boolean };
+
+// The set is mutated in place, because registering a guard must not render anything.
+const dismissGuardsAtom = atom(() => new Set<DismissGuard>());
+
+/** Makes Cancel, back and swipe ask before they leave the caller's route with unsaved changes. */
+export function useDismissGuard(hasUnsavedChanges: () => boolean): void {
+  const guards = useAtomValue(dismissGuardsAtom);
+  const routeKey = useContext(RouteKeyContext);
+  useEffect(() => {
+    const guard = { routeKey, hasUnsavedChanges };
+    guards.add(guard);
+    return () => {
+      guards.delete(guard);
+    };
+  }, [guards, routeKey, hasUnsavedChanges]);
+}
+
+/** Returns the function that closes the entry with `routeKey`, after a confirmation when it is guarded. */
+export function useGuardedDismiss(): (routeKey: string) => Promise<void> {
+  const store = useStore();
+  const { dialogs } = useServices();
+  return useCallback(
+    async (routeKey) => {
+      const needsConfirmation = [...store.get(dismissGuardsAtom)].some(
+        (guard) => guard.routeKey === routeKey && guard.hasUnsavedChanges(),
+      );
+      if (needsConfirmation) {
+        const isConfirmed = await dialogs.requestConfirmation({
+          title: 'Discard your changes?',
+          message: 'What you entered here has not been saved.',
+          confirmLabel: 'Discard',
+          cancelLabel: 'Keep editing',
+          isDestructive: true,
+        });
+        if (!isConfirmed) return;
+      }
+      store.set(closeEntriesAtom, (entry) => entry.key === routeKey);
+    },
+    [store, dialogs],
+  );
+}

@@ -1,0 +1,125 @@
+import { useAtomValue } from 'jotai/react';
+import History from 'lucide-react-native/icons/history';
+import Plus from 'lucide-react-native/icons/plus';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '../../components/Button';
+import { CardList } from '../../components/CardList';
+import { Chip } from '../../components/Chip';
+import { ChipRow } from '../../components/ChipRow';
+import { EmptyState } from '../../components/EmptyState';
+import { ListRow } from '../../components/ListRow';
+import { ListScreen } from '../../components/ListScreen';
+import { SectionHeader } from '../../components/SectionHeader';
+import type { RouteParameters } from '../../navigation/routes';
+import { useNavigation } from '../../navigation/useNavigation';
+import { petSummariesAtom } from '../../state/home/petSummariesAtom';
+import { createAtomFamily } from '../../state/records/createAtomFamily';
+import { petAtom, petClaimsAtom, petPoliciesAtom } from '../../state/records/recordAtoms';
+import { useOpenEditor } from '../common/useOpenEditor';
+import { ClaimRow } from './ClaimRow';
+import { groupClaimsByFilter } from './groupClaimsByFilter';
+import { PetHeader } from './PetHeader';
+import { PolicyCard } from './PolicyCard';
+
+const claimGroupsAtom = createAtomFamily((get, petId) => {
+  const summary = get(petSummariesAtom).find(({ pet }) => pet.id === petId);
+  const differenceClaimIds = new Set(summary?.openDifferences.flatMap(({ claimIds }) => claimIds));
+  return groupClaimsByFilter(get(petClaimsAtom(petId)), differenceClaimIds);
+});
+
+export function PetDetailScreen({
+  petId,
+  initialFilter = 'all',
+}: RouteParameters['petDetail']): ReactElement | null {
+  const navigation = useNavigation();
+  const { openNewPolicy } = useOpenEditor();
+  const pet = useAtomValue(petAtom(petId));
+  const policies = useAtomValue(petPoliciesAtom(petId));
+  const groups = useAtomValue(claimGroupsAtom(petId));
+  const [filter, setFilter] = useState(initialFilter);
+  if (pet === undefined) return null;
+
+  // A filter whose last claim has changed status falls back to all claims.
+  const selectedGroup = groups.find((group) => group.filter === filter) ?? groups[0];
+  const hasPolicy = policies.length > 0;
+
+  return (
+    <ListScreen
+      items={selectedGroup?.claims ?? []}
+      getItemKey={(claim) => claim.id}
+      renderItem={(claim) => <ClaimRow claimId={claim.id} />}
+      header={
+        <>
+          <PetHeader pet={pet} />
+          {policies.map((policy) => (
+            <PolicyCard key={policy.id} policy={policy} />
+          ))}
+          {selectedGroup && <SectionHeader title="Claims" />}
+        </>
+      }
+      stickyHeader={
+        selectedGroup && (
+          <ChipRow isScrollable>
+            {groups.map((group) => (
+              <Chip
+                key={group.filter}
+                label={`${group.label} ${group.claims.length}`}
+                isSelected={group === selectedGroup}
+                onPress={() => setFilter(group.filter)}
+              />
+            ))}
+          </ChipRow>
+        )
+      }
+      afterItems={
+        hasPolicy ? (
+          <>
+            {!selectedGroup && (
+              <EmptyState
+                icon={ReceiptText}
+                title="No claims yet"
+                message="Start one from a vet invoice, even before you send it."
+              />
+            )}
+            <CardList>
+              {selectedGroup && (
+                <ListRow
+                  icon={History}
+                  tone="neutral"
+                  title="Discrepancy history"
+                  onPress={() => navigation.openRoute({ name: 'discrepancyHistory', petId })}
+                />
+              )}
+              <ListRow
+                icon={Plus}
+                tone="neutral"
+                title="Add another policy"
+                onPress={() => openNewPolicy(petId)}
+              />
+            </CardList>
+          </>
+        ) : (
+          <EmptyState
+            icon={ShieldCheck}
+            title="Add the policy"
+            message="Its deductible and rate are all the math needs."
+          />
+        )
+      }
+      footer={
+        hasPolicy ? (
+          <Button
+            icon={Plus}
+            label="New claim"
+            onPress={() => navigation.openRoute({ name: 'claimEditor', petId })}
+          />
+        ) : (
+          <Button icon={Plus} label="Add policy" onPress={() => openNewPolicy(petId)} />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import { render } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { App } from '../src/App';
+import { NativeStackHost } from '../src/native/NativeStackHost';
+import { createFakeServices, type FakeServices } from './fakes/createFakeServices';
+import { FakeDateTimePicker } from './fakes/FakeDateTimePicker';
+import { type SeedOptions, seedRecords } from './seedRecords';
+import { flushUpdates } from './userActions';
+
+type RenderOptions = SeedOptions & {
+  /** Pass these to configure a fake before launch, or to launch again on the same storage. */
+  services?: FakeServices;
+  fontScale?: number;
+};
+
+const PHONE_METRICS = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 47, right: 0, bottom: 34, left: 0 },
+};
+
+/** Launches the real app on fake services. */
+export async function renderApp({
+  services = createFakeServices(Platform.OS),
+  fontScale = 1,
+  ...seedOptions
+}: RenderOptions = {}) {
+  seedRecords(services, seedOptions);
+  if (seedOptions.isPro) services.purchaseService.ownership = 'owned';
+  const appServices = {
+    ...services,
+    textScale: { useFontScale: () => fontScale },
+    DateTimePicker: FakeDateTimePicker,
+    StackHost: NativeStackHost,
+  };
+  const { unmount } = render(
+    <SafeAreaProvider initialMetrics={PHONE_METRICS}>
+      <App services={appServices} />
+    </SafeAreaProvider>,
+  );
+  await flushUpdates();
+  return { services, unmount };
+}
