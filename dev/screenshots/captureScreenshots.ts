@@ -1,0 +1,72 @@
+import { mkdir, mkdtemp, readdir, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+
+import { build, preview } from 'vite';
+
+import { launchChromium } from '../../scripts/chromium/launchChromium';
+import { type Capture, captureScene } from './captureScene';
+import type { Scene } from './scene';
+import { VARIANTS } from './variants';
+import { writeContactSheets } from './writeContactSheets';
+
+const { values: options } = parseArgs({
+  options: {
+    only: { type: 'string', default: '' },
+    variants: { type: 'string', default: VARIANTS.map(({ name }) => name).join(',') },
+    'full-length': { type: 'boolean', default: false },
+    output: { type: 'string', default: 'build/screenshots' },
+  },
+});
+
+async function loadScenes(): Promise<Scene[]> {
+  const scenesDirectory = path.join(__dirname, 'scenes');
+  const allScenes: Scene[] = [];
+  for (const fileName of await readdir(scenesDirectory)) {
+    const { scenes }: { scenes: Scene[] } = await import(path.join(scenesDirectory, fileName));
+    allScenes.push(...scenes);
+  }
+  return allScenes.filter(({ name }) => new RegExp(options.only).test(name));
+}
+
+async function captureScreenshots(): Promise<void> {
+  const variants = VARIANTS.filter(({ name }) => options.variants.split(',').includes(name));
+  const viteConfig = {
+    configFile: path.join(__dirname, '../vite.config.mts'),
+    logLevel: 'error',
+    build: { outDir: await mkdtemp(path.join(tmpdir(), 'preview-')), minify: false },
+    preview: { port: 0 },
+  } as const;
+  await build(viteConfig);
+  const server = await preview(viteConfig);
+  const baseUrl = server.resolvedUrls?.local[0] ?? '';
+  const browser = await launchChromium();
+  await mkdir(options.output, { recursive: true });
+
+  const allCaptures: Capture[] = [];
+  let problemCount = 0;
+  for (const scene of await loadScenes()) {
+    const { captures, problems } = await captureScene(browser, scene, {
+      baseUrl,
+      variants,
+      isFullLength: options['full-length'],
+    });
+    for (const { name, png } of captures)
+      await writeFile(path.join(options.output, `${name}.png`), png);
+    for (const problem of problems) console.error(problem);
+    allCaptures.push(...captures);
+    problemCount += problems.length;
+  }
+
+  const sheetPaths = await writeContactSheets(browser, allCaptures, options.output);
+  console.log(
+    `${allCaptures.length} screenshots, ${problemCount} problems. Contact sheets: ${sheetPaths.join(' ')}`,
+  );
+  await browser.close();
+  await server.close();
+  await rm(viteConfig.build.outDir, { recursive: true });
+  process.exitCode = problemCount === 0 ? 0 : 1;
+}
+
+void captureScreenshots();
