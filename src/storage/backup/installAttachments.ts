@@ -1,6 +1,6 @@
 import type { Collections } from '../../domain/records/collections';
-import type { FileStore } from '../../services/fileStore';
-import { type TaskOptions, throwIfCancelled } from './progressTracker';
+import { hasEqualContent } from './hasEqualContent';
+import { type TaskOptions, throwIfCancelled, yieldToEventLoop } from './progressTracker';
 import { renameAttachments } from './renameAttachments';
 import type { StagedBackup } from './stagedBackup';
 import { discardFiles, type FileServices } from './temporaryFiles';
@@ -11,16 +11,6 @@ export type InstalledAttachments = {
   /** The files that were added. The caller deletes them if `collections` is not committed. */
   addedFileUris: string[];
 };
-
-// Base64 is encoded natively and strings compare natively, where a byte loop would be interpreted.
-async function hasEqualContent(
-  fileStore: FileStore,
-  firstUri: string,
-  secondUri: string,
-): Promise<boolean> {
-  if (fileStore.getSizeBytes(firstUri) !== fileStore.getSizeBytes(secondUri)) return false;
-  return (await fileStore.readBase64(firstUri)) === (await fileStore.readBase64(secondUri));
-}
 
 /**
  * Moves the staged files into the attachments directory without overwriting any. An equal file of
@@ -38,7 +28,8 @@ export async function installAttachments(
   async function installAttachment(attachmentUri: string, temporaryUri: string): Promise<void> {
     let fileUri = fileStore.getFileUri('attachments', attachmentUri);
     if (fileStore.getSizeBytes(fileUri) !== undefined) {
-      if (await hasEqualContent(fileStore, fileUri, temporaryUri)) return;
+      await yieldToEventLoop(options);
+      if (hasEqualContent(fileStore, fileUri, temporaryUri)) return;
       const newUri = idGenerator.createId() + attachmentUri.slice(attachmentUri.lastIndexOf('.'));
       newUris.set(attachmentUri, newUri);
       fileUri = fileStore.getFileUri('attachments', newUri);

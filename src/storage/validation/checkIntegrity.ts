@@ -1,4 +1,5 @@
 import { MAX_LINES_PER_CLAIM } from '../../domain/inputLimits';
+import { isWithinPolicyDates } from '../../domain/policies/policyDates';
 import type { Claim } from '../../domain/records/claim';
 import type { CollectionName, Collections } from '../../domain/records/collections';
 import type { InvoiceLine } from '../../domain/records/invoiceLine';
@@ -48,8 +49,8 @@ function findPolicyProblem({ startDate, endDate, termChanges }: Policy): string 
   return undefined;
 }
 
-function findClaimProblem(claim: Claim, { startDate, endDate }: Policy): string | undefined {
-  if (claim.treatmentDate < startDate || (endDate !== undefined && claim.treatmentDate > endDate)) {
+function findClaimProblem(claim: Claim, policy: Policy): string | undefined {
+  if (!isWithinPolicyDates(policy, claim.treatmentDate)) {
     return 'has a treatment date outside the dates of its policy';
   }
   if (claim.status !== 'draft' && claim.submittedDate === undefined) {
