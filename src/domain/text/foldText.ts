@@ -1,4 +1,4 @@
-const NON_ASCII = /[^ -~\s]/;
+const NON_ASCII = /[\u0080-\uffff]/;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 /** Letters and punctuation that Unicode decomposition leaves unchanged. */
 const REPLACEMENTS: Record<string, string> = {
