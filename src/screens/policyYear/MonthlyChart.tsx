@@ -23,7 +23,8 @@ function formatMonth({ monthStartDate }: MonthlyPayment): string {
 export function MonthlyChart({ monthlyPayments, currency }: MonthlyChartProps): ReactElement {
   const { formatMoney } = useFormatter();
   // The month initials cannot grow with large text, so the list starts open there.
-  const [isListVisible, setIsListVisible] = useState(useIsStackedLayout());
+  const isStacked = useIsStackedLayout();
+  const [isListVisible = isStacked, setIsListVisible] = useState<boolean>();
   const paidMonths = monthlyPayments.filter((month) => month.paidCents > 0);
   const spokenAmounts = paidMonths
     .map((month) => `${formatMonth(month)}, ${formatMoney(month.paidCents, currency)}`)

@@ -21,7 +21,7 @@ export function UpgradeScreen({ proFeature }: RouteParameters['upgrade']): React
   const isStacked = useIsStackedLayout();
   const isPro = useAtomValue(isProAtom);
   const { isLoading, localizedPrice, reloadPrice } = useProPrice();
-  const { runningActionName, lastStatus, runAction } = usePurchaseAction();
+  const { runningActionName, lastStatus, runAction, clearStatus } = usePurchaseAction();
   const isStoreUnavailable = !isLoading && localizedPrice === undefined;
 
   // Watching the entitlement also covers a pending purchase that completes while this is open.
@@ -29,8 +29,13 @@ export function UpgradeScreen({ proFeature }: RouteParameters['upgrade']): React
     if (isPro) closeRoute();
   }, [isPro, closeRoute]);
 
+  function retryStore(): void {
+    clearStatus();
+    reloadPrice();
+  }
+
   const mainButton = isStoreUnavailable ? (
-    <Button variant="secondary" label="Try again" onPress={reloadPrice} />
+    <Button variant="secondary" label="Try again" onPress={retryStore} />
   ) : (
     <Button
       label={isLoading ? 'Getting the price' : `Buy Pro for ${localizedPrice}`}

@@ -13,6 +13,7 @@ type PurchaseAction = {
   runningActionName: ActionName | undefined;
   lastStatus: PurchaseStatus | undefined;
   runAction: (actionName: ActionName) => Promise<void>;
+  clearStatus: () => void;
 };
 
 /** Runs one purchase or restore at a time, and shows its success or error as a toast. */
@@ -42,5 +43,5 @@ export function usePurchaseAction(): PurchaseAction {
     }
   }
 
-  return { runningActionName, lastStatus, runAction };
+  return { runningActionName, lastStatus, runAction, clearStatus: () => setLastStatus(undefined) };
 }

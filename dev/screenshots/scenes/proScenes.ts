@@ -1,0 +1,89 @@
+import type { PreviewPage } from '../PreviewPage';
+import type { Scene } from '../scene';
+
+const FREE = 'sample=free';
+const PRO = 'sample=household&pro';
+
+async function pressControls(app: PreviewPage, ...names: (string | RegExp)[]): Promise<void> {
+  for (const name of names) await app.pressControl(name);
+}
+
+function createUpgradeScene(
+  state: string,
+  query: string,
+  ...controlNames: (string | RegExp)[]
+): Scene {
+  return {
+    name: `upgrade-${state}`,
+    query,
+    prepare: (app) => pressControls(app, 'Add pet', ...controlNames),
+  };
+}
+
+function createSettingsScene(name: string, query: string, ...controlNames: string[]): Scene {
+  return { name, query, prepare: (app) => pressControls(app, 'Settings', ...controlNames) };
+}
+
+function createPolicyYearScene(
+  state: string,
+  query: string,
+  petName: string,
+  ...controlNames: string[]
+): Scene {
+  return {
+    name: `policyYear-${state}`,
+    query,
+    prepare: async (app) => {
+      await app.openPet(petName);
+      await pressControls(app, /^Policy year/, ...controlNames);
+    },
+  };
+}
+
+async function submitContactForm(app: PreviewPage): Promise<void> {
+  await pressControls(app, 'Settings', 'Contact us');
+  await app.typeText('Your email', 'owner@example.com');
+  await app.typeText('Subject', 'Two conditions on one invoice');
+  await app.typeText(
+    'Message',
+    'One visit covered an ear infection and a limp. How do I split it?',
+  );
+  await app.pressControl('Send message');
+}
+
+export const scenes: Scene[] = [
+  createUpgradeScene('ready', FREE),
+  createUpgradeScene('loading', `${FREE}&fail=storeTimeout`),
+  createUpgradeScene('unavailable', `${FREE}&fail=store`),
+  createUpgradeScene('pending', `${FREE}&fail=purchasePending`, /^Buy Pro/),
+  createUpgradeScene('cancelled', `${FREE}&fail=purchaseCancelled`, /^Buy Pro/),
+  createUpgradeScene('error', `${FREE}&fail=purchase`, /^Buy Pro/),
+  createUpgradeScene('success', FREE, /^Buy Pro/),
+
+  createPolicyYearScene('filled', PRO, 'Biscuit'),
+  createPolicyYearScene('amounts', PRO, 'Biscuit', 'Show amounts'),
+  createPolicyYearScene('conditions', PRO, 'Juniper'),
+  createPolicyYearScene('previous', PRO, 'Juniper', 'Previous policy year'),
+  createPolicyYearScene('long', 'sample=longText&pro', 'Sir Bartholomew'),
+  createPolicyYearScene('locked', FREE, 'Biscuit'),
+
+  createSettingsScene('settings-free', FREE),
+  createSettingsScene('settings-pro', PRO),
+  createSettingsScene('settings-restoring', `${FREE}&fail=storeTimeout`, 'Restore purchase'),
+  createSettingsScene('settings-notOwned', FREE, 'Restore purchase'),
+  createSettingsScene('legalDocument-privacy', FREE, 'Privacy policy'),
+  createSettingsScene('legalDocument-terms', FREE, 'Terms of use'),
+  createSettingsScene('contact-empty', FREE, 'Contact us'),
+  createSettingsScene('contact-invalid', FREE, 'Contact us', 'Send message'),
+  { name: 'contact-error', query: `${FREE}&fail=mail`, prepare: submitContactForm },
+  {
+    name: 'contact-sending',
+    query: FREE,
+    prepare: async (app) => {
+      await app.page.evaluate(() => {
+        window.preview.services.mailer.sendSupportMessage = () => new Promise(() => undefined);
+      });
+      await submitContactForm(app);
+    },
+  },
+];
