@@ -23,7 +23,7 @@ export function isSameDeductibleScope(
   );
 }
 
-/** Returns the claims before `claim` that used some of its deductible, in calculation order. */
+/** Returns the claims before `claim` that used or overrode its deductible, in calculation order. */
 export function listEarlierDeductibleUses(
   policy: Policy,
   reconciliations: ReadonlyMap<string, Reconciliation>,
@@ -31,7 +31,8 @@ export function listEarlierDeductibleUses(
 ): Reconciliation[] {
   return [...reconciliations.values()].filter(
     (other) =>
-      other.deductibleAppliedCents > 0 &&
+      (other.deductibleAppliedCents > 0 ||
+        other.claim.deductibleRemainingOverrideCents !== undefined) &&
       compareClaims(other.claim, claim) < 0 &&
       isSameDeductibleScope(policy, other.claim, claim),
   );

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '../../components/Button';
+import { DateField } from '../../components/form/DateField';
+import { FormScreen } from '../../components/form/FormScreen';
+import { TextField } from '../../components/form/TextField';
+import {
+  createNoteSchema,
+  optionalDateSchema,
+  optionalLabelSchema,
+} from '../../domain/input/textSchemas';
+import { z } from '../../domain/zod';
+import type { RouteParameters } from '../../navigation/routes';
+import { useNavigation } from '../../navigation/useNavigation';
+import { logCall } from '../../state/timeline/logCall';
+import { useCommandContext } from '../common/useCommandContext';
+import { useCommandFeedback } from '../common/useCommandFeedback';
+import { useEditorForm } from '../common/useEditorForm';
+import { useRecordId } from '../common/useRecordId';
+import { FollowUpChips } from './FollowUpChips';
+
+const callLogSchema = z.object({
+  summary: createNoteSchema('Enter what was said'),
+  contactRef: optionalLabelSchema,
+  followUpDate: optionalDateSchema,
+});
+
+export function CallLogScreen({ claimId }: RouteParameters['callLog']): ReactElement {
+  const context = useCommandContext();
+  const navigation = useNavigation();
+  const { reportSuccess, reportFormFailure } = useCommandFeedback();
+  const callEventId = useRecordId();
+  const followUpEventId = useRecordId();
+  const form = useEditorForm(callLogSchema, { summary: '', contactRef: '', followUpDate: '' });
+
+  const saveCall = form.handleSubmit((values) => {
+    const result = logCall(context, { ...values, claimId, callEventId, followUpEventId });
+    if (!result.ok) return reportFormFailure(result, form);
+    reportSuccess('Call added to the timeline');
+    navigation.closeRoute();
+  });
+
+  return (
+    <FormScreen form={form} footer={<Button label="Save call" onPress={saveCall} />}>
+      <TextField form={form} name="summary" label="What was said" multiline autoFocus />
+      <TextField
+        form={form}
+        name="contactRef"
+        label="Name or reference"
+        hint="Who you spoke to, or the number they gave you."
+        autoCorrect={false}
+      />
+      <DateField form={form} name="followUpDate" label="Follow up on" isClearable />
+      <FollowUpChips
+        onSelect={(date) => form.setValue('followUpDate', date, { shouldDirty: true })}
+      />
+    </FormScreen>
+  );
+}

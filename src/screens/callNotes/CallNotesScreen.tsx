@@ -1,0 +1,58 @@
+import { useAtomValue } from 'jotai/react';
+import type { ReactElement } from 'react';
+
+import { ListScreen } from '../../components/ListScreen';
+import { SectionHeader } from '../../components/SectionHeader';
+import { Text } from '../../components/Text';
+import { FIGURES_DISCLAIMER } from '../../domain/format/disclaimers';
+import { isDisputedLine } from '../../domain/reconciliation/lineTotals';
+import type { RouteParameters } from '../../navigation/routes';
+import { differenceCausesAtom } from '../../state/reconciliation/explanationAtoms';
+import { claimBundleAtom } from '../../state/records/reconciliationAtoms';
+import { CallActions } from './CallActions';
+import { CallFigures } from './CallFigures';
+import { CallIdentifiers } from './CallIdentifiers';
+import { CallQuestions } from './CallQuestions';
+import { DisputedLineRow } from './DisputedLineRow';
+import { LastContact } from './LastContact';
+
+export function CallNotesScreen({ claimId }: RouteParameters['callNotes']): ReactElement | null {
+  const bundle = useAtomValue(claimBundleAtom(claimId));
+  const causes = useAtomValue(differenceCausesAtom(claimId));
+  if (bundle === undefined) return null;
+
+  const { policy, lines, events, reconciliation } = bundle;
+  const { currency } = policy;
+  const disputedLines = lines.filter(isDisputedLine);
+  return (
+    <ListScreen
+      header={
+        <>
+          <CallIdentifiers bundle={bundle} />
+          <CallQuestions
+            reconciliation={reconciliation}
+            causes={causes}
+            disputedLines={disputedLines}
+            currency={currency}
+          />
+          {lines.length > 0 && (
+            <CallFigures reconciliation={reconciliation} causes={causes} currency={currency} />
+          )}
+          {disputedLines.length > 0 && <SectionHeader title="Lines you question" />}
+        </>
+      }
+      items={disputedLines}
+      getItemKey={(line) => line.id}
+      renderItem={(line) => <DisputedLineRow line={line} currency={currency} />}
+      afterItems={
+        <>
+          <LastContact events={events} />
+          <Text variant="caption" color="secondaryText" align="center">
+            {FIGURES_DISCLAIMER}
+          </Text>
+        </>
+      }
+      footer={<CallActions claimId={claimId} policy={policy} />}
+    />
+  );
+}

@@ -1,0 +1,65 @@
+import { useAtomValue } from 'jotai/react';
+import Calculator from 'lucide-react-native/icons/calculator';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { Text } from '../../../components/Text';
+import { FIGURES_DISCLAIMER } from '../../../domain/format/disclaimers';
+import { useNavigation } from '../../../navigation/useNavigation';
+import { claimBundleAtom } from '../../../state/records/reconciliationAtoms';
+import { ClaimTabLayout } from '../ClaimTabLayout';
+import { BillBreakdownCard } from './BillBreakdownCard';
+import { DifferenceExplanation } from './DifferenceExplanation';
+import { EarlierClaimList } from './EarlierClaimList';
+import { EstimateCards } from './EstimateCards';
+import { MatchCard } from './MatchCard';
+import { MathStepList } from './MathStepList';
+
+export function MathTab({ claimId }: { claimId: string }): ReactElement | null {
+  const bundle = useAtomValue(claimBundleAtom(claimId));
+  const navigation = useNavigation();
+  if (bundle === undefined) return null;
+
+  const { reconciliation, policy, lines, events } = bundle;
+  const figures = { reconciliation, currency: policy.currency };
+  const disclaimer = (
+    <Text variant="caption" color="secondaryText" align="center">
+      {FIGURES_DISCLAIMER}
+    </Text>
+  );
+
+  if (lines.length === 0) {
+    return (
+      <ClaimTabLayout footer={disclaimer}>
+        <EmptyState
+          icon={Calculator}
+          title="Nothing to calculate yet"
+          message="Add the invoice lines to see every step from the bill to the payment."
+        >
+          <Button
+            label="Add line"
+            icon={Plus}
+            onPress={() => navigation.openRoute({ name: 'lineEditor', claimId })}
+          />
+        </EmptyState>
+      </ClaimTabLayout>
+    );
+  }
+
+  return (
+    <ClaimTabLayout footer={disclaimer}>
+      <BillBreakdownCard {...figures} />
+      {reconciliation.isFlagged ? (
+        <DifferenceExplanation {...figures} />
+      ) : (
+        <MatchCard {...figures} />
+      )}
+      {!reconciliation.isFlagged && <EstimateCards {...figures} />}
+      <MathStepList {...figures} events={events} />
+      {reconciliation.isFlagged && <EstimateCards {...figures} />}
+      <EarlierClaimList {...figures} />
+    </ClaimTabLayout>
+  );
+}

@@ -1,0 +1,3 @@
+import type { Reconciliation } from '../../../domain/reconciliation/reconciliation';
+
+export type FigureProps = { reconciliation: Reconciliation; currency: string };
