@@ -82,7 +82,15 @@ function addPaidClaims(writer: SampleWriter): void {
     ],
   );
   writer.changeStatus(158, 'claim-thyroid', { nextStatus: 'submitted' });
-  writer.changeStatus(144, 'claim-thyroid', { nextStatus: 'paid', paidCents: 23_400 });
+  writer.changeStatus(144, 'claim-thyroid', { nextStatus: 'paid', paidCents: 16_650 });
+  // The second payment clears the difference, which leaves a resolved row in the history.
+  writer.addEvent(130, {
+    id: 'event-second-payment',
+    claimId: 'claim-thyroid',
+    type: 'payment',
+    summary: 'The tablets were added after my call.',
+    amountCents: 6750,
+  });
 }
 
 function addAppealedClaim(writer: SampleWriter): void {

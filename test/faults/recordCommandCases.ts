@@ -13,6 +13,7 @@ import { addLines } from '../../src/state/lines/addLines';
 import { coverPendingLines } from '../../src/state/lines/coverPendingLines';
 import { decideLines } from '../../src/state/lines/decideLines';
 import { deleteLines, restoreLines } from '../../src/state/lines/deleteLines';
+import { moveLines } from '../../src/state/lines/moveLines';
 import { saveLine } from '../../src/state/lines/saveLine';
 import { savePacketOptions } from '../../src/state/packet/savePacketOptions';
 import { deletePet } from '../../src/state/pets/deletePet';
@@ -92,6 +93,12 @@ export const RECORD_COMMAND_CASES: CommandCases = {
     getValue(addLines(context, NEW_LINES));
     return () => coverPendingLines(context, 'claim-1');
   },
+  'moveLines to a new claim': (context) => () =>
+    moveLines(context, {
+      ...LINE_SELECTION,
+      targetClaimId: 'claim-3',
+      newClaim: { policyId: 'policy-1', treatmentDate: '2026-10-14', condition: 'Limp' },
+    }),
   deleteLines: (context) => () => deleteLines(context, LINE_SELECTION),
   restoreLines: (context) => {
     const deletedLines = getValue(deleteLines(context, LINE_SELECTION));

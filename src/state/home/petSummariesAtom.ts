@@ -55,8 +55,9 @@ function sumOpenDifferences(dataset: Dataset, policies: Policy[]): OpenDifferenc
   const totalsByCurrency = new Map<string, OpenDifferenceTotal>();
   for (const { id: policyId, currency } of policies) {
     getPolicyReconciliations(dataset, policyId)?.forEach((reconciliation, claimId) => {
-      if (!hasOpenDifference(reconciliation, listChildren(dataset, 'discrepancies', claimId)))
-        return;
+      if (!reconciliation.isFlagged) return;
+      const rows = listChildren(dataset, 'discrepancies', claimId);
+      if (!hasOpenDifference(reconciliation, rows)) return;
       const total = totalsByCurrency.get(currency) ?? {
         currency,
         diffCents: 0,

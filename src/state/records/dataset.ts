@@ -1,10 +1,8 @@
 import type { Reconciliation } from '../../domain/reconciliation/reconciliation';
 import { reconcileClaims } from '../../domain/reconciliation/reconcileClaims';
 import type { Collections, RecordTypes } from '../../domain/records/collections';
-import type { InvoiceLine } from '../../domain/records/invoiceLine';
 import type { Policy } from '../../domain/records/policy';
 import type { PolicyRecords } from '../../domain/records/policyRecords';
-import type { TimelineEvent } from '../../domain/records/timelineEvent';
 import { type ChildIndex, createChildIndex } from './childIndex';
 import { CHILD_COLLECTION_NAMES, type ChildCollectionName, RELATIONS } from './relations';
 
@@ -56,13 +54,14 @@ export function assertParentExists(
 
 export function collectPolicyRecords(indexes: ChildIndexes, policy: Policy): PolicyRecords {
   const claims = indexes.claims.get(policy.id) ?? NO_CHILDREN;
-  const lines: InvoiceLine[] = [];
-  const events: TimelineEvent[] = [];
-  claims.forEach((claim) => {
-    lines.push(...(indexes.invoiceLines.get(claim.id) ?? NO_CHILDREN));
-    events.push(...(indexes.timelineEvents.get(claim.id) ?? NO_CHILDREN));
-  });
+  const lines = concatLists(claims.map(({ id }) => indexes.invoiceLines.get(id) ?? NO_CHILDREN));
+  const events = concatLists(claims.map(({ id }) => indexes.timelineEvents.get(id) ?? NO_CHILDREN));
   return { policy, claims, lines, events };
+}
+
+/** On Hermes, `concat` is several times faster than `flat` or a loop. */
+function concatLists<Item>(lists: Item[][]): Item[] {
+  return new Array<Item>().concat(...lists);
 }
 
 /** Returns the shared list of the children of `parentId`, which the caller must not mutate. */
