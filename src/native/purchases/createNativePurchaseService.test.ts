@@ -83,6 +83,19 @@ describe('restoreOwnership', () => {
     expect(await service.restoreOwnership()).toMatchObject({ status: 'owned' });
     expect(mockIapModule.syncIOS).toHaveBeenCalledTimes(isIos ? 1 : 0);
   });
+
+  it('answers from the device when the sign-in prompt is dismissed', async () => {
+    mockIapModule.syncIOS.mockRejectedValue(Object.assign(new Error(), { code: 'user-cancelled' }));
+
+    expect(await service.restoreOwnership()).toEqual({ status: 'notOwned' });
+  });
+
+  it('rejects when the store cannot be reached', async () => {
+    const nativeMethod = isIos ? mockIapModule.syncIOS : mockIapModule.getAvailableItems;
+    nativeMethod.mockRejectedValue(new Error('No network'));
+
+    await expect(service.restoreOwnership()).rejects.toThrow('No network');
+  });
 });
 
 describe('requestPurchase', () => {

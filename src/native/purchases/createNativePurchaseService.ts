@@ -62,7 +62,12 @@ export function createNativePurchaseService(): PurchaseService {
 
   async function restoreOwnership(): Promise<Ownership> {
     await connectToStore();
-    await restorePurchases();
+    try {
+      await restorePurchases();
+    } catch (error) {
+      // A dismissed sign-in prompt is not a store failure: the device's own purchases still count.
+      if (getErrorCode(error) !== ErrorCode.UserCancelled) throw error;
+    }
     return fetchOwnership();
   }
 

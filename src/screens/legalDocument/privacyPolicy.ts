@@ -9,7 +9,7 @@ export const PRIVACY_POLICY: LegalDocument = {
       paragraphs: [
         'The pets, policies, claims, notes, photos and documents that you add are kept in the app’s private storage, along with your settings and whether you have Pro.',
         'The app also keeps up to two recent copies of your records, to recover from a storage fault, and a short log of technical errors. The log holds none of your entries and is never sent anywhere.',
-        'All of this is left out of your phone’s cloud backup. A direct transfer to a new Android phone can include it.',
+        'All of this is left out of your phone’s cloud backup. A direct transfer from this phone to a new one may include it.',
       ],
     },
     {
@@ -34,7 +34,7 @@ export const PRIVACY_POLICY: LegalDocument = {
     {
       heading: 'Purchases',
       paragraphs: [
-        'The App Store or Google Play handles the payment for Pro, under its own privacy policy. When you open the app, it asks that store whether you own Pro. It sends none of your records, and never sees your payment details.',
+        'Your phone’s app store handles the payment for Pro, under its own privacy policy. When you open the app, it asks that store whether you own Pro. It sends none of your records, and never sees your payment details.',
       ],
     },
     {

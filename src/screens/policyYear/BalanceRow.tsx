@@ -55,6 +55,7 @@ export function BalanceRow({
       </SplitRow>
       <ProgressBar
         label={`${title} used`}
+        color={kind === 'limit' && remainingCents === 0 ? 'chartOverLimit' : 'accent'}
         fraction={remainingCents === 0 ? 1 : usedCents / (usedCents + remainingCents)}
       />
       <Text variant="secondary" color="secondaryText">

@@ -59,7 +59,7 @@ type TermRowProps = { title: string; value: string; basis?: DeductibleBasis };
 
 function TermRow({ title, value, basis }: TermRowProps): ReactElement {
   return (
-    <SplitRow alignItems="flex-start" trailing={<Text color="secondaryText">{value}</Text>}>
+    <SplitRow trailing={<Text variant="secondaryStrong">{value}</Text>}>
       <Text variant="bodyStrong">{title}</Text>
       {basis && (
         <Text variant="secondary" color="secondaryText">
@@ -71,5 +71,5 @@ function TermRow({ title, value, basis }: TermRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.lg },
+  card: { gap: SPACING.lg, marginBottom: SPACING.xs },
 });

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
+import { useIsStackedLayout } from '../../components/hooks/useIsStackedLayout';
 import { Text } from '../../components/Text';
 import { joinDetails } from '../../domain/format/joinDetails';
 import type { Policy } from '../../domain/records/policy';
@@ -20,6 +21,7 @@ export function PolicyPicker({
   selectedPolicy,
   onChange,
 }: PolicyPickerProps): ReactElement {
+  const isStacked = useIsStackedLayout();
   const pets = useAtomValue(petsAtom);
   const policies = useAtomValue(policiesAtom);
 
@@ -35,7 +37,7 @@ export function PolicyPicker({
 
   if (policies.length === 1) {
     return (
-      <Text variant="secondary" color="secondaryText" align="center">
+      <Text variant="secondary" color="secondaryText" align="center" numberOfLines={2}>
         {getPolicyLabel(selectedPolicy)}
       </Text>
     );
@@ -46,7 +48,7 @@ export function PolicyPicker({
     ...policies.filter(({ id }) => id !== initialPolicyId),
   ];
   return (
-    <ChipRow isScrollable>
+    <ChipRow isScrollable={!isStacked}>
       {orderedPolicies.map((policy) => (
         <Chip
           key={policy.id}

@@ -4,7 +4,6 @@ import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { Card } from '../../components/Card';
 import { ClaimStatusCounts } from '../../components/ClaimStatusCounts';
 import { ListScreen } from '../../components/ListScreen';
-import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import { FIGURES_DISCLAIMER } from '../../domain/format/disclaimers';
 import { getCurrentYearIndex, getLastYearIndex } from '../../domain/policyYear/policyYearIndexes';
@@ -41,7 +40,6 @@ export function PolicyYearReport({
     () => summarizePolicyYear(policy, reconciliations, yearIndex, today),
     [policy, reconciliations, yearIndex, today],
   );
-  const { conditions } = summary.balances;
 
   return (
     <ListScreen
@@ -56,6 +54,14 @@ export function PolicyYearReport({
           />
           <ReimbursementCard summary={summary} currency={policy.currency} />
           <BalancesCard summary={summary} policy={policy} />
+        </>
+      }
+      items={summary.balances.conditions}
+      itemLayout="separate"
+      getItemKey={({ condition }) => condition}
+      renderItem={(balances) => <ConditionCard balances={balances} currency={policy.currency} />}
+      afterItems={
+        <>
           {summary.claimCount > 0 && (
             <Card>
               <Text variant="bodyStrong" role="heading">
@@ -64,17 +70,10 @@ export function PolicyYearReport({
               <ClaimStatusCounts countByStatus={summary.claimCountsByStatus} />
             </Card>
           )}
-          {conditions.length > 0 && <SectionHeader title="By condition" />}
+          <Text variant="caption" color="secondaryText" align="center">
+            {FIGURES_DISCLAIMER}
+          </Text>
         </>
-      }
-      items={conditions}
-      itemLayout="separate"
-      getItemKey={({ condition }) => condition}
-      renderItem={(balances) => <ConditionCard balances={balances} currency={policy.currency} />}
-      afterItems={
-        <Text variant="caption" color="secondaryText" align="center">
-          {FIGURES_DISCLAIMER}
-        </Text>
       }
     />
   );

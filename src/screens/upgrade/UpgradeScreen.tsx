@@ -34,45 +34,41 @@ export function UpgradeScreen({ proFeature }: RouteParameters['upgrade']): React
     reloadPrice();
   }
 
-  const mainButton = isStoreUnavailable ? (
-    <Button variant="secondary" label="Try again" onPress={retryStore} />
-  ) : (
-    <Button
-      label={isLoading ? 'Getting the price' : `Buy Pro for ${localizedPrice}`}
-      isLoading={isLoading || runningActionName === 'buy'}
-      isDisabled={runningActionName === 'restore'}
-      onPress={() => runAction('buy')}
-    />
-  );
-  const restoreButton = (
-    <Button
-      variant="plain"
-      label="Restore purchase"
-      isLoading={runningActionName === 'restore'}
-      isDisabled={runningActionName === 'buy'}
-      onPress={() => runAction('restore')}
-    />
+  const actions = (
+    <>
+      <PurchaseNotice
+        status={lastStatus ?? (isStoreUnavailable ? 'storeUnavailable' : undefined)}
+      />
+      {isStoreUnavailable ? (
+        <Button variant="secondary" label="Try again" onPress={retryStore} />
+      ) : (
+        <Button
+          variant={lastStatus === 'pending' ? 'secondary' : 'primary'}
+          label={isLoading ? 'Getting the price' : `Buy Pro for ${localizedPrice}`}
+          isLoading={isLoading || runningActionName === 'buy'}
+          isDisabled={runningActionName === 'restore'}
+          onPress={() => runAction('buy')}
+        />
+      )}
+      <Button
+        variant="plain"
+        label="Restore purchase"
+        isLoading={runningActionName === 'restore'}
+        isDisabled={runningActionName === 'buy'}
+        onPress={() => runAction('restore')}
+      />
+    </>
   );
 
-  // With large text, a second fixed button would leave too little of the screen to scroll.
+  // With large text, fixed actions would leave too little of the screen to scroll.
   return (
-    <Screen
-      footer={
-        <>
-          <PurchaseNotice
-            status={lastStatus ?? (isStoreUnavailable ? 'storeUnavailable' : undefined)}
-          />
-          {mainButton}
-          {!isStacked && restoreButton}
-        </>
-      }
-    >
+    <Screen footer={isStacked ? undefined : actions}>
       <UpgradeHeader proFeature={proFeature} />
+      {isStacked && actions}
       <ProBenefitList />
       <View>
         <Text variant="caption" color="secondaryText" align="center">
-          Pay once and keep it for life. A purchase belongs to the store where you make it, and does
-          not move between iPhone and Android.
+          Pay once and keep it for life. A purchase belongs to the app store where you make it.
         </Text>
         <View style={styles.links}>
           <Button
@@ -89,7 +85,6 @@ export function UpgradeScreen({ proFeature }: RouteParameters['upgrade']): React
           />
         </View>
       </View>
-      {isStacked && restoreButton}
     </Screen>
   );
 }
