@@ -1,4 +1,3 @@
-import { DELETION_CONFIRMATION_WORD } from '../../src/domain/backup/deletionConfirmation';
 import { importImage } from '../../src/state/attachments/importImage';
 import { importPdf } from '../../src/state/attachments/importPdf';
 import { createBackupFile } from '../../src/state/backup/createBackupFile';
@@ -52,7 +51,7 @@ function createRestoreCase(changeStore: (context: TestContext) => void): Command
 /** The commands that change settings, files or the store as a whole. */
 export const STORE_COMMAND_CASES: CommandCases = {
   'acceptDisclaimer on a fresh install': async (context) => {
-    getValue(await deleteAllData(context, DELETION_CONFIRMATION_WORD));
+    getValue(await deleteAllData(context, 'DELETE'));
     return () => acceptDisclaimer(context);
   },
   storeEntitlement: (context) => () => storeEntitlement(context, FREE_ENTITLEMENT),
@@ -106,6 +105,6 @@ export const STORE_COMMAND_CASES: CommandCases = {
   },
   deleteAllData: async (context) => {
     await takeSnapshot(context);
-    return () => deleteAllData(context, DELETION_CONFIRMATION_WORD);
+    return () => deleteAllData(context, 'DELETE');
   },
 };
