@@ -1,3 +1,4 @@
+import { useAtomValue } from 'jotai/react';
 import { type ReactElement, type ReactNode, useCallback } from 'react';
 
 import { AppProviders } from './AppProviders';
@@ -19,6 +20,7 @@ import { DiscrepancyHistoryScreen } from './screens/discrepancyHistory/Discrepan
 import { DiscrepancyResolutionScreen } from './screens/discrepancyResolution/DiscrepancyResolutionScreen';
 import { EventEditorScreen } from './screens/eventEditor/EventEditorScreen';
 import { EvidenceEditorScreen } from './screens/evidenceEditor/EvidenceEditorScreen';
+import { HomeActions } from './screens/home/HomeActions';
 import { ImageViewerScreen } from './screens/imageViewer/ImageViewerScreen';
 import { InvoicePasteScreen } from './screens/invoicePaste/InvoicePasteScreen';
 import { LegalDocumentScreen } from './screens/legalDocument/LegalDocumentScreen';
@@ -32,27 +34,37 @@ import { PetEditorScreen } from './screens/petEditor/PetEditorScreen';
 import { PhotoGridScreen } from './screens/photoGrid/PhotoGridScreen';
 import { PolicyEditorScreen } from './screens/policyEditor/PolicyEditorScreen';
 import { PolicyYearScreen } from './screens/policyYear/PolicyYearScreen';
-import { RootActions } from './screens/root/RootActions';
 import { RootScreen } from './screens/root/RootScreen';
+import { rootViewAtom } from './screens/root/rootViewAtom';
 import { SearchScreen } from './screens/search/SearchScreen';
 import { SettingsScreen } from './screens/settings/SettingsScreen';
 import { StatusChangeScreen } from './screens/statusChange/StatusChangeScreen';
 import { StatusPickerScreen } from './screens/statusPicker/StatusPickerScreen';
+import { TermsEditorScreen } from './screens/termsEditor/TermsEditorScreen';
 import { UpgradeScreen } from './screens/upgrade/UpgradeScreen';
 import type { Services } from './services/services';
+import { useServices } from './services/ServicesContext';
 
 export function App({ services }: { services: Services }): ReactElement {
-  const renderGuardedScreen = useCallback(
-    (route: Route) => <ErrorBoundary logger={services.logger}>{renderScreen(route)}</ErrorBoundary>,
-    [services],
-  );
   return (
     <AppProviders services={services}>
-      <RouteStackView
-        renderScreen={renderGuardedScreen}
-        renderHeaderActions={renderHeaderActions}
-      />
+      <AppRoutes />
     </AppProviders>
+  );
+}
+
+function AppRoutes(): ReactElement {
+  const { logger } = useServices();
+  const isHomeShown = useAtomValue(rootViewAtom) === 'home';
+  const renderGuardedScreen = useCallback(
+    (route: Route) => <ErrorBoundary logger={logger}>{renderScreen(route)}</ErrorBoundary>,
+    [logger],
+  );
+  return (
+    <RouteStackView
+      renderScreen={renderGuardedScreen}
+      renderHeaderActions={(route) => renderHeaderActions(route, isHomeShown)}
+    />
   );
 }
 
@@ -68,6 +80,8 @@ function renderScreen(route: Route): ReactElement {
       return <PetEditorScreen {...route} />;
     case 'policyEditor':
       return <PolicyEditorScreen {...route} />;
+    case 'termsEditor':
+      return <TermsEditorScreen {...route} />;
     case 'policyYear':
       return <PolicyYearScreen {...route} />;
     case 'claimEditor':
@@ -125,10 +139,11 @@ function renderScreen(route: Route): ReactElement {
   }
 }
 
-function renderHeaderActions(route: Route): ReactNode {
+function renderHeaderActions(route: Route, isHomeShown: boolean): ReactNode {
   switch (route.name) {
     case 'home':
-      return <RootActions />;
+      // iOS draws a button background even around a component that renders nothing.
+      return isHomeShown ? <HomeActions /> : undefined;
     case 'petDetail':
       return <PetDetailActions petId={route.petId} />;
     case 'claimDetail':

@@ -24,6 +24,7 @@ const FIXED_OPTIONS = {
   home: createPushOptions(''),
   search: createPushOptions('Find a claim'),
   petDetail: createPushOptions(''),
+  termsEditor: createFormOptions('Edit terms'),
   policyYear: createPushOptions('Policy year'),
   claimDetail: createPushOptions('Claim'),
   claimMenu: createSheetOptions('Claim'),

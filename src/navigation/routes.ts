@@ -1,3 +1,4 @@
+import type { CalendarDate } from '../domain/dates/calendarDate';
 import type { ProFeature } from '../domain/pro/proFeature';
 import type { ClaimStatus } from '../domain/records/claim';
 import type { UserEventType } from '../domain/records/timelineEvent';
@@ -14,6 +15,8 @@ export type RouteParameters = {
   petDetail: { petId: string; initialFilter?: ClaimFilter };
   petEditor: { petId?: string };
   policyEditor: { petId: string; policyId?: string };
+  /** Edits the terms that are in effect on `termsDate`. */
+  termsEditor: { policyId: string; termsDate: CalendarDate };
   policyYear: { policyId: string };
   claimEditor: { petId?: string; claimId?: string };
   claimDetail: { claimId: string; initialTab?: ClaimTab };

@@ -1,14 +1,115 @@
+import type { PreviewPage } from '../PreviewPage';
 import type { Scene } from '../scene';
+
+async function addFirstPet(app: PreviewPage): Promise<void> {
+  await app.pressControl('I understand');
+  await app.pressControl('Add pet');
+  await app.typeText('Name', 'Biscuit');
+  await app.pressControl('Dog');
+  await app.pressControl('Save pet');
+}
+
+async function fillFirstPolicy(app: PreviewPage): Promise<void> {
+  await addFirstPet(app);
+  await app.typeText('Insurer', 'Harbor Pet Insurance');
+  await app.pickDate('Start date', '2026-09-01');
+  await app.typeText('Deductible (excess)', '500');
+  await app.typeText('Reimbursement rate (%)', '80');
+}
+
+async function pressControls(app: PreviewPage, ...names: (string | RegExp)[]): Promise<void> {
+  for (const name of names) await app.pressControl(name);
+}
+
+const HOUSEHOLD = 'sample=household&pro';
+const LONG_TEXT = 'sample=longText&pro';
 
 export const scenes: Scene[] = [
   { name: 'welcome', query: '' },
   { name: 'home-empty', query: '', prepare: (app) => app.pressControl('I understand') },
-  { name: 'home-filled', query: 'sample=household&pro' },
+  { name: 'home-filled', query: HOUSEHOLD },
   { name: 'home-free', query: 'sample=free' },
-  { name: 'home-long-text', query: 'sample=longText&pro' },
+  { name: 'home-long-text', query: LONG_TEXT },
   {
-    name: 'petDetail-filled',
-    query: 'sample=household&pro',
-    prepare: (app) => app.openPet('Biscuit'),
+    name: 'petDetail-no-policy',
+    query: '',
+    prepare: (app) => addFirstPet(app).then(() => app.pressControl('Cancel')),
+  },
+  {
+    name: 'petDetail-no-claims',
+    query: '',
+    prepare: (app) => fillFirstPolicy(app).then(() => pressControls(app, 'Save policy', 'Cancel')),
+  },
+  { name: 'petDetail-filled', query: HOUSEHOLD, prepare: (app) => app.openPet('Biscuit') },
+  { name: 'petDetail-long-text', query: LONG_TEXT, prepare: (app) => app.openPet('Sir') },
+  {
+    name: 'petEditor-error',
+    query: '',
+    prepare: (app) => pressControls(app, 'I understand', 'Add pet', 'Save pet'),
+  },
+  {
+    name: 'petEditor-filled',
+    query: HOUSEHOLD,
+    prepare: (app) => pressControls(app, /^Biscuit/, 'Edit pet'),
+  },
+  {
+    name: 'petEditor-delete',
+    query: HOUSEHOLD,
+    prepare: (app) => pressControls(app, /^Biscuit/, 'Edit pet', 'Delete pet'),
+  },
+  {
+    name: 'petEditor-write-failed',
+    query: `${HOUSEHOLD}&fail=write`,
+    prepare: async (app) => {
+      await app.pressControl('Add pet');
+      await app.typeText('Name', 'Pepper');
+      await app.pressControl('Save pet');
+    },
+  },
+  { name: 'policyEditor-empty', query: '', prepare: addFirstPet },
+  {
+    name: 'policyEditor-error',
+    query: '',
+    prepare: (app) => addFirstPet(app).then(() => app.pressControl('Save policy')),
+  },
+  {
+    name: 'policyEditor-changed-terms',
+    query: HOUSEHOLD,
+    prepare: async (app) => {
+      await pressControls(app, /^Biscuit/, /^Harbor/);
+      await app.typeText('Deductible (excess)', '300');
+      await pressControls(app, 'More', 'New terms start on a date');
+    },
+  },
+  {
+    name: 'policyEditor-term-changes',
+    query: HOUSEHOLD,
+    prepare: (app) => pressControls(app, /^Juniper/, /^Meadow/),
+  },
+  {
+    name: 'termsEditor-filled',
+    query: HOUSEHOLD,
+    prepare: (app) => pressControls(app, /^Juniper/, /^Meadow/, /^From/),
+  },
+  {
+    name: 'claimEditor-first',
+    query: '',
+    prepare: (app) => fillFirstPolicy(app).then(() => pressControls(app, 'Save policy', 'Yes')),
+  },
+  {
+    name: 'claimEditor-error',
+    query: HOUSEHOLD,
+    prepare: (app) => pressControls(app, 'New claim', 'Save claim', 'Policy'),
+  },
+  {
+    name: 'claimEditor-filled',
+    query: HOUSEHOLD,
+    prepare: (app) =>
+      app.openClaim().then(() => pressControls(app, 'Claim options', 'Edit claim', 'More')),
+  },
+  {
+    name: 'claimMenu',
+    query: HOUSEHOLD,
+    prepare: (app) => app.openClaim().then(() => app.pressControl('Claim options')),
   },
 ];

@@ -84,7 +84,7 @@ export function TextBox({
           aria-label={label}
           accessibilityHint={error ?? hint}
           allowFontScaling={false}
-          placeholderTextColor={colors.controlOutline}
+          placeholderTextColor={colors.placeholder}
           selectionColor={colors.accent}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           onFocus={() => {

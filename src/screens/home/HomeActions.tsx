@@ -8,14 +8,12 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { useNavigation } from '../../navigation/useNavigation';
 import { claimsAtom } from '../../state/records/recordAtoms';
-import { rootViewAtom } from './rootViewAtom';
 
 const hasClaimsAtom = atom((get) => get(claimsAtom).length > 0);
 
-export function RootActions(): ReactElement | null {
+export function HomeActions(): ReactElement {
   const navigation = useNavigation();
   const hasClaims = useAtomValue(hasClaimsAtom);
-  if (useAtomValue(rootViewAtom) !== 'home') return null;
   return (
     <View style={styles.row}>
       {hasClaims && (

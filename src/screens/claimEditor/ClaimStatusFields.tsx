@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { ChoiceField } from '../../components/form/ChoiceField';
+import { DateField } from '../../components/form/DateField';
+import { CLAIM_STATUS_LABELS } from '../../domain/format/labels';
+import { toOptions } from '../../domain/format/toOptions';
+import { isDecidedStatus } from '../../domain/reconciliation/reconciliation';
+import { type ClaimStatus, claimStatusSchema } from '../../domain/records/claim';
+import { getNextStatuses } from '../../domain/status/statusTransitions';
+import type { ClaimForm } from './claimForm';
+
+/** True when the move asks for more than this form has, so the status form opens after saving. */
+export function needsStatusForm(storedStatus: ClaimStatus, status: ClaimStatus): boolean {
+  return status !== storedStatus && isDecidedStatus(status);
+}
+
+export function ClaimStatusFields({
+  form,
+  storedStatus,
+}: {
+  form: ClaimForm;
+  storedStatus: ClaimStatus;
+}): ReactElement {
+  const status = claimStatusSchema.parse(useWatch({ control: form.control, name: 'status' }));
+  return (
+    <>
+      <ChoiceField
+        form={form}
+        name="status"
+        label="Status"
+        layout="chips"
+        options={toOptions([storedStatus, ...getNextStatuses(storedStatus)], CLAIM_STATUS_LABELS)}
+        hint={
+          needsStatusForm(storedStatus, status)
+            ? 'Its details come next, after you save.'
+            : undefined
+        }
+      />
+      <DateField
+        form={form}
+        name="submittedDate"
+        label="Submitted date"
+        isClearable={status === 'draft'}
+      />
+      {isDecidedStatus(storedStatus) && (
+        <DateField form={form} name="decisionDate" label="Decision date" />
+      )}
+    </>
+  );
+}

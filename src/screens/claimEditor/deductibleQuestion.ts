@@ -1,0 +1,62 @@
+import { isFirstInDeductibleScope } from '../../domain/claims/isFirstInDeductibleScope';
+import { createFormatter } from '../../domain/format/formatter';
+import { createAmountSchema } from '../../domain/input/amountSchemas';
+import { getTermsOn } from '../../domain/reconciliation/getTermsOn';
+import type { Claim } from '../../domain/records/claim';
+import type { CommandContext } from '../../state/commandContext';
+import type { CommandResult } from '../../state/commandResult';
+import { rejectInput, succeed } from '../../state/commandResults';
+import { claimAtom, policyAtom, policyClaimsAtom } from '../../state/records/recordAtoms';
+import type { ClaimFormOutput } from './claimForm';
+
+type ClaimScope = Pick<
+  Claim,
+  'id' | 'policyId' | 'treatmentDate' | 'condition' | 'isDeductibleWaived'
+>;
+
+export type DeductibleQuestion = { deductibleCents: number; currency: string };
+
+/** Returns the deductible to ask about when `claim` is the first to use it and has no override yet. */
+export function getDeductibleQuestion(
+  { store }: CommandContext,
+  claim: ClaimScope,
+): DeductibleQuestion | undefined {
+  const policy = store.get(policyAtom(claim.policyId));
+  const hasOverride =
+    store.get(claimAtom(claim.id))?.deductibleRemainingOverrideCents !== undefined;
+  if (policy === undefined || hasOverride || claim.isDeductibleWaived) return undefined;
+  if (!isFirstInDeductibleScope(policy, store.get(policyClaimsAtom(policy.id)), claim))
+    return undefined;
+  return {
+    deductibleCents: getTermsOn(policy, claim.treatmentDate).deductibleCents,
+    currency: policy.currency,
+  };
+}
+
+/** Returns the deductible override that the form's answer, or else its override field, gives. */
+export function resolveDeductibleOverride(
+  context: CommandContext,
+  id: string,
+  output: ClaimFormOutput,
+): CommandResult<number | undefined> {
+  const question = getDeductibleQuestion(context, { ...output, id });
+  if (question === undefined) return succeed(output.deductibleRemainingOverrideCents);
+  if (output.deductiblePaidAnswer === 'no') return succeed(undefined);
+
+  const { locale } = context.services;
+  const deductible = createFormatter(locale).formatMoney(
+    question.deductibleCents,
+    question.currency,
+  );
+  const result = createAmountSchema(locale.decimalSeparator, 'Enter how much you had already paid')
+    .refine(
+      (paidCents) => paidCents <= question.deductibleCents,
+      `Enter ${deductible} or less, the whole deductible`,
+    )
+    .safeParse(output.deductiblePaidText);
+  if (result.success) return succeed(question.deductibleCents - result.data);
+  return rejectInput(
+    result.error.issues.map(({ message }) => message).join(' '),
+    'deductiblePaidText',
+  );
+}
