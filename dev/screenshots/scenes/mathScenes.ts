@@ -38,7 +38,8 @@ async function openCallLog(app: PreviewPage): Promise<void> {
 
 export const scenes: Scene[] = [
   { name: 'math-explained', query: HOUSEHOLD, prepare: (app) => openMath(app) },
-  { name: 'math-no-match', query: HOUSEHOLD, prepare: (app) => saveDeductible(app, '123.45') },
+  { name: 'math-combination', query: HOUSEHOLD, prepare: (app) => saveDeductible(app, '125') },
+  { name: 'math-no-match', query: HOUSEHOLD, prepare: (app) => saveDeductible(app, '275') },
   { name: 'math-overpaid', query: HOUSEHOLD, prepare: (app) => saveDeductible(app, '450') },
   { name: 'math-matched', query: HOUSEHOLD, prepare: (app) => openMath(app, 'Ear infection') },
   { name: 'math-pending', query: HOUSEHOLD, prepare: (app) => openMath(app, 'Skin allergy') },

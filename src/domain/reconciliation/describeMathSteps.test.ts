@@ -33,7 +33,7 @@ test('puts the rate before the deductible when the terms do', () => {
 
   expect(steps.slice(2, 4).map(({ formula }) => formula)).toEqual([
     '$1,000.00 × 80%',
-    '$800.00 − the $250.00 left',
+    '$250.00 was left, taken from $800.00',
   ]);
 });
 

@@ -66,7 +66,7 @@ function formatDeductible(reconciliation: Reconciliation, { formatCents }: Figur
     return `${formatCents(deductibleAppliedCents)} of the ${remaining} left${suffix}`;
   }
   return terms.calculationOrder === 'rateFirst'
-    ? `${formatCents(reconciliation.amountAfterRateCents)} − the ${remaining} left${suffix}`
+    ? `${remaining} was left${suffix}, taken from ${formatCents(reconciliation.amountAfterRateCents)}`
     : `${remaining} was left${suffix}`;
 }
 

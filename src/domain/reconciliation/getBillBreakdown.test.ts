@@ -37,5 +37,5 @@ test('shows the expected amount before a decision', () => {
 test('keeps an overpayment out of the parts', () => {
   const { parts, overpaymentCents } = splitBill({ paidCents: 65_000 });
 
-  expect([parts[0], overpaymentCents]).toEqual([['Paid', 60_000], 5000]);
+  expect([parts[0], overpaymentCents]).toEqual([['Paid as expected', 60_000], 5000]);
 });

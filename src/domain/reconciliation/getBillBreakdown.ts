@@ -45,7 +45,11 @@ export function getBillBreakdown(
 
   const reimbursementParts: BillPart[] = isDecided
     ? [
-        { kind: 'paid', label: 'Paid', amountCents: Math.min(paidCents, expectedCents) },
+        {
+          kind: 'paid',
+          label: diffCents > 0 ? 'Paid as expected' : 'Paid',
+          amountCents: Math.min(paidCents, expectedCents),
+        },
         { kind: 'difference', label: 'Difference', amountCents: -diffCents },
       ]
     : [{ kind: 'expected', label: 'Expected', amountCents: expectedCents }];

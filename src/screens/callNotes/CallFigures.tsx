@@ -42,7 +42,12 @@ function listFormulas(
       const { title, formula } = describeCause(cause, reconciliation, format);
       return { label: cause.isTentative ? `${title}, perhaps by coincidence` : title, formula };
     }),
-    ...(isUnexplained ? describeNoMatch(reconciliation, format).figures : []),
+    ...(isUnexplained
+      ? describeNoMatch(reconciliation, format).figures.map(({ label, formula }) => ({
+          label: `${label} would give the payment`,
+          formula,
+        }))
+      : []),
     ...describeEstimates(reconciliation, format).map(({ title, formula }) => ({
       label: title,
       formula,

@@ -32,10 +32,10 @@ export function OverridePreview({
     useWatch({ control, name: 'amountCents' }),
     locale.decimalSeparator,
   );
-  const payout =
+  const previewPayout =
     typedAmount.ok && typedAmount.amountCents >= 0
       ? calculateWithOverride(reconciliation, overrideKind, typedAmount.amountCents)
-      : reconciliation;
+      : undefined;
 
   return (
     <Card>
@@ -44,11 +44,17 @@ export function OverridePreview({
         amountCents={reconciliation.expectedCents}
         currency={currency}
       />
-      <AmountRow label="With this amount" amountCents={payout.expectedCents} currency={currency} />
+      {previewPayout && (
+        <AmountRow
+          label="With this amount"
+          amountCents={previewPayout.expectedCents}
+          currency={currency}
+        />
+      )}
       {reconciliation.paymentCount > 0 && (
         <AmountRow label="Paid" amountCents={reconciliation.paidCents} currency={currency} />
       )}
-      <FormulaBox formula={formatPayoutFormula(payout, format)} />
+      <FormulaBox formula={formatPayoutFormula(previewPayout ?? reconciliation, format)} />
     </Card>
   );
 }

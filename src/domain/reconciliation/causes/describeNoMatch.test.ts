@@ -30,6 +30,12 @@ test('gives ranges for a payment of 0.00', () => {
   ]);
 });
 
+test('points to the allowed lines of a denied claim', () => {
+  expect(describeClaim({ status: 'denied' }).title).toBe(
+    'The claim is denied, but $1,000.00 is entered as allowed',
+  );
+});
+
 test('says so when no amount produces the payment', () => {
   expect(describeClaim({ paidCents: 99_900 })).toMatchObject({
     detail: 'No allowed amount or deductible gives $999.00 on this bill.',

@@ -38,8 +38,11 @@ export function describeNoMatch(
 
   const paid = formatCents(paidCents);
   const subject = figures.length === 1 ? 'This' : 'Either of these';
+  const isDeniedInFull = reconciliation.claim.status === 'denied' && paidCents === 0;
   return {
-    title: 'No usual cause matches this payment',
+    title: isDeniedInFull
+      ? `The claim is denied, but ${formatCents(reconciliation.allowedCents)} is entered as allowed`
+      : 'No usual cause matches this payment',
     detail:
       figures.length === 0
         ? `No allowed amount or deductible gives ${paid} on this bill.`

@@ -56,6 +56,11 @@ export function getCorrectionOffer(
   cause: DifferenceCause,
   format: FigureFormat,
 ): CorrectionOffer | undefined {
+  // A waiver would overstate the drafts while some of the deductible is still to be taken.
+  const { deductibleAppliedCents, deductibleRemainingCents } = cause.payout;
+  if (cause.kind === 'draftClaim' && deductibleAppliedCents < deductibleRemainingCents)
+    return undefined;
+
   const offers = listAssumptions(cause).map((assumption) => getAssumptionOffer(assumption, format));
   const [first, second] = offers;
   if (offers.length === 1) return first;

@@ -29,22 +29,27 @@ function MathStepRow({ step, claimId, currency }: MathStepRowProps): ReactElemen
     />
   );
   const content = (
-    <SplitRow trailing={amount}>
-      <Text variant={isResult ? 'section' : 'bodyMedium'} color={color}>
-        {label}
-      </Text>
-      <Text variant="secondary" color="secondaryText">
+    <>
+      <SplitRow trailing={amount}>
+        <Text variant={isResult ? 'section' : 'bodyMedium'} color={color}>
+          {label}
+        </Text>
+      </SplitRow>
+      <SplitRow
+        alignItems="flex-start"
+        trailing={
+          overrideKind && (
+            <Text variant="secondaryStrong" color="accent">
+              Adjust
+            </Text>
+          )
+        }
+      >
         <Text variant="secondary" color="secondaryText">
           {formula}
         </Text>
-        {overrideKind && ' ·\u00a0'}
-        {overrideKind && (
-          <Text variant="secondaryStrong" color="accent">
-            Adjust
-          </Text>
-        )}
-      </Text>
-    </SplitRow>
+      </SplitRow>
+    </>
   );
 
   if (overrideKind === undefined) {
@@ -86,5 +91,5 @@ export function MathStepList({
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: 10 },
+  row: { gap: 2, paddingVertical: 10 },
 });
