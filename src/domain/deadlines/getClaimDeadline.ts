@@ -1,8 +1,6 @@
 import type { CalendarDate } from '../dates/calendarDate';
 import type { Reconciliation } from '../reconciliation/reconciliation';
 import type { Policy } from '../records/policy';
-import type { TimelineEvent } from '../records/timelineEvent';
-import { findLatestAppeal } from '../status/statusHistory';
 import { isDecisionStatus } from '../status/statusTransitions';
 import { getAppealDueDate, getFilingDueDate } from './deadlineDates';
 
@@ -15,32 +13,29 @@ export const DEADLINE_LABELS: Record<DeadlineKind, string> = {
   appealDeadline: 'Last day to appeal',
 };
 
-/** The records of one claim that decide whether a deadline applies to it. */
-export type DeadlineRecords = {
+/** The facts about one claim that decide whether a deadline applies to it. */
+export type DeadlineFacts = {
   reconciliation: Reconciliation;
-  events: readonly TimelineEvent[];
+  wasAppealed: boolean;
   hasOpenDifference: boolean;
 };
 
-function isAppealDeadlineShown(records: DeadlineRecords): boolean {
-  const { claim, diffCents, lineTotals } = records.reconciliation;
+function isAppealDeadlineShown(facts: DeadlineFacts): boolean {
+  const { claim, diffCents, lineTotals } = facts.reconciliation;
   if (!isDecisionStatus(claim.status)) return false;
-  const isUnderpaid = records.hasOpenDifference && diffCents < 0;
+  const isUnderpaid = facts.hasOpenDifference && diffCents < 0;
   if (claim.status !== 'denied' && !isUnderpaid && lineTotals.disputedLineCount === 0) return false;
   // The policy's window covers the first appeal. A further one needs a date from the user.
-  return claim.appealDueDate !== undefined || findLatestAppeal(records.events) === undefined;
+  return claim.appealDueDate !== undefined || !facts.wasAppealed;
 }
 
 /** Returns the deadline that applies to the claim in its current state, if it has one. */
-export function getClaimDeadline(
-  policy: Policy,
-  records: DeadlineRecords,
-): ClaimDeadline | undefined {
-  const { claim } = records.reconciliation;
+export function getClaimDeadline(policy: Policy, facts: DeadlineFacts): ClaimDeadline | undefined {
+  const { claim } = facts.reconciliation;
   if (claim.status === 'draft') {
     const dueDate = getFilingDueDate(claim, policy);
     return dueDate === undefined ? undefined : { kind: 'filingDeadline', dueDate };
   }
-  const dueDate = isAppealDeadlineShown(records) ? getAppealDueDate(claim, policy) : undefined;
+  const dueDate = isAppealDeadlineShown(facts) ? getAppealDueDate(claim, policy) : undefined;
   return dueDate === undefined ? undefined : { kind: 'appealDeadline', dueDate };
 }

@@ -1,4 +1,5 @@
 import type { TimelineEvent } from '../records/timelineEvent';
+import { sortEvents } from '../timeline/sortEvents';
 
 /** Returns the `statusChange` event that was recorded last, among one claim's `events`. */
 export function findLatestStatusChange(
@@ -18,4 +19,12 @@ export function findLatestAppeal(events: readonly TimelineEvent[]): TimelineEven
 
 export function hasPayment(events: readonly TimelineEvent[]): boolean {
   return events.some((event) => event.type === 'payment');
+}
+
+/** Returns the latest payment that no earlier decision accounts for: one since the latest appeal. */
+export function findCurrentPayment(events: readonly TimelineEvent[]): TimelineEvent | undefined {
+  const appealedAt = findLatestAppeal(events)?.at ?? '';
+  return sortEvents(
+    events.filter((event) => event.type === 'payment' && event.at >= appealedAt),
+  ).at(-1);
 }

@@ -1,6 +1,5 @@
 import type { CalendarDate } from '../dates/calendarDate';
 import { CLAIM_STATUS_LABELS } from '../format/labels';
-import { MAX_NOTE_LENGTH } from '../inputLimits';
 import type { Claim } from '../records/claim';
 import type { TimelineEvent } from '../records/timelineEvent';
 import { getEventDate } from '../timeline/describeEvent';
@@ -63,9 +62,6 @@ export function validateStatusChange(
   }
   const dateError = validateStatusDates(applyStatusToClaim(claim, input), today);
   if (dateError !== undefined) return dateError;
-  if ((input.denial?.explanation?.length ?? 0) > MAX_NOTE_LENGTH) {
-    return { fieldName: 'explanation', message: 'Use 10,000 characters or fewer' };
-  }
   if (input.nextStatus === 'appealed') {
     return validateAppeal(claim, input.appealDate ?? today, today);
   }

@@ -1,5 +1,8 @@
 import type { TimelineEvent } from '../records/timelineEvent';
 
+/** Sorts after every calendar date. */
+const NO_DUE_DATE = '9999-12-31';
+
 /** Orders events that share an instant by cause and effect. */
 const TYPE_RANKS: Record<TimelineEvent['type'], number> = {
   statusChange: 0,
@@ -21,4 +24,22 @@ function compareEvents(first: TimelineEvent, second: TimelineEvent): number {
 /** Returns a copy of `events`, oldest first. */
 export function sortEvents(events: readonly TimelineEvent[]): TimelineEvent[] {
   return [...events].sort(compareEvents);
+}
+
+function isOpenFollowUp(event: TimelineEvent): boolean {
+  return event.type === 'followUp' && !event.done;
+}
+
+function compareDueDates(first: TimelineEvent, second: TimelineEvent): number {
+  const firstDate = first.dueDate ?? NO_DUE_DATE;
+  const secondDate = second.dueDate ?? NO_DUE_DATE;
+  if (firstDate === secondDate) return 0;
+  return firstDate < secondDate ? -1 : 1;
+}
+
+/** Returns the open follow-ups by due date, then every other event, newest first. */
+export function sortEventsForTimeline(events: readonly TimelineEvent[]): TimelineEvent[] {
+  const newestFirst = sortEvents(events).reverse();
+  const openFollowUps = newestFirst.filter(isOpenFollowUp).sort(compareDueDates);
+  return [...openFollowUps, ...newestFirst.filter((event) => !isOpenFollowUp(event))];
 }

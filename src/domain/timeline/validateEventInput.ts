@@ -1,5 +1,4 @@
 import { type CalendarDate, toCalendarDate } from '../dates/calendarDate';
-import { MAX_LABEL_LENGTH, MAX_NOTE_LENGTH } from '../inputLimits';
 import type { Payee, UserEventType } from '../records/timelineEvent';
 import { type FieldError, FUTURE_DATE_MESSAGE } from '../status/validateStatusDates';
 
@@ -28,19 +27,12 @@ export function validateEventInput(input: EventInput, today: CalendarDate): Fiel
   if (input.type === 'payment' && input.amountCents === undefined) {
     return { fieldName: 'amountCents', message: 'Enter the amount paid' };
   }
-  const summary = input.summary.trim();
   const missingSummaryMessage = MISSING_SUMMARY_MESSAGES[input.type];
-  if (summary === '' && missingSummaryMessage !== undefined) {
+  if (input.summary.trim() === '' && missingSummaryMessage !== undefined) {
     return { fieldName: 'summary', message: missingSummaryMessage };
   }
-  if (summary.length > MAX_NOTE_LENGTH) {
-    return { fieldName: 'summary', message: 'Use 10,000 characters or fewer' };
-  }
-  if ((input.contactRef?.trim().length ?? 0) > MAX_LABEL_LENGTH) {
-    return { fieldName: 'contactRef', message: `Use ${MAX_LABEL_LENGTH} characters or fewer` };
-  }
   if (toCalendarDate(new Date(input.at)) > today) {
-    return { fieldName: 'at', message: FUTURE_DATE_MESSAGE };
+    return { fieldName: 'date', message: FUTURE_DATE_MESSAGE };
   }
   return undefined;
 }

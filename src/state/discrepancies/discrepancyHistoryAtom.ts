@@ -13,6 +13,8 @@ import { compareText } from '../records/relations';
 export type DiscrepancyEntry = {
   row: Discrepancy;
   state: DiscrepancyState;
+  /** The newest row of its claim. */
+  isLatest: boolean;
   claim: Claim;
   pet: Pet;
   currency: string;
@@ -35,8 +37,9 @@ export const discrepancyHistoryAtom = atom((get) => {
     const pet = policy && collections.pets[policy.petId];
     if (!claim || !policy || !pet) return;
     rows.forEach((row, rowIndex) => {
-      const state = getDiscrepancyState(row, rowIndex === rows.length - 1);
-      entries.push({ row, state, claim, pet, currency: policy.currency });
+      const isLatest = rowIndex === rows.length - 1;
+      const state = getDiscrepancyState(row, isLatest);
+      entries.push({ row, state, isLatest, claim, pet, currency: policy.currency });
     });
   });
   return entries.sort(compareEntries);

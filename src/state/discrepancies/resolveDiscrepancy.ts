@@ -1,5 +1,4 @@
 import { getDiscrepancyState } from '../../domain/discrepancies/getDiscrepancyState';
-import { MAX_NOTE_LENGTH } from '../../domain/inputLimits';
 import type { Discrepancy } from '../../domain/records/discrepancy';
 import type { CommandContext } from '../commandContext';
 import type { CommandResult } from '../commandResult';
@@ -24,8 +23,6 @@ export function resolveDiscrepancy(
     if (state !== 'open' && state !== 'resolvedByUser') {
       return rejectInput('The amounts have changed since this entry');
     }
-    if (note.trim().length > MAX_NOTE_LENGTH)
-      return rejectInput('Use 10,000 characters or fewer', 'note');
     transaction.putRecord('discrepancies', { ...row, resolved: true, note: note.trim() });
     return SUCCESS;
   });

@@ -33,7 +33,7 @@ describe('saveEvent', () => {
     ['summary', { summary: '  ' }],
     ['summary', { summary: 'x'.repeat(10_001) }],
     ['contactRef', { contactRef: 'x'.repeat(201) }],
-    ['at', { at: '2027-01-13T12:00:00.000Z' }],
+    ['date', { at: '2027-01-13T12:00:00.000Z' }],
   ])('rejects an invalid %s (case %#)', (fieldName, overrides) => {
     expect(saveEvent(createContext(), { ...NOTE, ...overrides })).toMatchObject({
       errorCode: 'invalidInput',

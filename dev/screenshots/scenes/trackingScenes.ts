@@ -1,0 +1,158 @@
+import type { PreviewPage } from '../PreviewPage';
+import type { Scene } from '../scene';
+
+const HOUSEHOLD = 'sample=household&pro';
+const LONG_TEXT = 'sample=longText&pro';
+const DRAFT_CLAIM = { claimTitle: /^Limping/ };
+const PENDING_CLAIM = { claimTitle: /^Skin allergy/ };
+const LONG_CLAIM = { petName: 'Sir', claimTitle: /^Bilateral/ };
+
+type ClaimOptions = Parameters<PreviewPage['openClaim']>[0];
+
+/** Returns the steps that open a claim's Timeline tab and press `controlNames` in order. */
+function createSteps(
+  claim: ClaimOptions,
+  ...controlNames: (string | RegExp)[]
+): (app: PreviewPage) => Promise<void> {
+  return async (app) => {
+    await app.openClaim({ ...claim, tab: 'Timeline' });
+    for (const name of controlNames) await app.pressControl(name);
+  };
+}
+
+async function addPayment(app: PreviewPage, amountText: string): Promise<void> {
+  await app.pressControl('Add event');
+  await app.pressControl('Payment');
+  await app.typeText('Amount', amountText);
+  await app.pressControl('Save event');
+}
+
+async function resolveDifference(app: PreviewPage): Promise<void> {
+  await app.pressControl('Open difference');
+  await app.pressControl('Resolve');
+  await app.typeText('Note', 'They confirmed the rate comes before the deductible.');
+  await app.pressControl('Mark as resolved');
+}
+
+export const scenes: Scene[] = [
+  { name: 'timeline-filled', query: HOUSEHOLD, prepare: createSteps({}) },
+  { name: 'timeline-empty', query: HOUSEHOLD, prepare: createSteps(DRAFT_CLAIM) },
+  { name: 'timeline-pending', query: HOUSEHOLD, prepare: createSteps(PENDING_CLAIM) },
+  {
+    name: 'timeline-matched',
+    query: HOUSEHOLD,
+    prepare: createSteps({ claimTitle: /^Ear infection/ }),
+  },
+  {
+    name: 'timeline-appealed',
+    query: HOUSEHOLD,
+    prepare: createSteps({ petName: 'Juniper', claimTitle: /^Tooth/ }),
+  },
+  {
+    name: 'timeline-denied',
+    query: HOUSEHOLD,
+    prepare: createSteps({ petName: 'Juniper', claimTitle: /^Kidney/ }),
+  },
+  {
+    name: 'timeline-deductible',
+    query: HOUSEHOLD,
+    prepare: createSteps({ petName: 'Juniper', claimTitle: /^Eye/ }),
+  },
+  { name: 'timeline-undo', query: HOUSEHOLD, prepare: createSteps({}, 'Call', 'Delete event') },
+  { name: 'timeline-long-text', query: LONG_TEXT, prepare: createSteps(LONG_CLAIM) },
+  { name: 'statusPicker-draft', query: HOUSEHOLD, prepare: createSteps(DRAFT_CLAIM, /^Status:/) },
+  { name: 'statusPicker-undo', query: HOUSEHOLD, prepare: createSteps(PENDING_CLAIM, /^Status:/) },
+  {
+    name: 'statusChange-error',
+    query: HOUSEHOLD,
+    prepare: createSteps(DRAFT_CLAIM, 'Mark as sent', 'Mark as submitted'),
+  },
+  {
+    name: 'statusChange-paid',
+    query: HOUSEHOLD,
+    prepare: createSteps(DRAFT_CLAIM, /^Status:/, 'Paid'),
+  },
+  {
+    name: 'statusChange-denied',
+    query: HOUSEHOLD,
+    prepare: createSteps(PENDING_CLAIM, /^Status:/, 'Denied'),
+  },
+  {
+    name: 'statusChange-appealed',
+    query: HOUSEHOLD,
+    prepare: createSteps({}, /^Status:/, 'Appealed'),
+  },
+  {
+    name: 'statusChange-payment-offer',
+    query: HOUSEHOLD,
+    prepare: async (app) => {
+      await app.openClaim({ ...PENDING_CLAIM, tab: 'Timeline' });
+      await addPayment(app, '140');
+    },
+  },
+  { name: 'eventEditor-empty', query: HOUSEHOLD, prepare: createSteps({}, 'Add event') },
+  {
+    name: 'eventEditor-error',
+    query: HOUSEHOLD,
+    prepare: createSteps({}, 'Add event', 'Follow-up', 'Save event'),
+  },
+  { name: 'eventEditor-payment', query: HOUSEHOLD, prepare: createSteps({}, 'Payment received') },
+  {
+    name: 'eventEditor-write-failure',
+    query: `${HOUSEHOLD}&fail=write`,
+    prepare: createSteps({}, 'Call', 'Note', 'Save event'),
+  },
+  {
+    name: 'discrepancyHistory-locked',
+    query: 'sample=free',
+    prepare: createSteps({}, 'Open difference'),
+  },
+  {
+    name: 'discrepancyHistory-filled',
+    query: HOUSEHOLD,
+    prepare: async (app) => {
+      await app.openClaim({ tab: 'Timeline' });
+      await addPayment(app, '20');
+      await app.pressControl('Open difference');
+    },
+  },
+  {
+    name: 'discrepancyHistory-resolved',
+    query: HOUSEHOLD,
+    prepare: async (app) => {
+      await app.openClaim();
+      await resolveDifference(app);
+    },
+  },
+  {
+    name: 'discrepancyHistory-long-text',
+    query: LONG_TEXT,
+    prepare: createSteps(LONG_CLAIM, 'Open difference'),
+  },
+  {
+    name: 'discrepancyHistory-empty',
+    query: HOUSEHOLD,
+    prepare: async (app) => {
+      await app.openPet('Juniper');
+      await app.pressControl('Discrepancy history');
+    },
+  },
+  {
+    name: 'discrepancyResolution-empty',
+    query: HOUSEHOLD,
+    prepare: createSteps({}, 'Open difference', 'Resolve'),
+  },
+  {
+    name: 'dueItems-expanded',
+    query: HOUSEHOLD,
+    prepare: (app) => app.pressControl(/^Show \d+ more/),
+  },
+  {
+    name: 'reminders-denied',
+    query: `${HOUSEHOLD}&fail=reminders`,
+    prepare: async (app) => {
+      await app.pressControl('Settings');
+      await app.pressControl('Remind me of due dates');
+    },
+  },
+];

@@ -1,0 +1,76 @@
+import { useAtomValue } from 'jotai/react';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import { type ReactElement, useEffect, useState } from 'react';
+
+import { Button } from '../../components/Button';
+import { CardList } from '../../components/CardList';
+import { Notice } from '../../components/Notice';
+import { ToggleRow } from '../../components/ToggleRow';
+import { metaAtom } from '../../state/records/recordAtoms';
+import {
+  disableReminders,
+  enableReminders,
+  type ReminderPermission,
+  requestReminderPermission,
+} from '../../state/reminders/reminderSetting';
+import { useCommandContext } from '../common/useCommandContext';
+import { useCommandFeedback } from '../common/useCommandFeedback';
+
+export function RemindersRow(): ReactElement {
+  const context = useCommandContext();
+  const feedback = useCommandFeedback();
+  const { areRemindersEnabled } = useAtomValue(metaAtom);
+  const [permission, setPermission] = useState<ReminderPermission>();
+  const [wasEnabledOnOpen] = useState(areRemindersEnabled);
+
+  // The permission can be withdrawn in the system settings after reminders were turned on.
+  useEffect(() => {
+    if (wasEnabledOnOpen) void requestReminderPermission(context).then(setPermission);
+  }, [context, wasEnabledOnOpen]);
+
+  async function turnOn(): Promise<void> {
+    const result = await enableReminders(context);
+    if (!result.ok) return feedback.reportFailure(result);
+    setPermission(result.value);
+    if (result.value === 'granted') feedback.reportSuccess();
+    if (result.value === 'unavailable')
+      context.services.toaster.showError('Could not turn on reminders');
+  }
+
+  function turnOff(): void {
+    const result = disableReminders(context);
+    if (!result.ok) return feedback.reportFailure(result);
+    setPermission(undefined);
+  }
+
+  return (
+    <>
+      <CardList>
+        <ToggleRow
+          role="switch"
+          label="Remind me of due dates"
+          description="On the morning something is due, and a week before a deadline. No names or amounts on your lock screen."
+          isChecked={areRemindersEnabled}
+          onChange={(isChecked) => (isChecked ? turnOn() : turnOff())}
+        />
+      </CardList>
+      {permission === 'denied' && (
+        <Notice
+          tone="warning"
+          icon={BellOff}
+          title="Notifications are off for this app"
+          message="Reminders need them. Allow notifications in your phone’s settings, then try again."
+          isAnnounced
+        >
+          <Button
+            variant="plain"
+            isCompact
+            label="Open settings"
+            onPress={context.services.linkOpener.openAppSettings}
+          />
+          <Button variant="plain" isCompact label="Try again" onPress={turnOn} />
+        </Notice>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import Banknote from 'lucide-react-native/icons/banknote';
+import type { ReactElement } from 'react';
+
+import { AmountField } from '../../components/form/AmountField';
+import { ChoiceField } from '../../components/form/ChoiceField';
+import { SwitchField } from '../../components/form/SwitchField';
+import { useFormatter } from '../../components/hooks/useFormatter';
+import { Notice } from '../../components/Notice';
+import { formatCount } from '../../domain/format/formatCount';
+import { estimatePendingCovered } from '../../domain/reconciliation/estimates';
+import { findCurrentPayment } from '../../domain/status/statusHistory';
+import type { ClaimBundle } from '../../state/records/reconciliationAtoms';
+import { PAYEE_OPTIONS } from '../eventEditor/payeeOptions';
+import type { StatusChangeForm } from './statusChangeForm';
+
+type PaidFieldsProps = { form: StatusChangeForm; bundle: ClaimBundle };
+
+/** Asks for the amount, unless the timeline already has the payment for this decision. */
+export function PaidFields({ form, bundle }: PaidFieldsProps): ReactElement {
+  const { formatMoney } = useFormatter();
+  const { currency } = bundle.policy;
+  const { paidCents, paymentCount } = bundle.reconciliation;
+  const paidText = formatMoney(paidCents, currency);
+
+  if (findCurrentPayment(bundle.events) !== undefined) {
+    const payments =
+      paymentCount === 1
+        ? `a payment of ${paidText}`
+        : `${paymentCount} payments, ${paidText} in all`;
+    return (
+      <Notice
+        tone="accent"
+        icon={Banknote}
+        title="Mark this claim as paid?"
+        message={`The timeline has ${payments}. Once the claim is paid, that is compared with what you expected.`}
+      />
+    );
+  }
+  const isFirstPayment = paymentCount === 0;
+  return (
+    <>
+      <AmountField
+        form={form}
+        name="paidCents"
+        label={isFirstPayment ? 'Amount paid' : 'Extra amount paid'}
+        hint={
+          isFirstPayment
+            ? 'Enter 0 if it all went toward your deductible.'
+            : `On top of the ${paidText} paid before the appeal.`
+        }
+        currency={currency}
+        isProminent
+      />
+      <ChoiceField
+        form={form}
+        name="payee"
+        label="Paid to"
+        layout="segments"
+        options={PAYEE_OPTIONS}
+      />
+    </>
+  );
+}
+
+export function PendingLinesField({ form, bundle }: PaidFieldsProps): ReactElement | null {
+  const { formatMoney } = useFormatter();
+  const estimate = estimatePendingCovered(bundle.reconciliation);
+  if (estimate === undefined) return null;
+  return (
+    <SwitchField
+      form={form}
+      name="shouldCoverPendingLines"
+      label={`Mark ${formatCount(estimate.lineCount, 'pending line')} covered`}
+      hint={`The expected amount would then be ${formatMoney(estimate.expectedCents, bundle.policy.currency)}.`}
+    />
+  );
+}
