@@ -1,4 +1,5 @@
 import type { EvidenceItem } from '../records/evidenceItem';
+import { foldText } from '../text/foldText';
 
 export type EvidenceSuggestion = Pick<EvidenceItem, 'title' | 'owner'>;
 
@@ -10,14 +11,10 @@ const EVIDENCE_SUGGESTIONS: readonly EvidenceSuggestion[] = [
   { title: 'Policy wording', owner: 'insurer' },
 ];
 
-function normalizeTitle(title: string): string {
-  return title.toLowerCase().replaceAll('’', "'");
-}
-
 /** Returns the suggestions whose title is not in `evidenceItems` yet. */
 export function listEvidenceSuggestions(
   evidenceItems: readonly EvidenceItem[],
 ): EvidenceSuggestion[] {
-  const existingTitles = new Set(evidenceItems.map(({ title }) => normalizeTitle(title)));
-  return EVIDENCE_SUGGESTIONS.filter(({ title }) => !existingTitles.has(normalizeTitle(title)));
+  const existingTitles = new Set(evidenceItems.map(({ title }) => foldText(title)));
+  return EVIDENCE_SUGGESTIONS.filter(({ title }) => !existingTitles.has(foldText(title)));
 }

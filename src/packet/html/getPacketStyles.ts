@@ -6,6 +6,7 @@ const STYLES = `
 body {
   font: 10pt/1.4 -apple-system, Roboto, Inter, "Helvetica Neue", Arial, sans-serif;
   color: #15211d;
+  text-rendering: geometricPrecision;
   overflow-wrap: anywhere;
   -webkit-print-color-adjust: exact;
   -webkit-text-size-adjust: none;
@@ -32,7 +33,7 @@ dd { font-weight: 500; }
 table { width: 100%; border-collapse: collapse; }
 tbody { break-inside: avoid; border-bottom: 0.5pt solid #d5d2c8; }
 tr { break-inside: avoid; }
-th, td { padding: 4.5pt 10pt 4.5pt 0; text-align: left; vertical-align: top; }
+th, td { padding: 4.5pt 10pt 4.5pt 0; text-align: left; vertical-align: baseline; }
 th:last-child, td:last-child { padding-right: 0; }
 thead { border-bottom: 0.75pt solid #15211d; }
 thead th { font-size: 8.5pt; font-weight: 600; color: #56625d; }
@@ -40,6 +41,7 @@ thead th { font-size: 8.5pt; font-weight: 600; color: #56625d; }
 .narrow, .amount { width: 1%; white-space: nowrap; }
 .narrow { padding-right: 16pt; }
 .amount { padding-left: 10pt; text-align: right; font-variant-numeric: tabular-nums; }
+.notes { break-inside: auto; }
 .notes td { padding-top: 0; }
 .notes p { padding-left: 7pt; border-left: 1.5pt solid #d5d2c8; font-size: 9pt; }
 .notes p + p { margin-top: 3pt; }

@@ -5,9 +5,8 @@ import { html, type Html } from './html';
 import { type Fact, renderFacts } from './renderFacts';
 
 function listSummaryFacts({ pet, claim, formatter }: PacketContent): Fact[] {
-  const birthText = pet.birthDate && `born ${formatter.formatDate(pet.birthDate)}`;
   return [
-    ['Pet', joinDetails(pet.name, pet.species, pet.breed, birthText)],
+    ['Pet', joinDetails(pet.name, pet.species, pet.breed)],
     ['Clinic', claim.clinic],
     ['Status', CLAIM_STATUS_LABELS[claim.status]],
     ['Treatment date', formatter.formatDate(claim.treatmentDate)],

@@ -1,5 +1,5 @@
-import { joinDetails } from '../../domain/format/joinDetails';
 import { LINE_DECISION_LABELS } from '../../domain/format/labels';
+import { describeLineReason } from '../../domain/lines/describeLineReason';
 import { createFigureFormat } from '../../domain/reconciliation/figureFormat';
 import { getAllowedCentsByLineId } from '../../domain/reconciliation/getAllowedCentsByLineId';
 import { isDiscountLine, isDisputedLine } from '../../domain/reconciliation/lineTotals';
@@ -15,7 +15,7 @@ function getDecisionLabel(line: InvoiceLine, hasAllowedTotal: boolean): string {
 }
 
 function renderNotes(line: InvoiceLine): Html | undefined {
-  const reason = joinDetails(line.reasonCode, line.explanation);
+  const reason = describeLineReason(line);
   const isDisputed = isDisputedLine(line);
   if (reason === '' && !isDisputed) return undefined;
   return html`

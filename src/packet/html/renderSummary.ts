@@ -4,6 +4,7 @@ import {
   estimatePendingCovered,
 } from '../../domain/reconciliation/estimates';
 import { createFigureFormat, type FigureFormat } from '../../domain/reconciliation/figureFormat';
+import { isDisputedLine } from '../../domain/reconciliation/lineTotals';
 import { isDecidedStatus, type Reconciliation } from '../../domain/reconciliation/reconciliation';
 import type { PacketContent } from '../packetContent';
 import { html, type Html } from './html';
@@ -18,17 +19,27 @@ function describeDifference(
   return `The amount paid is ${formatCents(Math.abs(diffCents))} ${diffCents < 0 ? 'less' : 'more'} than ${basis}.`;
 }
 
+/** ` (no. 1, 8)`, or an empty string when the packet has no line table to refer to. */
+function formatDisputedLineNumbers({ lines, options }: PacketContent): string {
+  if (!options.sections.includes('lines')) return '';
+  const lineNumbers = lines.flatMap((line, lineIndex) =>
+    isDisputedLine(line) ? lineIndex + 1 : [],
+  );
+  return ` (no. ${lineNumbers.join(', ')})`;
+}
+
 function describeDisputedLines(
-  reconciliation: Reconciliation,
+  content: PacketContent,
   { formatCents }: FigureFormat,
 ): string | undefined {
+  const { reconciliation } = content;
   const estimate = estimateDisputedCovered(reconciliation);
   if (estimate === undefined) return undefined;
   const notAllowed = formatCents(reconciliation.lineTotals.disputedChargeCents);
   const change =
     estimate.additionalCents > 0 ? `${formatCents(estimate.additionalCents)} more` : 'no more';
   return (
-    `The owner questions the decision on ${formatCount(estimate.lineCount, 'invoice line')}, where ${notAllowed} was not allowed. ` +
+    `The owner questions the decision on ${formatCount(estimate.lineCount, 'invoice line')}${formatDisputedLineNumbers(content)}, where ${notAllowed} was not allowed. ` +
     `With that amount covered, the same calculation gives ${formatCents(estimate.expectedCents)}, which is ${change} than expected now.`
   );
 }
@@ -45,7 +56,8 @@ function describePendingLines(
   );
 }
 
-export function renderSummary({ reconciliation, policy, formatter }: PacketContent): Html {
+export function renderSummary(content: PacketContent): Html {
+  const { reconciliation, policy, formatter } = content;
   const format = createFigureFormat(formatter, policy.currency);
   const figures: [label: string, amountCents: number][] = [
     ['Billed', reconciliation.billedCents],
@@ -57,7 +69,7 @@ export function renderSummary({ reconciliation, policy, formatter }: PacketConte
     figures.push(['Difference', reconciliation.diffCents]);
   const statements = [
     describeDifference(reconciliation, format),
-    describeDisputedLines(reconciliation, format),
+    describeDisputedLines(content, format),
     describePendingLines(reconciliation, format),
   ].filter((statement) => statement !== undefined);
 

@@ -51,6 +51,9 @@ async function appendFittedPage(sourcePage: PDFPage, layout: PageLayout): Promis
   const scale = contentBox.width / uprightSize.width;
 
   const page = sourcePage.doc.addPage(pageSize);
+  // The new page would inherit both values from the source's page tree.
+  page.setRotation(degrees(0));
+  page.setCropBox(0, 0, ...pageSize);
   // drawPage rotates about (x, y), so that point is the corner where the source's origin lands.
   page.drawPage(embeddedPage, {
     x: contentBox.x + (clockwiseDegrees >= 180 ? contentBox.width : 0),

@@ -29,7 +29,7 @@ export function stageEvidenceItem(
   const previousItem = transaction.getRecord('evidenceItems', id);
   const lastItem = transaction.listChildren('evidenceItems', claimId).at(-1);
   const sortIndex = previousItem?.sortIndex ?? (lastItem?.sortIndex ?? -1) + 1;
-  const item = { ...parsed.data, id, claimId, sortIndex, notes: parsed.data.notes || undefined };
+  const item = { ...parsed.data, id, claimId, sortIndex };
   if (!transaction.isPro && hasNewAttachment(item, previousItem)) return requirePro('attachments');
   transaction.putRecord('evidenceItems', item);
   return SUCCESS;

@@ -1,0 +1,99 @@
+import { useAtomValue } from 'jotai/react';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import FileText from 'lucide-react-native/icons/file-text';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CardList } from '../../../components/CardList';
+import { useIsStackedLayout } from '../../../components/hooks/useIsStackedLayout';
+import { ListRow } from '../../../components/ListRow';
+import { ReceiptIllustration } from '../../../components/ReceiptIllustration';
+import { Text } from '../../../components/Text';
+import { formatCount } from '../../../domain/format/formatCount';
+import { joinDetails } from '../../../domain/format/joinDetails';
+import { getPacketOptions, listIncludedAttachments } from '../../../domain/packet/packetOptions';
+import type { PacketSection } from '../../../domain/records/claim';
+import type { ClaimBundle } from '../../../state/records/reconciliationAtoms';
+import { claimEvidenceAtom } from '../../../state/records/recordAtoms';
+import { SPACING } from '../../../theme/metrics';
+
+/** What the packet holds with the claim's saved options. */
+export function PacketOverview({
+  bundle: { claim, events, reconciliation },
+}: {
+  bundle: ClaimBundle;
+}): ReactElement {
+  const isStacked = useIsStackedLayout();
+  const evidenceItems = useAtomValue(claimEvidenceAtom(claim.id));
+  const options = getPacketOptions(claim);
+  const { lineCount, disputedLineCount } = reconciliation.lineTotals;
+  const eventCount = events.filter(({ id }) => !options.excludedEventIds.includes(id)).length;
+  const exhibitCount = listIncludedAttachments(evidenceItems, options).length;
+  const linesText = joinDetails(
+    formatCount(lineCount, 'line'),
+    disputedLineCount > 0 ? `${disputedLineCount} questioned` : undefined,
+  );
+
+  function describeSection(section: PacketSection, description: string): string {
+    return options.sections.includes(section) ? description : 'Left out';
+  }
+
+  return (
+    <>
+      <View style={styles.introduction}>
+        {!isStacked && <ReceiptIllustration icon={FileText} size={84} />}
+        <View style={styles.texts}>
+          <Text variant="section" role="heading">
+            Appeal packet
+          </Text>
+          <Text variant="secondary" color="secondaryText">
+            This claim as one PDF, for your insurer or an ombudsman. You choose what goes in.
+          </Text>
+        </View>
+      </View>
+      <CardList>
+        <ListRow
+          icon={PenLine}
+          tone="appeal"
+          title="Cover note"
+          subtitle={options.coverNote.trim() === '' ? 'Not written yet' : 'Written'}
+        />
+        <ListRow
+          icon={ReceiptText}
+          title="Invoice lines"
+          subtitle={describeSection('lines', linesText)}
+        />
+        <ListRow
+          icon={CalendarDays}
+          tone="info"
+          title="Timeline"
+          subtitle={describeSection('timeline', formatCount(eventCount, 'event'))}
+        />
+        <ListRow
+          icon={Paperclip}
+          tone="warning"
+          title="Exhibits"
+          subtitle={describeSection(
+            'images',
+            exhibitCount > 0
+              ? formatCount(exhibitCount, 'attachment')
+              : 'Attach photos and PDFs under Evidence',
+          )}
+        />
+      </CardList>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.lg,
+    padding: SPACING.xs,
+  },
+  texts: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,79 @@
+import { useEffect, useRef, useState } from 'react';
+
+import type { PacketProgress } from '../../packet/packetContent';
+import type { CommandResult } from '../../state/commandResult';
+import { type GeneratedPacket, generatePacket } from '../../state/packet/generatePacket';
+import { viewPdf } from '../../state/attachments/viewPdf';
+import { shareDocument } from '../../state/backup/shareDocument';
+import { useCommandContext } from '../common/useCommandContext';
+import { useCommandFeedback } from '../common/useCommandFeedback';
+
+type GenerationState =
+  | { status: 'editing' }
+  | { status: 'generating'; progress?: PacketProgress }
+  | { status: 'ready'; packet: GeneratedPacket };
+
+type PacketGeneration = {
+  state: GenerationState;
+  /** Why the last action failed, for the user. */
+  error: string | undefined;
+  startGeneration: () => Promise<void>;
+  previewPacket: (packet: GeneratedPacket) => Promise<void>;
+  sharePacket: (packet: GeneratedPacket) => Promise<void>;
+  resumeEditing: () => void;
+};
+
+const GENERATION_FAILED_MESSAGE =
+  'The PDF couldn’t be made. Check that your phone has free storage and try again.';
+
+export function usePacketGeneration(claimId: string): PacketGeneration {
+  const context = useCommandContext();
+  const feedback = useCommandFeedback();
+  const [state, setState] = useState<GenerationState>({ status: 'editing' });
+  const [error, setError] = useState<string>();
+  const isBusyRef = useRef(false);
+  const isMountedRef = useRef(false);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
+  /** Runs one `command` at a time: the viewer and the share sheet fail when they overlap. */
+  async function runCommand(command: () => Promise<CommandResult<unknown>>): Promise<void> {
+    if (isBusyRef.current) return;
+    isBusyRef.current = true;
+    setError(undefined);
+    const result = await command();
+    isBusyRef.current = false;
+    if (result.ok) return;
+    if (result.errorCode === 'invalidInput') setError(result.message);
+    else if (result.errorCode === 'writeFailed') setError(GENERATION_FAILED_MESSAGE);
+    else feedback.reportFailure(result);
+  }
+
+  async function generateAndPreview(): Promise<CommandResult<unknown>> {
+    setState({ status: 'generating' });
+    const result = await generatePacket(context, claimId, (progress) =>
+      setState({ status: 'generating', progress }),
+    );
+    setState(result.ok ? { status: 'ready', packet: result.value } : { status: 'editing' });
+    if (!result.ok || !isMountedRef.current) return result;
+    feedback.reportSuccess();
+    return viewPdf(context, result.value.document);
+  }
+
+  return {
+    state,
+    error,
+    startGeneration: () => runCommand(generateAndPreview),
+    previewPacket: (packet) => runCommand(() => viewPdf(context, packet.document)),
+    sharePacket: (packet) => runCommand(() => shareDocument(context, packet.document)),
+    resumeEditing: () => {
+      setError(undefined);
+      setState({ status: 'editing' });
+    },
+  };
+}

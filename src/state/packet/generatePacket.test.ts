@@ -1,0 +1,180 @@
+import { PDFDocument, PDFName } from '@cantoo/pdf-lib';
+
+import { createPdfBytes, JPEG_BYTES, writeAttachment } from '../../../test/attachmentFixtures';
+import {
+  createClaim,
+  createEvidenceItem,
+  createLine,
+  createPet,
+  createPolicy,
+} from '../../../test/builders';
+import { createTestContext, launchContext } from '../../../test/createTestContext';
+import { claimAtom } from '../records/recordAtoms';
+import { generatePacket } from './generatePacket';
+import { savePacketOptions } from './savePacketOptions';
+
+function createContext({ isPro = true, ...records } = {}) {
+  return createTestContext({
+    isPro,
+    records: {
+      pets: [createPet()],
+      policies: [createPolicy()],
+      claims: [createClaim()],
+      invoiceLines: [createLine()],
+      ...records,
+    },
+  });
+}
+
+function createContextWithImages(imageCount) {
+  const imageUris = Array.from({ length: imageCount }, (_, index) => `image-${index}.jpg`);
+  const context = createContext({ evidenceItems: [createEvidenceItem({ imageUris })] });
+  for (const uri of imageUris) writeAttachment(context.services.fileStore, uri, JPEG_BYTES);
+  return context;
+}
+
+async function generatePdf(context) {
+  const { value } = await generatePacket(context, 'claim-1');
+  return PDFDocument.load(await context.services.fileStore.readBytes(value.document.uri));
+}
+
+async function generateWithPdf(content) {
+  const pdfAttachments = [{ uri: 'letter.pdf', name: 'Letter.pdf' }];
+  const context = createContext({ evidenceItems: [createEvidenceItem({ pdfAttachments })] });
+  if (content !== undefined) writeAttachment(context.services.fileStore, 'letter.pdf', content);
+  return (await generatePacket(context, 'claim-1')).value;
+}
+
+describe('generatePacket', () => {
+  it('writes the printed pages and one page for each image', async () => {
+    const pdf = await generatePdf(createContextWithImages(2));
+    expect(pdf.getPages().map((page) => page.getWidth())).toEqual([612, 792, 792]);
+  });
+
+  it('leaves only the packet, with an ASCII name, in the temporary directory', async () => {
+    const context = createContext({ pets: [createPet({ name: '../Zoë ポチ' })] });
+    await generatePacket(context, 'claim-1');
+    expect(context.services.fileStore.listFileNames('temporary')).toEqual([
+      'Appeal-packet-Zoe-2026-10-14.pdf',
+    ]);
+  });
+
+  it('reports progress for each exhibit, the printing and the saving', async () => {
+    const reports = [];
+    await generatePacket(
+      createContextWithImages(2),
+      'claim-1',
+      ({ stage, completedStepCount, stepCount }) =>
+        reports.push(`${stage} ${completedStepCount}/${stepCount}`),
+    );
+    expect(reports).toEqual(['exhibits 0/4', 'exhibits 1/4', 'printing 2/4', 'saving 3/4']);
+  });
+
+  it('requires Pro', async () => {
+    const result = await generatePacket(createContext({ isPro: false }), 'claim-1');
+    expect(result).toEqual({ ok: false, errorCode: 'proRequired', proFeature: 'appealPacket' });
+  });
+
+  it('refuses a claim without lines', async () => {
+    const result = await generatePacket(createContext({ invoiceLines: [] }), 'claim-1');
+    expect(result.message).toMatch('needs at least one invoice line');
+  });
+
+  it('refuses a packet with no section and no cover note', async () => {
+    const context = createContext();
+    savePacketOptions(context, 'claim-1', { sections: [] });
+    expect((await generatePacket(context, 'claim-1')).message).toMatch('at least one section');
+  });
+
+  it('refuses 41 images', async () => {
+    const result = await generatePacket(createContextWithImages(41), 'claim-1');
+    expect(result.message).toMatch('up to 40 images and 41 are chosen');
+  });
+
+  it('accepts 41 images when one is left out', async () => {
+    const context = createContextWithImages(41);
+    savePacketOptions(context, 'claim-1', { excludedAttachmentUris: ['image-0.jpg'] });
+    expect((await generatePacket(context, 'claim-1')).value.exhibitCount).toBe(40);
+  });
+
+  it('adds no exhibit when the section is off', async () => {
+    const context = createContextWithImages(1);
+    savePacketOptions(context, 'claim-1', { sections: ['evidence'] });
+    expect((await generatePacket(context, 'claim-1')).value.pageCount).toBe(1);
+  });
+
+  it('fails when the printer fails', async () => {
+    const context = createContext();
+    context.services.pdfPrinter.isFailing = true;
+    expect(await generatePacket(context, 'claim-1')).toEqual({
+      ok: false,
+      errorCode: 'writeFailed',
+    });
+  });
+
+  it('appends every page of an attached PDF, a blank one included', async () => {
+    const packet = await generateWithPdf(await createPdfBytes((pdf) => pdf.addPage()));
+    expect(packet).toMatchObject({ pageCount: 3, exhibitCount: 1, failedAttachments: [] });
+  });
+
+  it('keeps the footer upright when a PDF’s page tree is rotated', async () => {
+    const pdfAttachments = [{ uri: 'letter.pdf', name: 'Letter.pdf' }];
+    const context = createContext({ evidenceItems: [createEvidenceItem({ pdfAttachments })] });
+    const pdfBytes = await createPdfBytes((pdf) =>
+      pdf.catalog.Pages().set(PDFName.of('Rotate'), pdf.context.obj(90)),
+    );
+    writeAttachment(context.services.fileStore, 'letter.pdf', pdfBytes);
+    const pdf = await generatePdf(context);
+    expect(pdf.getPage(1).getRotation().angle).toBe(0);
+  });
+
+  it('names a missing attachment', async () => {
+    const packet = await generateWithPdf(undefined);
+    expect(packet.failedAttachments).toMatchObject([
+      { attachment: { name: 'Letter.pdf' }, reason: 'missing' },
+    ]);
+  });
+
+  it('names a password-protected attachment', async () => {
+    const packet = await generateWithPdf(
+      await createPdfBytes((pdf) => pdf.encrypt({ userPassword: 'secret' })),
+    );
+    expect(packet.failedAttachments).toMatchObject([{ reason: 'encrypted' }]);
+  });
+
+  it('names a truncated attachment', async () => {
+    const packet = await generateWithPdf((await createPdfBytes()).slice(0, 200));
+    expect(packet.failedAttachments).toMatchObject([{ reason: 'unreadable' }]);
+  });
+
+  it('leaves out a PDF whose black-out box cannot be drawn', async () => {
+    const pdfBytes = await createPdfBytes((pdf) => {
+      const box = pdf.context.obj({ Subtype: 'Square', Rect: [70, 690, 300, 730], IC: [0] });
+      pdf.getPage(0).node.addAnnot(pdf.context.register(box));
+    });
+    expect(await generateWithPdf(pdfBytes)).toMatchObject({
+      pageCount: 1,
+      failedAttachments: [{ reason: 'unreadable' }],
+    });
+  });
+});
+
+describe('savePacketOptions', () => {
+  it('keeps the cover note across a launch', () => {
+    const context = createContext();
+    savePacketOptions(context, 'claim-1', { coverNote: 'Please review.' });
+    const claim = launchContext(context.services).store.get(claimAtom('claim-1'));
+    expect(claim.packetOptions.coverNote).toBe('Please review.');
+  });
+
+  it('refuses a cover note above 10,000 characters', () => {
+    const result = savePacketOptions(createContext(), 'claim-1', { coverNote: 'a'.repeat(10_001) });
+    expect(result).toMatchObject({ errorCode: 'invalidInput', fieldName: 'coverNote' });
+  });
+
+  it('requires Pro', () => {
+    expect(
+      savePacketOptions(createContext({ isPro: false }), 'claim-1', { coverNote: 'Note' }),
+    ).toMatchObject({ errorCode: 'proRequired' });
+  });
+});
