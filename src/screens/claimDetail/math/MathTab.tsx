@@ -5,8 +5,6 @@ import type { ReactElement } from 'react';
 
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
-import { Text } from '../../../components/Text';
-import { FIGURES_DISCLAIMER } from '../../../domain/format/disclaimers';
 import { useNavigation } from '../../../navigation/useNavigation';
 import { claimBundleAtom } from '../../../state/records/reconciliationAtoms';
 import { ClaimTabLayout } from '../ClaimTabLayout';
@@ -16,6 +14,7 @@ import { EarlierClaimList } from './EarlierClaimList';
 import { EstimateCards } from './EstimateCards';
 import { MatchCard } from './MatchCard';
 import { MathStepList } from './MathStepList';
+import { PinnedDisclaimer } from './PinnedDisclaimer';
 
 export function MathTab({ claimId }: { claimId: string }): ReactElement | null {
   const bundle = useAtomValue(claimBundleAtom(claimId));
@@ -24,15 +23,10 @@ export function MathTab({ claimId }: { claimId: string }): ReactElement | null {
 
   const { reconciliation, policy, lines, events } = bundle;
   const figures = { reconciliation, currency: policy.currency };
-  const disclaimer = (
-    <Text variant="caption" color="secondaryText" align="center">
-      {FIGURES_DISCLAIMER}
-    </Text>
-  );
 
   if (lines.length === 0) {
     return (
-      <ClaimTabLayout footer={disclaimer}>
+      <ClaimTabLayout footer={<PinnedDisclaimer />}>
         <EmptyState
           icon={Calculator}
           title="Nothing to calculate yet"
@@ -49,7 +43,7 @@ export function MathTab({ claimId }: { claimId: string }): ReactElement | null {
   }
 
   return (
-    <ClaimTabLayout footer={disclaimer}>
+    <ClaimTabLayout footer={<PinnedDisclaimer />}>
       <BillBreakdownCard {...figures} />
       {reconciliation.isFlagged ? (
         <DifferenceExplanation {...figures} />
