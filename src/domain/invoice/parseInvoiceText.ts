@@ -1,5 +1,6 @@
 import type { DecimalSeparator } from '../format/deviceLocale';
 import { MAX_LINES_PER_CLAIM, MAX_PASTED_TEXT_LENGTH } from '../inputLimits';
+import { sumBilledCents } from '../lines/sumBilledCents';
 import { buildParsedInvoice } from './buildParsedInvoice';
 import { type ColumnLayout, detectColumnLayout } from './columnHeader';
 import { type AmountRules, createEntries } from './createEntries';
@@ -50,7 +51,7 @@ function hasCheckableAlternatives(invoice: ParsedInvoice): boolean {
 }
 
 function matchesPrintedTotal({ lines, printedTotalCents }: ParsedInvoice): boolean {
-  return lines.reduce((sumCents, line) => sumCents + line.billedCents, 0) === printedTotalCents;
+  return sumBilledCents(lines) === printedTotalCents;
 }
 
 /** Lists the possible number formats of `text`, the most likely first. */

@@ -27,7 +27,7 @@ describe('searchClaims', () => {
     ['words from different fields', 'vet juniper', ['ear']],
     ['regular expression characters as text', '(2', ['stomach']],
     ['nothing when one word is missing', 'ear rontgen', []],
-    ['nothing for a blank query', '  ', []],
+    ['every claim for a blank query', '  ', ['stomach', 'ear']],
   ])('finds %s', (_description, query, claimIds) => {
     const claims = searchClaims(ENTRIES, getSearchTerms(query));
 

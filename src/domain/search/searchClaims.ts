@@ -30,7 +30,6 @@ export function getSearchTerms(query: string): string[] {
 
 /** Returns the claims of the `entries` that contain all of `terms`, in the same order. */
 export function searchClaims(entries: readonly SearchEntry[], terms: string[]): Claim[] {
-  if (terms.length === 0) return [];
   let matches = entries;
   for (const term of terms) matches = matches.filter((entry) => entry.text.includes(term));
   return matches.map((entry) => entry.claim);

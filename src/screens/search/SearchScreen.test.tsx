@@ -1,0 +1,47 @@
+import { screen } from '@testing-library/react-native';
+
+import { createClaim } from '../../../test/builders';
+import { createClaimRecords } from '../../../test/lineBuilders';
+import { renderApp } from '../../../test/renderApp';
+import { pressControl, typeText } from '../../../test/userActions';
+
+async function searchFor(query: string) {
+  const claims = [
+    createClaim(),
+    createClaim({ id: 'claim-2', condition: 'Limping', treatmentDate: '2026-12-01' }),
+  ];
+  await renderApp({ records: { ...createClaimRecords([{ description: 'Röntgen' }]), claims } });
+  await pressControl('Find a claim');
+  await typeText('Search', query);
+}
+
+function getResults() {
+  return screen.getAllByRole('button', { name: /^Biscuit · / });
+}
+
+test('lists the latest claim first before anything is typed', async () => {
+  await searchFor('');
+
+  expect(getResults()[0]).toHaveTextContent(/^Limping/);
+});
+
+test('shows only the matching claim, with the line that matched', async () => {
+  await searchFor('RONTGEN');
+
+  expect(getResults()).toHaveLength(1);
+  expect(getResults()[0]).toHaveTextContent(/^Upset stomach.*Röntgen/);
+});
+
+test('opens a result', async () => {
+  await searchFor('upset');
+
+  await pressControl('Upset stomach');
+
+  expect(screen.getByText('1 line · $1,000.00 billed')).toBeOnTheScreen();
+});
+
+test('says when no claim matches', async () => {
+  await searchFor('acupuncture');
+
+  expect(screen.getByText('No claim matches')).toBeOnTheScreen();
+});
