@@ -1,5 +1,5 @@
 import {
-  DELETION_CONFIRMATION_WORD,
+  DELETION_CONFIRMATION_PROMPT,
   isDeletionConfirmed,
 } from '../../domain/backup/deletionConfirmation';
 import type { Logger } from '../../services/logger';
@@ -29,7 +29,7 @@ export async function deleteAllData(
   confirmationText: string,
 ): Promise<CommandResult<{ isComplete: boolean }>> {
   if (!isDeletionConfirmed(confirmationText)) {
-    return rejectInput(`Type ${DELETION_CONFIRMATION_WORD} to confirm`, 'confirmationText');
+    return rejectInput(DELETION_CONFIRMATION_PROMPT, 'confirmationText');
   }
   const { fileStore, recordStore, logger, reminderScheduler } = context.services;
 

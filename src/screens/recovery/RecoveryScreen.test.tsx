@@ -1,0 +1,102 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { exportBytes } from '../../../test/backup/backupActions';
+import { createPet } from '../../../test/builders';
+import { createTestContext } from '../../../test/createTestContext';
+import type { FakeServices } from '../../../test/fakes/createFakeServices';
+import { renderApp } from '../../../test/renderApp';
+import { pressControl, pressDialogButton, typeText } from '../../../test/userActions';
+import { takeSnapshot } from '../../state/recovery/takeSnapshot';
+
+function createDevice() {
+  return createTestContext({ records: { pets: [createPet()] }, meta: { revision: 5 } });
+}
+
+async function launchUnreadable({ services } = createDevice()) {
+  services.recordStore.setString('claims', '{"cut');
+  await renderApp({ services });
+  return services;
+}
+
+async function launchWithMeta(services: FakeServices, patch: object) {
+  const meta = JSON.parse(services.recordStore.getString('meta'));
+  services.recordStore.setString('meta', JSON.stringify({ ...meta, ...patch }));
+  await renderApp({ services });
+}
+
+test('restores the snapshot of an unreadable store', async () => {
+  const device = createDevice();
+  await takeSnapshot(device);
+  const services = await launchUnreadable(device);
+
+  await pressControl('Restore this copy');
+  await pressDialogButton(services, 'Restore');
+
+  expect(screen.getByText('Your pets')).toBeOnTheScreen();
+});
+
+test('restores a backup file when there is no snapshot', async () => {
+  const content = await exportBytes(createDevice(), 'recordsOnly');
+  const services = await launchUnreadable();
+  services.documentPicker.nextDocument = { name: 'backup.json', content };
+  await pressControl('Restore backup');
+  await pressControl('Choose backup file');
+  await screen.findByText('Export the raw data first');
+
+  await pressControl('Restore this backup');
+  await pressDialogButton(services, 'Replace');
+
+  expect(await screen.findByText('Your pets')).toBeOnTheScreen();
+});
+
+test('shares the raw data', async () => {
+  const { shareSheet } = await launchUnreadable();
+
+  await pressControl('Export raw data');
+
+  await waitFor(() =>
+    expect(shareSheet.sharedDocuments).toMatchObject([
+      { title: 'pet-claims-raw-data-2027-01-10.zip' },
+    ]),
+  );
+});
+
+test('opens the records when a second attempt can read them', async () => {
+  const { recordStore } = await launchUnreadable();
+  recordStore.setString('claims', '{}');
+
+  await pressControl('Try again');
+
+  expect(screen.getByText('Your pets')).toBeOnTheScreen();
+});
+
+test('starts over through Delete all data', async () => {
+  await launchUnreadable();
+  await pressControl('Delete all data');
+  await typeText('Type DELETE to confirm', 'DELETE');
+
+  await pressControl('Delete all data');
+
+  expect(screen.getByRole('button', { name: 'I understand' })).toBeOnTheScreen();
+});
+
+test('continues with a store that is older than the snapshot', async () => {
+  const device = createDevice();
+  await takeSnapshot(device);
+  await launchWithMeta(device.services, { revision: 4 });
+
+  await pressControl('Continue without the changes');
+  await pressDialogButton(device.services, 'Continue');
+
+  expect(screen.getByText('Your pets')).toBeOnTheScreen();
+});
+
+test('asks for an update, and offers no snapshot, for a newer schema', async () => {
+  const device = createDevice();
+  await takeSnapshot(device);
+
+  await launchWithMeta(device.services, { schemaVersion: 2 });
+
+  expect(screen.getByText('Update the app to continue')).toBeOnTheScreen();
+  expect(screen.queryByText('Automatic copy')).not.toBeOnTheScreen();
+});
