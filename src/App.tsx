@@ -28,6 +28,7 @@ import { LineEditorScreen } from './screens/lineEditor/LineEditorScreen';
 import { LineMoveScreen } from './screens/lineMove/LineMoveScreen';
 import { OverrideEditorScreen } from './screens/overrideEditor/OverrideEditorScreen';
 import { PacketScreen } from './screens/packet/PacketScreen';
+import { PastedLineEditorScreen } from './screens/pastedLineEditor/PastedLineEditorScreen';
 import { PetDetailActions } from './screens/petDetail/PetDetailActions';
 import { PetDetailScreen } from './screens/petDetail/PetDetailScreen';
 import { PetEditorScreen } from './screens/petEditor/PetEditorScreen';
@@ -94,6 +95,8 @@ function renderScreen(route: Route): ReactElement {
       return <LineEditorScreen {...route} />;
     case 'invoicePaste':
       return <InvoicePasteScreen {...route} />;
+    case 'pastedLineEditor':
+      return <PastedLineEditorScreen {...route} />;
     case 'bulkDecision':
       return <BulkDecisionScreen {...route} />;
     case 'lineMove':

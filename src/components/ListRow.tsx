@@ -25,6 +25,8 @@ type ListRowProps = {
   /** Defaults to true for a row with `onPress` and no `trailing`. */
   hasChevron?: boolean;
   accessibilityLabel?: string;
+  /** Truncates the title and the subtitle. */
+  maxLineCount?: number;
 };
 
 export function ListRow({
@@ -37,6 +39,7 @@ export function ListRow({
   onPress,
   hasChevron = onPress !== undefined && !trailing,
   accessibilityLabel,
+  maxLineCount,
 }: ListRowProps): ReactElement {
   const isStacked = useIsStackedLayout();
   const content = (
@@ -44,11 +47,11 @@ export function ListRow({
       {icon && !isStacked && <IconTile icon={icon} tone={tone} />}
       <View style={styles.content}>
         <SplitRow trailing={trailing}>
-          <Text variant="bodyMedium" color={titleColor}>
+          <Text variant="bodyMedium" color={titleColor} numberOfLines={maxLineCount}>
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="secondary" color="secondaryText">
+            <Text variant="secondary" color="secondaryText" numberOfLines={maxLineCount}>
               {subtitle}
             </Text>
           ) : null}

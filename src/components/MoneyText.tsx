@@ -14,11 +14,11 @@ type MoneyTextProps = Pick<TextProps, 'variant' | 'color' | 'align'> & {
   hasPlusSign?: boolean;
 };
 
-const FIGURE_MARGIN = 64;
-const DIGIT_WIDTH_PER_FONT_SIZE = 0.58;
+const HORIZONTAL_MARGIN = 64;
 const CENTS_FONT_SIZE_RATIO = 0.66;
+const DIGIT_WIDTH_PER_FONT_SIZE = { figure: 0.58, tabular: 0.64 };
 
-/** An amount that is never truncated. The `figure` variant has smaller cents and shrinks to fit. */
+/** An amount that shrinks to fit the screen and is never truncated. The `figure` variant has smaller cents. */
 export function MoneyText({
   amountCents,
   currency,
@@ -30,20 +30,23 @@ export function MoneyText({
   const text = hasPlusSign && amountCents > 0 ? `+${amountText}` : amountText;
   const spokenText = text.replace(MINUS_SIGN, 'minus ');
   const { fontSize } = getTextStyle(variant, useFontScale());
-  const screenWidth = useSafeAreaFrame().width;
+  const availableWidth = useSafeAreaFrame().width - HORIZONTAL_MARGIN;
+  const digitWidth = DIGIT_WIDTH_PER_FONT_SIZE[variant === 'figure' ? 'figure' : 'tabular'];
+  const fittedFontSize = Math.min(fontSize, availableWidth / (text.length * digitWidth));
 
   if (variant !== 'figure') {
     return (
-      <Text variant={variant} aria-label={spokenText} style={styles.tabular} {...props}>
+      <Text
+        variant={variant}
+        aria-label={spokenText}
+        style={[styles.tabular, { fontSize: fittedFontSize }]}
+        {...props}
+      >
         {text}
       </Text>
     );
   }
 
-  const fittedFontSize = Math.min(
-    fontSize,
-    (screenWidth - FIGURE_MARGIN) / (text.length * DIGIT_WIDTH_PER_FONT_SIZE),
-  );
   const centsIndex = text.search(/[.,]\d\d(?!\d)/);
   return (
     <Text variant="figure" aria-label={spokenText} style={{ fontSize: fittedFontSize }} {...props}>

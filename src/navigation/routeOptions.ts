@@ -30,6 +30,7 @@ const FIXED_OPTIONS = {
   claimMenu: createSheetOptions('Claim'),
   lineEditor: createFormOptions('Invoice line'),
   invoicePaste: createFormOptions('Paste invoice'),
+  pastedLineEditor: createFormOptions('Pasted line'),
   bulkDecision: createFormOptions('Decide lines'),
   lineMove: createFormOptions('Move lines'),
   overrideEditor: createFormOptions('Adjust'),

@@ -1,4 +1,5 @@
 import type { CalendarDate } from '../domain/dates/calendarDate';
+import type { ReviewedLine, ReviewRow } from '../domain/invoice/reviewRows';
 import type { ProFeature } from '../domain/pro/proFeature';
 import type { ClaimStatus } from '../domain/records/claim';
 import type { UserEventType } from '../domain/records/timelineEvent';
@@ -23,6 +24,7 @@ export type RouteParameters = {
   claimMenu: { claimId: string };
   lineEditor: { claimId: string; lineId?: string };
   invoicePaste: { claimId: string };
+  pastedLineEditor: { row: ReviewRow; currency: string; onSave: (line: ReviewedLine) => void };
   bulkDecision: { claimId: string; lineIds: string[] };
   lineMove: { claimId: string; lineIds: string[] };
   overrideEditor: { claimId: string; overrideKind: 'allowed' | 'deductible' | 'annualLimit' };

@@ -21,6 +21,14 @@ async function pressControls(app: PreviewPage, ...names: (string | RegExp)[]): P
   for (const name of names) await app.pressControl(name);
 }
 
+async function openRenewedPolicy(app: PreviewPage): Promise<void> {
+  await pressControls(app, /^Biscuit/, /^Harbor/);
+  await app.typeText('Deductible (excess)', '300');
+  await app.pressControl('New terms start on a date');
+  await app.pickDate('New terms start on', '2027-09-01');
+  await pressControls(app, 'Save policy', /^Harbor/);
+}
+
 const HOUSEHOLD = 'sample=household&pro';
 const LONG_TEXT = 'sample=longText&pro';
 
@@ -84,12 +92,12 @@ export const scenes: Scene[] = [
   {
     name: 'policyEditor-term-changes',
     query: HOUSEHOLD,
-    prepare: (app) => pressControls(app, /^Juniper/, /^Meadow/),
+    prepare: openRenewedPolicy,
   },
   {
     name: 'termsEditor-filled',
     query: HOUSEHOLD,
-    prepare: (app) => pressControls(app, /^Juniper/, /^Meadow/, /^From/),
+    prepare: (app) => openRenewedPolicy(app).then(() => app.pressControl(/^From/)),
   },
   {
     name: 'claimEditor-first',

@@ -7,19 +7,15 @@ import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 
+type FieldMessageProps = { error?: string; hint?: string; isCentered?: boolean };
+
 /** The line under a field: its error when it has one, otherwise its hint. */
-export function FieldMessage({
-  error,
-  hint,
-}: {
-  error?: string;
-  hint?: string;
-}): ReactElement | null {
+export function FieldMessage({ error, hint, isCentered }: FieldMessageProps): ReactElement | null {
   useAnnouncement(error);
   const message = error ?? hint;
   if (message === undefined) return null;
   return (
-    <View style={styles.message}>
+    <View style={[styles.message, isCentered && styles.centered]}>
       {error !== undefined && (
         <View style={styles.icon}>
           <Icon icon={TriangleAlert} color="danger" size={16} />
@@ -39,5 +35,6 @@ export function FieldMessage({
 const styles = StyleSheet.create({
   message: { flexDirection: 'row', gap: 6, paddingHorizontal: SPACING.xs, paddingTop: 6 },
   icon: { paddingTop: 2 },
-  text: { flex: 1 },
+  text: { flexShrink: 1 },
+  centered: { justifyContent: 'center' },
 });

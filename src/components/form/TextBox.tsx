@@ -18,11 +18,13 @@ export type TextBoxProps = Omit<TextInputProps, 'style' | 'onBlur' | 'onFocus'> 
   prefix?: string;
   /** A large centred input, for the one amount that a form is about. */
   isProminent?: boolean;
+  /** The initial height of a `multiline` input. */
+  minRowCount?: number;
   onBlur?: () => void;
   ref?: Ref<{ focus: () => void }>;
 };
 
-const MULTILINE_ROW_COUNTS = { min: 3, max: 8 };
+const MAX_ROW_COUNT = 8;
 const PROMINENT_CHARACTER_WIDTH_PER_FONT_SIZE = 0.62;
 
 /** A labelled text input that is not bound to a form. */
@@ -32,6 +34,7 @@ export function TextBox({
   error,
   prefix,
   isProminent,
+  minRowCount = 2,
   onBlur,
   ref,
   ...inputProps
@@ -41,6 +44,9 @@ export function TextBox({
   const inputRef = useRef<TextInput>(null);
   const { fieldRef, revealField } = useRevealField();
   const characterCount = (inputProps.value || inputProps.placeholder || '').length;
+  // A placeholder in words, such as "No limit", reads wrongly after a currency symbol.
+  const isPrefixShown =
+    prefix !== undefined && (isProminent || !inputProps.placeholder || inputProps.value !== '');
   const prominentVariant = characterCount > 8 ? 'title' : 'figure';
   const { lineHeight, ...fontStyle } = getTextStyle(
     isProminent ? prominentVariant : 'body',
@@ -55,8 +61,8 @@ export function TextBox({
   }));
 
   const multilineStyle = {
-    minHeight: lineHeight * MULTILINE_ROW_COUNTS.min,
-    maxHeight: lineHeight * MULTILINE_ROW_COUNTS.max,
+    minHeight: lineHeight * minRowCount,
+    maxHeight: lineHeight * MAX_ROW_COUNT,
     lineHeight,
   };
   const prominentStyle = {
@@ -74,7 +80,7 @@ export function TextBox({
         {label}
       </Text>
       <View style={styles.inputRow}>
-        {prefix ? (
+        {isPrefixShown ? (
           <Text aria-hidden variant={isProminent ? 'heading' : 'body'} color="secondaryText">
             {prefix}
           </Text>
@@ -117,7 +123,7 @@ export function TextBox({
           {content}
         </FieldBox>
       )}
-      <FieldMessage error={error} hint={hint} />
+      <FieldMessage error={error} hint={hint} isCentered={isProminent} />
     </View>
   );
 }

@@ -8,9 +8,9 @@ export function describeTerms(terms: PolicyTerms, currency: string, formatter: F
     formatter.formatMoney(amountCents, currency).replace(/[.,]00(?!\d)/, '');
   return joinDetails(
     formatter.formatRate(terms.ratePct),
-    `${formatShortMoney(terms.deductibleCents)} deductible`,
+    `${formatShortMoney(terms.deductibleCents)}\u00a0deductible`,
     terms.annualLimitCents === undefined
       ? undefined
-      : `${formatShortMoney(terms.annualLimitCents)} limit`,
+      : `${formatShortMoney(terms.annualLimitCents)}\u00a0limit`,
   );
 }

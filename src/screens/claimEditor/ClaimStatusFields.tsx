@@ -29,7 +29,7 @@ export function ClaimStatusFields({
         form={form}
         name="status"
         label="Status"
-        layout="chips"
+        layout="segments"
         options={toOptions([storedStatus, ...getNextStatuses(storedStatus)], CLAIM_STATUS_LABELS)}
         hint={
           needsStatusForm(storedStatus, status)

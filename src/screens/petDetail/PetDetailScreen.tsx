@@ -4,13 +4,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { CardList } from '../../components/CardList';
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
 import { EmptyState } from '../../components/EmptyState';
-import { ListRow } from '../../components/ListRow';
 import { ListScreen } from '../../components/ListScreen';
 import { SectionHeader } from '../../components/SectionHeader';
 import type { RouteParameters } from '../../navigation/routes';
@@ -18,11 +17,23 @@ import { useNavigation } from '../../navigation/useNavigation';
 import { petSummariesAtom } from '../../state/home/petSummariesAtom';
 import { createAtomFamily } from '../../state/records/createAtomFamily';
 import { petAtom, petClaimsAtom, petPoliciesAtom } from '../../state/records/recordAtoms';
+import { SPACING } from '../../theme/metrics';
 import { useOpenEditor } from '../common/useOpenEditor';
 import { ClaimRow } from './ClaimRow';
 import { groupClaimsByFilter } from './groupClaimsByFilter';
 import { PetHeader } from './PetHeader';
 import { PolicyCard } from './PolicyCard';
+
+const NO_POLICY_STATE = {
+  icon: ShieldCheck,
+  title: 'Add the policy',
+  message: 'Its deductible and rate are all the math needs.',
+};
+const NO_CLAIMS_STATE = {
+  icon: ReceiptText,
+  title: 'No claims yet',
+  message: 'Start one from a vet invoice, sent or not.',
+};
 
 const claimGroupsAtom = createAtomFamily((get, petId) => {
   const summary = get(petSummariesAtom).find(({ pet }) => pet.id === petId);
@@ -52,13 +63,44 @@ export function PetDetailScreen({
       getItemKey={(claim) => claim.id}
       renderItem={(claim) => <ClaimRow claimId={claim.id} />}
       header={
-        <>
+        <View style={styles.header}>
           <PetHeader pet={pet} />
-          {policies.map((policy) => (
-            <PolicyCard key={policy.id} policy={policy} />
-          ))}
-          {selectedGroup && <SectionHeader title="Claims" />}
-        </>
+
+          {hasPolicy && (
+            <SectionHeader
+              title={policies.length === 1 ? 'Policy' : 'Policies'}
+              action={
+                <Button
+                  variant="plain"
+                  isCompact
+                  icon={Plus}
+                  label="Add"
+                  accessibilityLabel="Add another policy"
+                  onPress={() => openNewPolicy(petId)}
+                />
+              }
+            />
+          )}
+          <View style={styles.policies}>
+            {policies.map((policy) => (
+              <PolicyCard key={policy.id} policy={policy} />
+            ))}
+          </View>
+          {selectedGroup && (
+            <SectionHeader
+              title="Claims"
+              action={
+                <Button
+                  variant="plain"
+                  isCompact
+                  icon={History}
+                  label="Discrepancy history"
+                  onPress={() => navigation.openRoute({ name: 'discrepancyHistory', petId })}
+                />
+              }
+            />
+          )}
+        </View>
       }
       stickyHeader={
         selectedGroup && (
@@ -75,38 +117,8 @@ export function PetDetailScreen({
         )
       }
       afterItems={
-        hasPolicy ? (
-          <>
-            {!selectedGroup && (
-              <EmptyState
-                icon={ReceiptText}
-                title="No claims yet"
-                message="Start one from a vet invoice, even before you send it."
-              />
-            )}
-            <CardList>
-              {selectedGroup && (
-                <ListRow
-                  icon={History}
-                  tone="neutral"
-                  title="Discrepancy history"
-                  onPress={() => navigation.openRoute({ name: 'discrepancyHistory', petId })}
-                />
-              )}
-              <ListRow
-                icon={Plus}
-                tone="neutral"
-                title="Add another policy"
-                onPress={() => openNewPolicy(petId)}
-              />
-            </CardList>
-          </>
-        ) : (
-          <EmptyState
-            icon={ShieldCheck}
-            title="Add the policy"
-            message="Its deductible and rate are all the math needs."
-          />
+        selectedGroup ? undefined : (
+          <EmptyState {...(hasPolicy ? NO_CLAIMS_STATE : NO_POLICY_STATE)} />
         )
       }
       footer={
@@ -123,3 +135,8 @@ export function PetDetailScreen({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  header: { marginBottom: -SPACING.sm },
+  policies: { gap: SPACING.md, paddingBottom: SPACING.sm },
+});
