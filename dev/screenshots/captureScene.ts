@@ -64,6 +64,8 @@ export async function captureScene(
   page.on('pageerror', (error) => problems.push(`${scene.name}: ${error.message}`));
 
   try {
+    // tsx inserts calls to `__name` in functions that Vite and Playwright copy into the page.
+    await page.addInitScript('globalThis.__name = (target) => target');
     await page.goto(`${baseUrl}?now=${START_TIME}&${scene.query}`);
     await app.topEntry.waitFor();
     await scene.prepare?.(app);
