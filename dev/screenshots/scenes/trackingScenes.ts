@@ -131,9 +131,14 @@ export const scenes: Scene[] = [
   },
   {
     name: 'discrepancyHistory-empty',
-    query: HOUSEHOLD,
+    query: 'sample=free',
     prepare: async (app) => {
-      await app.openPet('Juniper');
+      await createSteps({}, /^Status:/, /^Undo:/)(app);
+      await app.pressDialogButton('Undo');
+      await app.page.evaluate(() =>
+        window.preview.services.purchaseService.completePendingPurchase(),
+      );
+      await app.pressControl('Back');
       await app.pressControl('Discrepancy history');
     },
   },
@@ -141,6 +146,14 @@ export const scenes: Scene[] = [
     name: 'discrepancyResolution-empty',
     query: HOUSEHOLD,
     prepare: createSteps({}, 'Open difference', 'Resolve'),
+  },
+  {
+    name: 'discrepancyHistory-cleared',
+    query: HOUSEHOLD,
+    prepare: async (app) => {
+      await app.openPet('Juniper');
+      await app.pressControl('Discrepancy history');
+    },
   },
   {
     name: 'dueItems-expanded',

@@ -99,7 +99,11 @@ describe('getClaimHeadline', () => {
 
   test('says that a payment of 0.00 went toward the deductible', () => {
     const input = createInput('paid', { lines: [createLine({ billedCents: 20_000 })] });
-    expect(getClaimHeadline(input).label).toBe('Went toward your deductible');
+    expect(getClaimHeadline(input)).toMatchObject({
+      amountCents: 20_000,
+      label: 'went toward your deductible',
+      details: 'Billed $200.00 · Paid $0.00',
+    });
   });
 });
 
@@ -110,6 +114,11 @@ describe('getClaimSummary', () => {
     ['Payment matches', 'accent', createInput('paid', { paidCents: 60_000 })],
     ['$50.00 less than expected', 'danger', createInput('paid', { paidCents: 55_000 })],
     ['1 line questioned', 'appeal', createInput('denied', { lines: [DISPUTED_LINE] })],
+    [
+      'Went toward your deductible',
+      'neutral',
+      createInput('paid', { lines: [createLine({ billedCents: 20_000 })] }),
+    ],
     ['Nothing paid', 'neutral', createInput('denied', { lines: DENIED_LINES })],
     ['1 line still pending', 'neutral', createInput('paid', { lines: PENDING_LINES })],
     ['Waiting on the appeal', 'neutral', createInput('appealed', { lines: DENIED_LINES })],

@@ -1,3 +1,4 @@
+import { describeElapsedDays } from '../deadlines/dueDate';
 import { joinDetails } from '../format/joinDetails';
 import { estimateDisputedCovered, estimatePendingCovered } from '../reconciliation/estimates';
 import type { Reconciliation } from '../reconciliation/reconciliation';
@@ -31,6 +32,7 @@ function getDisputedFigure(reconciliation: Reconciliation): HeadlineFigure {
 function getUndecidedFigure(reconciliation: Reconciliation): HeadlineFigure {
   const { lineTotals, expectedCents } = reconciliation;
   if (lineTotals.lineCount === 0) return { label: 'No invoice lines yet', tone: 'neutral' };
+  if (lineTotals.disputedLineCount > 0) return getDisputedFigure(reconciliation);
 
   const estimate = estimatePendingCovered(reconciliation);
   if (estimate !== undefined) {
@@ -46,7 +48,7 @@ function getUndecidedFigure(reconciliation: Reconciliation): HeadlineFigure {
 }
 
 function getFigure({ reconciliation, hasOpenDifference }: ClaimSummaryInput): HeadlineFigure {
-  const { billedCents, paidCents, diffCents } = reconciliation;
+  const { billedCents, paidCents, diffCents, deductibleAppliedCents } = reconciliation;
   switch (getClaimOutcome(reconciliation)) {
     case 'undecided':
       return getUndecidedFigure(reconciliation);
@@ -67,7 +69,11 @@ function getFigure({ reconciliation, hasOpenDifference }: ClaimSummaryInput): He
     case 'linesPending':
       return { amountCents: paidCents, label: 'paid, with lines still pending', tone: 'neutral' };
     case 'appliedToDeductible':
-      return { amountCents: 0, label: 'Went toward your deductible', tone: 'neutral' };
+      return {
+        amountCents: deductibleAppliedCents,
+        label: 'went toward your deductible',
+        tone: 'neutral',
+      };
     case 'nothingPaid':
       return { amountCents: 0, label: 'paid', tone: 'neutral' };
     case 'matched':
@@ -90,9 +96,15 @@ function getDetails({ reconciliation, formatter, currency, today }: ClaimSummary
       );
     case 'underpaid':
     case 'overpaid':
-    case 'disputed':
-    case 'denied':
       return joinDetails(expected, paid);
+    case 'disputed':
+    case 'appliedToDeductible':
+      return joinDetails(billed, paid);
+    case 'denied':
+      return joinDetails(
+        paidCents > 0 ? billed : undefined,
+        claim.decisionDate && `Denied ${describeElapsedDays(claim.decisionDate, today)}`,
+      );
     default:
       return joinDetails(billed, expected);
   }

@@ -48,6 +48,12 @@ export function getEventTitle(event: TimelineEvent): string {
   }
 }
 
+/** Labels a bare code such as `88-2041`. A name or a phrase reads well as it is. */
+function describeContactRef(contactRef: string): string {
+  const isCode = /\d/.test(contactRef) && !contactRef.includes(' ');
+  return isCode ? `Ref ${contactRef}` : contactRef;
+}
+
 /** Describes `event` in words that suit both the owner's screen and the appeal packet. */
 export function describeEvent(event: TimelineEvent, formatter: Formatter): EventDescription {
   const isSummaryTitle = event.type === 'followUp' && event.summary !== '';
@@ -59,7 +65,7 @@ export function describeEvent(event: TimelineEvent, formatter: Formatter): Event
     details: joinDetails(
       isSummaryTitle ? EVENT_TYPE_LABELS.followUp : undefined,
       event.previousStatus === 'appealed' ? 'After the appeal' : undefined,
-      event.contactRef ? `Ref ${event.contactRef}` : undefined,
+      event.contactRef && describeContactRef(event.contactRef),
     ),
     body: isSummaryTitle || event.summary === '' ? undefined : event.summary,
     amountCents: event.type === 'payment' ? event.amountCents : undefined,

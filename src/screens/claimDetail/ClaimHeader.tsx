@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ClaimStatusBadge } from '../../components/ClaimStatusBadge';
 import { useFormatter } from '../../components/hooks/useFormatter';
+import { useIsStackedLayout } from '../../components/hooks/useIsStackedLayout';
 import { MoneyText } from '../../components/MoneyText';
 import { SplitRow } from '../../components/SplitRow';
 import { Text } from '../../components/Text';
@@ -25,6 +26,7 @@ import { NextActionButton } from './header/NextActionButton';
 export function ClaimHeader({ claimId }: { claimId: string }): ReactElement | null {
   const navigation = useNavigation();
   const formatter = useFormatter();
+  const isStacked = useIsStackedLayout();
   const today = useAtomValue(todayAtom);
   const bundle = useAtomValue(claimBundleAtom(claimId));
   const hasOpenDifference = useAtomValue(hasOpenDifferenceAtom(claimId));
@@ -52,7 +54,7 @@ export function ClaimHeader({ claimId }: { claimId: string }): ReactElement | nu
   return (
     <View style={styles.header}>
       <SplitRow trailing={statusButton}>
-        <Text variant="secondary" color="secondaryText" numberOfLines={3}>
+        <Text variant="secondary" color="secondaryText" numberOfLines={isStacked ? 4 : 2}>
           {joinDetails(pet.name, formatter.formatDate(claim.treatmentDate), claim.clinic)}
         </Text>
       </SplitRow>
@@ -89,7 +91,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'baseline',
     columnGap: SPACING.sm,
-    marginTop: -SPACING.xs,
   },
   figureLabel: { maxWidth: '100%' },
   details: { marginTop: SPACING.xs },

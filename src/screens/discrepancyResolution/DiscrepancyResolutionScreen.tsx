@@ -65,7 +65,7 @@ export function DiscrepancyResolutionScreen({
         name="note"
         label="Note"
         placeholder="How it was explained or settled"
-        hint="Resolving clears the flag and any appeal deadline that it brought, until the amounts change."
+        hint="Resolving clears the flag until the amounts change. The appeal deadline then shows only if the claim is denied or has a line you question."
         multiline
       />
       {!isOpen && entry.isLatest && (

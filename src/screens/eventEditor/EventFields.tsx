@@ -68,7 +68,7 @@ export function EventFields({
         multiline={type !== 'payment'}
       />
       {type === 'followUp' && dueDateField}
-      <DateField form={form} name="date" label="Date" />
+      <DateField form={form} name="date" label={type === 'followUp' ? 'Date added' : 'Date'} />
       <TimeField form={form} name="time" label="Time" />
       <TextField
         form={form}

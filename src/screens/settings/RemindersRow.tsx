@@ -13,6 +13,7 @@ import {
   type ReminderPermission,
   requestReminderPermission,
 } from '../../state/reminders/reminderSetting';
+import { OpenSettingsButton } from '../common/OpenSettingsButton';
 import { useCommandContext } from '../common/useCommandContext';
 import { useCommandFeedback } from '../common/useCommandFeedback';
 
@@ -62,12 +63,7 @@ export function RemindersRow(): ReactElement {
           message="Reminders need them. Allow notifications in your phone’s settings, then try again."
           isAnnounced
         >
-          <Button
-            variant="plain"
-            isCompact
-            label="Open settings"
-            onPress={context.services.linkOpener.openAppSettings}
-          />
+          <OpenSettingsButton />
           <Button variant="plain" isCompact label="Try again" onPress={turnOn} />
         </Notice>
       )}

@@ -29,6 +29,10 @@ const STATUS_DESCRIPTIONS: Record<ClaimStatus, string> = {
   appealed: 'You asked for another review',
 };
 
+function needsForm(status: ClaimStatus, nextStatus: ClaimStatus): boolean {
+  return status !== 'submitted' || nextStatus !== 'pending';
+}
+
 export function StatusPickerScreen({
   claimId,
 }: RouteParameters['statusPicker']): ReactElement | null {
@@ -40,8 +44,8 @@ export function StatusPickerScreen({
   const { status } = bundle.claim;
 
   function selectStatus(nextStatus: ClaimStatus): void {
-    const needsInput = status !== 'submitted' || nextStatus !== 'pending';
-    if (needsInput) return navigation.replaceRoute({ name: 'statusChange', claimId, nextStatus });
+    if (needsForm(status, nextStatus))
+      return navigation.replaceRoute({ name: 'statusChange', claimId, nextStatus });
     const result = changeClaimStatus(context, claimId, { nextStatus });
     if (!result.ok) return feedback.reportFailure(result);
     feedback.reportSuccess('Marked as pending');
@@ -53,11 +57,11 @@ export function StatusPickerScreen({
       <View accessible style={styles.currentStatus}>
         <WrapRow>
           <Text variant="secondary" color="secondaryText">
-            Now
+            Change from
           </Text>
           <ClaimStatusBadge status={status} />
           <Text variant="secondary" color="secondaryText">
-            Change it to:
+            to
           </Text>
         </WrapRow>
       </View>
@@ -68,6 +72,7 @@ export function StatusPickerScreen({
             {...CLAIM_STATUS_STYLES[nextStatus]}
             title={CLAIM_STATUS_LABELS[nextStatus]}
             subtitle={STATUS_DESCRIPTIONS[nextStatus]}
+            hasChevron={needsForm(status, nextStatus)}
             onPress={() => selectStatus(nextStatus)}
           />
         ))}

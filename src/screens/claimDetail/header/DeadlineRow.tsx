@@ -6,12 +6,21 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../components/hooks/useFormatter';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
+import { countDaysBetween } from '../../../domain/dates/calendarDate';
 import { describeDueDate } from '../../../domain/deadlines/dueDate';
 import { DEADLINE_LABELS } from '../../../domain/deadlines/getClaimDeadline';
 import { joinDetails } from '../../../domain/format/joinDetails';
 import { claimDeadlineAtom } from '../../../state/deadlines/deadlineAtoms';
 import { todayAtom } from '../../../state/today/todayAtom';
+import type { ColorName } from '../../../theme/colors';
 import { SPACING } from '../../../theme/metrics';
+
+const WARNING_DAY_COUNT = 14;
+
+function getDeadlineColor(remainingDayCount: number): ColorName {
+  if (remainingDayCount < 0) return 'danger';
+  return remainingDayCount <= WARNING_DAY_COUNT ? 'warning' : 'secondaryText';
+}
 
 export function DeadlineRow({ claimId }: { claimId: string }): ReactElement | null {
   const { formatShortDate } = useFormatter();
@@ -20,11 +29,15 @@ export function DeadlineRow({ claimId }: { claimId: string }): ReactElement | nu
   if (deadline === undefined) return null;
 
   const { kind, dueDate } = deadline;
-  const color = dueDate < today ? 'danger' : 'warning';
+  const color = getDeadlineColor(countDaysBetween(today, dueDate));
   return (
     <View style={styles.row}>
       <Icon icon={CalendarClock} color={color} size={16} />
-      <Text variant="secondaryStrong" color={color} style={styles.text}>
+      <Text
+        variant={color === 'secondaryText' ? 'secondary' : 'secondaryStrong'}
+        color={color}
+        style={styles.text}
+      >
         {joinDetails(
           `${DEADLINE_LABELS[kind]}: ${formatShortDate(dueDate, today)}`,
           describeDueDate(dueDate, today),

@@ -27,7 +27,13 @@ export function EventTexts({
   const today = useAtomValue(todayAtom);
   const { title, date, time, details, body, amountCents } = describeEvent(event, formatter);
   const dateText = formatter.formatShortDate(date, today);
-  const openDueDate = event.done ? undefined : event.dueDate;
+  const isFollowUp = event.type === 'followUp';
+  const dueText = event.dueDate !== undefined && !event.done && (
+    <Text variant="secondaryStrong" color={isOverdue(event, today) ? 'danger' : 'warning'}>
+      {describeDueState(event.dueDate, today)}
+    </Text>
+  );
+  const doneText = event.done ? 'Done' : undefined;
   const amount = amountCents !== undefined && (
     <MoneyText amountCents={amountCents} currency={currency} color="accent" hasPlusSign />
   );
@@ -37,17 +43,20 @@ export function EventTexts({
       <SplitRow alignItems="flex-start" trailing={amount}>
         <Text
           variant="bodyStrong"
-          color={event.type === 'followUp' && event.done ? 'secondaryText' : 'text'}
+          color={isFollowUp && event.done ? 'secondaryText' : 'text'}
           numberOfLines={MAX_LINE_COUNTS.title}
         >
           {title}
         </Text>
       </SplitRow>
       <Text variant="secondary" color="secondaryText">
-        {joinDetails(
-          time ? `${dateText}, ${time}` : dateText,
-          details,
-          event.done ? 'Done' : undefined,
+        {isFollowUp && dueText ? (
+          <>
+            {dueText}
+            {` · ${details}`}
+          </>
+        ) : (
+          joinDetails(time ? `${dateText}, ${time}` : dateText, details, doneText)
         )}
       </Text>
       {body !== undefined && (
@@ -55,13 +64,9 @@ export function EventTexts({
           {body}
         </Text>
       )}
-      {openDueDate !== undefined && (
-        <Text
-          variant="secondaryStrong"
-          color={isOverdue(event, today) ? 'danger' : 'warning'}
-          style={styles.spaced}
-        >
-          {describeDueState(openDueDate, today)}
+      {!isFollowUp && dueText && (
+        <Text variant="secondary" color="secondaryText" style={styles.spaced}>
+          {dueText} · Follow-up
         </Text>
       )}
     </>

@@ -25,8 +25,7 @@ const EVENT_STYLES: Record<UserEventType, MarkerStyle> = {
 };
 
 function getMarkerStyle({ type, nextStatus = 'draft', done }: TimelineEvent): MarkerStyle {
-  if (type === 'statusChange')
-    return { icon: CLAIM_STATUS_STYLES[nextStatus].icon, tone: 'neutral' };
+  if (type === 'statusChange') return CLAIM_STATUS_STYLES[nextStatus];
   if (type === 'followUp' && done) return { ...EVENT_STYLES.followUp, tone: 'neutral' };
   return EVENT_STYLES[type];
 }

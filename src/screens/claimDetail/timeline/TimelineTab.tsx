@@ -38,7 +38,7 @@ export function TimelineTab({ claimId }: { claimId: string }): ReactElement | nu
           <EmptyState
             icon={Phone}
             title="Nothing logged yet"
-            message="Keep every call, decision, payment and follow-up here, with its date."
+            message="Keep a dated record of calls, decisions and payments, and of what to follow up on."
           />
         )
       }

@@ -1,0 +1,57 @@
+import { screen } from '@testing-library/react-native';
+
+import { createDiscrepancy, createPayment } from '../../../test/builders';
+import { createClaimSeed } from '../../../test/createClaimContext';
+import { renderApp } from '../../../test/renderApp';
+import { openClaim, pressControl, typeText } from '../../../test/userActions';
+
+async function openHistory(isPro = true) {
+  const records = {
+    timelineEvents: [createPayment(55_000)],
+    discrepancies: [createDiscrepancy({ previousPaidCents: 40_000 })],
+  };
+  await renderApp(
+    createClaimSeed({ status: 'paid', decisionDate: '2026-10-28' }, { isPro, records }),
+  );
+  await openClaim();
+  await pressControl('Open difference');
+}
+
+async function resolveWithNote(note: string) {
+  await pressControl('Resolve');
+  await typeText('Note', note);
+  await pressControl('Mark as resolved');
+}
+
+test('is locked for a free user', async () => {
+  await openHistory(false);
+
+  expect(screen.getByRole('button', { name: 'Unlock with Pro' })).toBeOnTheScreen();
+  expect(screen.queryByText('−$50.00')).toBeNull();
+});
+
+test('shows the old value beside the new one', async () => {
+  await openHistory();
+
+  expect(screen.getByText('Paid · was $400.00')).toBeOnTheScreen();
+  expect(screen.getByText('$550.00')).toBeOnTheScreen();
+});
+
+test('shows a resolved row with its note', async () => {
+  await openHistory();
+
+  await resolveWithNote('Explained by phone');
+
+  expect(screen.getByText('Resolved')).toBeOnTheScreen();
+  expect(screen.getByText('Explained by phone')).toBeOnTheScreen();
+});
+
+test('reopens a resolved row', async () => {
+  await openHistory();
+  await resolveWithNote('');
+
+  await pressControl('Edit');
+  await pressControl('Reopen and remove the note');
+
+  expect(screen.getByText('Open')).toBeOnTheScreen();
+});
