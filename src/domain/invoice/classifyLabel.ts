@@ -50,6 +50,8 @@ const SUMMARY_VOCABULARY = [
 const PREVIOUS_BALANCE =
   /\b(?:(?:previous|prior|old|opening|beginning|starting|past|last) (?:\w+ )?(?:balance|due)|(?:carried|brought|balance) (?:forward|fwd|over)|balance [bc] f|overdue|ubertrag)\b/;
 const BALANCE_AGES = /\b30\b.{0,16}\b60\b.{0,16}\b90\b/;
+const PRESCRIPTION_OR_VITALS = /^(?:give|lot|batch|refills)\b|\b(?:weight|expires|expiry)$/;
+const WAIVED_AMOUNT = /\b(?:courtesy (?:adjustment|credit)|write off|goodwill)\b/;
 const MASKED_CARD_NUMBER = /[x*•]{4} ?\d{4}|ending (?:in )?\d{4}/i;
 const LABORATORY_TOTAL = /\b(?:t[34]|thyroxine|protein|bilirubin|calcium|solids|ige)\b/;
 const INCLUDED_TAX =
@@ -66,7 +68,7 @@ export function classifyLabel(label: string): LabelKind {
 
   if (PREVIOUS_BALANCE.test(phrase) || BALANCE_AGES.test(label)) return 'previousBalance';
   if (has(ROUNDING_WORDS)) return 'fee';
-  if (isMetadata(label, words)) return 'metadata';
+  if (isMetadata(label, words) || PRESCRIPTION_OR_VITALS.test(phrase)) return 'metadata';
 
   const hasPaymentWord = has(PAYMENT_WORDS) || MASKED_CARD_NUMBER.test(label);
   const isSummary = words.every((word) => SUMMARY_VOCABULARY.some((set) => set.has(word)));
@@ -105,7 +107,8 @@ function classifySummary(words: string[]): LabelKind {
   if (has(DUE_WORDS)) return 'due';
   if (has(AMBIGUOUS_PAYMENT_WORDS)) return 'payment';
   if (has(SUBTOTAL_WORDS) || has(PARTIAL_TOTAL_WORDS)) return 'subtotal';
-  if (isTotal || /\b(?:amount|gross|(?:current|new|today) charges)\b/.test(phrase)) return 'total';
+  if (isTotal || /\b(?:amount|value|gross|(?:current|new|today) charges)\b/.test(phrase))
+    return 'total';
   if (/\bcredit\b/.test(phrase)) return 'payment';
   return has(NOTE_WORDS) ? 'note' : 'item';
 }
@@ -116,7 +119,7 @@ function isDiscount(label: string): boolean {
   const phrase = words.join(' ');
   // `disc` alone is also an intervertebral disc.
   const hasDiscountWord = words.some((word) => word !== 'disc' && DISCOUNT_WORDS.has(word));
-  return hasDiscountWord && !DISCOUNTED_PRICE.test(phrase);
+  return (hasDiscountWord || WAIVED_AMOUNT.test(phrase)) && !DISCOUNTED_PRICE.test(phrase);
 }
 
 /** Matches `Weight`, `Invoice no.` and `Patient: Biscuit`, but not `Weight management diet`. */

@@ -22,7 +22,7 @@ const DECIMALS = /[.,]\d\d(?!\d)|\d[.,:]-/;
 /** Footnote marks, sentence punctuation and the `T` of a taxable item. */
 const AMOUNT_SUFFIX = /([\d)])(?:[*†^]+|[.,;])$|([.,]\d\d)[a-e,t]$/i;
 /** Postal codes and identifiers, and a count in parentheses. */
-const NON_AMOUNT_NUMBER = /^(?:0\d+|\d{6,}|\(\d+\)|\d+\)|\(\d+)$/;
+const NON_AMOUNT_NUMBER = /^(?:0\d[\d.]*|\d{6,}|\(\d+\)|\d+\)|\(\d+)$/;
 /** An amount in which text recognition has read a digit as a letter. */
 const GARBLED_MONEY = /^(?:[$£€]\w[\w,.]*|[\dBIlOS][\dBIlOS,]*[.,][\dBIlOS][\dBOS])$/i;
 const DATE =

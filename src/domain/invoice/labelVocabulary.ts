@@ -35,7 +35,7 @@ export const PAYMENT_WORDS = createWordSet(`payment payments pmt pymt paid prepa
 
 /** These also occur in treatments, such as `Bandage change` and `Post-op check`. */
 export const AMBIGUOUS_PAYMENT_WORDS = createWordSet(`cash check cheque card change deposit discover
-  mc eft transfer received insurance insurer express bar karte kort pin carte cb tarjeta efectivo`);
+  mc eft transfer received insurance insurer excess deductible copay express bar karte kort pin carte cb tarjeta efectivo`);
 
 export const FEE_WORDS = createWordSet('surcharge fee fees');
 
@@ -43,7 +43,7 @@ export const FEE_WORDS = createWordSet('surcharge fee fees');
 export const NEUTRAL_WORDS =
   createWordSet(`a the of for to on by in at from this your today now and is
   less plus after with invoice invoiced bill billed order receipt estimate estimated visit account
-  client customer current new grand final gross amount amt charge charges charged cost price items
+  client customer current new grand final gross amount amt charge charges charged cost price value items
   item services products goods sale sales inc incl inkl including includes included inclusive which
   state county city local rate standard taxable applied remaining credit bank american ending no thank
   you please low high direct claim surgery usd gbp eur cad aud nzd chf sek nok dkk kr r att zu te i

@@ -12,8 +12,27 @@ const MAX_MONEY_CELLS_PER_LINE = 6;
  * or column by column with every description before the first amount.
  */
 export function mergeCellRows(rows: InvoiceRow[]): InvoiceRow[] {
-  const groups = groupRows(rows);
+  const groups = groupRows(hasAmountsFirst(rows) ? moveAmountsDown(rows) : rows);
   return groups.flatMap(isColumnByColumn(groups) ? pairColumns : appendCells);
+}
+
+function isLoneAmount(row: InvoiceRow | undefined): boolean {
+  return row?.description === '' && hasMoney(row.cells);
+}
+
+/** Whether the text starts with an amount, and every amount has a description alone below it. */
+function hasAmountsFirst(rows: InvoiceRow[]): boolean {
+  return (
+    isLoneAmount(rows[0]) &&
+    rows.every((row, index) => !isLoneAmount(row) || rows[index + 1]?.cells.length === 0)
+  );
+}
+
+function moveAmountsDown(rows: InvoiceRow[]): InvoiceRow[] {
+  return rows.map((row, index) => {
+    if (isLoneAmount(row)) return rows[index + 1] ?? row;
+    return isLoneAmount(rows[index - 1]) ? (rows[index - 1] ?? row) : row;
+  });
 }
 
 function groupRows(rows: InvoiceRow[]): RowGroup[] {

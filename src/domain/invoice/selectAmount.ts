@@ -13,6 +13,8 @@ export type RowAmount = {
 };
 
 const MULTIPLICATION_SIGN = /^[x×@]$/i;
+const PRICE_IN_TEXT = /[$£€]\d/;
+const DOSE = /^0[.,]\d?[1-9]0?$/;
 const POSTAL_CODE = /^\d{5}$/;
 const UNIT_PRICE_SUFFIX = /^(?:ea\.?|each)$/i;
 
@@ -40,18 +42,28 @@ export function selectAmount(row: InvoiceRow, amountColumn: AmountColumn): RowAm
   return {
     amountCents: isProduct ? multiplyTokens(quantityCell, cell) : cell.amountCents,
     isPlainNumber: cell.kind === 'number' || (row.isAmountEmbedded && !cell.hasCurrency),
-    isUncertain:
-      isUnitPrice ||
-      row.isAmountEmbedded ||
-      cell.isAmbiguous === true ||
-      POSTAL_CODE.test(cell.text),
+    isUncertain: isUnitPrice || hasOtherCandidate(row, cell),
   };
+}
+
+function hasOtherCandidate(row: InvoiceRow, cell: Token): boolean {
+  const isFollowedByNumber = !cell.hasCurrency && row.cells.at(-1)?.kind === 'number';
+  return (
+    row.isAmountEmbedded ||
+    cell.isAmbiguous === true ||
+    (cell.kind === 'money' && isFollowedByNumber) ||
+    POSTAL_CODE.test(cell.text) ||
+    PRICE_IN_TEXT.test(row.description)
+  );
 }
 
 /** Returns the cells that look most like money. */
 function getAmountCells(cells: Token[]): Token[] {
   const moneyCells = cells.filter((cell) => cell.kind === 'money');
-  if (moneyCells.length === 0) return cells.filter(isNumeric);
+  // In `gabapentin 0.25 24` the number with decimals is the dose.
+  const hasOnlyDoses =
+    cells.at(-1)?.kind === 'number' && moneyCells.every((cell) => DOSE.test(cell.text));
+  if (moneyCells.length === 0 || hasOnlyDoses) return cells.filter(isNumeric);
   // An unreadable cell may have lost its currency sign, and must not give way to a unit price.
   const hasCurrency = moneyCells.some((cell) => cell.hasCurrency);
   return hasCurrency

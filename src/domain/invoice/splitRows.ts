@@ -12,7 +12,8 @@ const ROW_PREFIX = /^(?:[>\s]|[-*•·◦▪] )+/;
 const MARKDOWN_EMPHASIS = /\*\*/g;
 /** An amount that ends an item in running text: `65, ` or `58.00 ` before a word. */
 const INLINE_ITEM_END = /(\d[,;]|\d[.,]\d\d|[$£€]\d{1,7}) {1,3}(?:and {1,3})?(?=[a-z][a-z-]{2})/gi;
-const INLINE_NON_BOUNDARY = /^(?:each|per|for|was|were|mls?|lbs?|mcg|[a-z]{3}\s*$)\b/i;
+const INLINE_NON_BOUNDARY =
+  /^(?:each|per|for|was|were|mls?|lbs?|mcg|tab(?:let)?s?|cap(?:sule)?s?|units?|doses?|[a-z]{3}\s*$)\b/i;
 
 /** Splits pasted `text` into its non-blank rows, with a tab for every kind of cell separator. */
 export function splitRows(text: string): string[] {
@@ -49,7 +50,7 @@ function replaceCsvCommas(row: string): string {
 function splitInlineItems(row: string): string[] {
   return row
     .replace(INLINE_ITEM_END, (match: string, amountEnd: string, offset: number) => {
-      const nextText = row.slice(offset + match.length, offset + match.length + 8);
+      const nextText = row.slice(offset + match.length, offset + match.length + 12);
       return INLINE_NON_BOUNDARY.test(nextText) ? match : `${amountEnd}\n`;
     })
     .split('\n');

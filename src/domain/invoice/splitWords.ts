@@ -4,11 +4,12 @@ export type Word = {
   isCellStart: boolean;
 };
 
-const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6}\\.?';
+const MONTH =
+  '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|(?:nov|dec)(?:ember)?)\\.?';
 const DAY = '\\d{1,2}(?:st|nd|rd|th)?';
 const GAP = ' {1,3}';
 const DATE_OR_TIME_WITH_SPACES = new RegExp(
-  `\\b(?:${DAY}${GAP}${MONTH},?${GAP}(?:20)?\\d\\d|${MONTH}${GAP}${DAY},?${GAP}20\\d\\d|\\d:\\d\\d${GAP}[ap]m|\\d\\d:\\d\\d${GAP}[ap]m)(?![\\d.,]?\\d)`,
+  `\\b(?:${DAY}${GAP}${MONTH},?${GAP}(?:20)?\\d\\d|${MONTH}${GAP}${DAY}(?:,?${GAP}20\\d\\d)?|\\d{1,2}:\\d\\d${GAP}[ap]m)(?![\\d.,]?\\d)`,
   'gi',
 );
 /** `exam:65`, `exam$65` and `exam-65.00`. */

@@ -37,6 +37,7 @@ export function searchClaims(entries: readonly SearchEntry[], terms: string[]): 
 
 /** Returns the first of `texts` that contains the most `terms`, if one contains any. */
 export function findBestMatch(texts: string[], terms: string[]): string | undefined {
+  if (terms.length === 0) return undefined;
   const matchCounts = texts
     .map(foldText)
     .map((text) => terms.filter((term) => text.includes(term)).length);

@@ -70,6 +70,7 @@ export function InvoiceTextEntry({ initialText, onParsed }: InvoiceTextEntryProp
         error={errorMessage}
         hint="You check every line before it is added. The text stays on this phone."
         multiline
+        minRowCount={5}
         autoCorrect={false}
       />
       {hasText && (

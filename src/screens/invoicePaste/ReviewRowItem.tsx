@@ -21,12 +21,12 @@ type ReviewRowItemProps = {
 };
 
 const SKIP_REASON_LABELS: Record<SkipReason, string> = {
-  total: 'A total',
-  payment: 'A payment',
-  balance: 'An account balance',
+  total: 'Read as a total',
+  payment: 'Read as a payment',
+  balance: 'Read as a balance',
   alreadyIncluded: 'Already in the other lines',
   information: 'Does not look like a charge',
-  missingDescription: 'No description beside it',
+  missingDescription: 'Tap to say what it is for',
   unreadableAmount: 'The amount could not be read',
 };
 

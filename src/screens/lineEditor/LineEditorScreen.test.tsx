@@ -120,9 +120,7 @@ test('brings a deleted line back with Undo', async () => {
 
 test('keeps the form open when the write fails', async () => {
   const { services } = await enterNewLine('58', 'Exam');
-  jest.spyOn(services.recordStore, 'set').mockImplementation(() => {
-    throw new Error('disk is full');
-  });
+  services.recordStore.isDiskFull = true;
 
   await pressControl('Save line');
 

@@ -39,29 +39,26 @@ export const SearchResultRow = memo(function SearchResultRow({
     >
       <SplitRow
         alignItems="flex-start"
-        trailing={
-          <>
-            <MoneyText amountCents={reconciliation.billedCents} currency={policy.currency} />
-            <ClaimStatusBadge status={claim.status} />
-          </>
-        }
+        trailing={<MoneyText amountCents={reconciliation.billedCents} currency={policy.currency} />}
       >
         <Text variant="bodyMedium" numberOfLines={3}>
           {getClaimTitle(claim)}
         </Text>
+      </SplitRow>
+      <SplitRow trailing={<ClaimStatusBadge status={claim.status} />}>
         <Text variant="secondary" color="secondaryText" numberOfLines={3}>
           {joinDetails(pet.name, formatter.formatDate(claim.treatmentDate))}
         </Text>
-        {matchedText !== undefined && (
-          <Text variant="secondaryStrong" color="accent" numberOfLines={2}>
-            {matchedText}
-          </Text>
-        )}
       </SplitRow>
+      {matchedText !== undefined && (
+        <Text variant="secondaryStrong" color="accent" numberOfLines={2}>
+          {matchedText}
+        </Text>
+      )}
     </Touchable>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: SPACING.md },
+  row: { paddingVertical: SPACING.md, gap: 2 },
 });

@@ -67,6 +67,7 @@ export const LineRow = memo(function LineRow(props: LineRowProps): ReactElement 
         </SplitRow>
         <SplitRow
           trailing={
+            !isSelectionMode &&
             allowedText && (
               <Text variant="secondary" color="secondaryText">
                 {allowedText}
