@@ -6,7 +6,7 @@ import type { z } from '../zod';
 export const evidenceInputSchema = evidenceItemSchema
   .pick({ owner: true, dueDate: true, done: true, imageUris: true, pdfAttachments: true })
   .extend({
-    title: createLabelSchema('Enter what you need, such as “Letter from the vet”'),
+    title: createLabelSchema('Enter a title for this item'),
     notes: optionalNoteSchema.optional(),
   });
 

@@ -5,10 +5,10 @@ export type EvidenceSuggestion = Pick<EvidenceItem, 'title' | 'owner'>;
 
 const EVIDENCE_SUGGESTIONS: readonly EvidenceSuggestion[] = [
   { title: 'Itemized invoice', owner: 'clinic' },
-  { title: 'Insurer’s explanation', owner: 'insurer' },
   { title: 'Medical records', owner: 'clinic' },
-  { title: 'Letter from the vet', owner: 'clinic' },
+  { title: 'Insurer’s explanation', owner: 'insurer' },
   { title: 'Policy wording', owner: 'insurer' },
+  { title: 'Letter from the vet', owner: 'clinic' },
 ];
 
 /** Returns the suggestions whose title is not in `evidenceItems` yet. */

@@ -16,7 +16,7 @@ function formatExhibitRange(item: EvidenceItem, exhibits: readonly Exhibit[]): s
     .filter(({ attachment }) => attachment.evidenceItemId === item.id)
     .map(({ exhibitNumber }) => exhibitNumber);
   if (numbers.length === 0) return '–';
-  return numbers.length === 1 ? String(numbers[0]) : `${numbers[0]}–${numbers.at(-1)}`;
+  return numbers.length === 1 ? String(numbers[0]) : `${numbers[0]}–${numbers[numbers.length - 1]}`;
 }
 
 /** An item's notes are never printed: the user cannot leave them out one by one. */

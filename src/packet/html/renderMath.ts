@@ -70,9 +70,13 @@ function renderEarlierUse(
   { claim, deductibleAppliedCents }: Reconciliation,
   format: FigureFormat,
 ): Html {
+  const overrideCents = claim.deductibleRemainingOverrideCents;
   const description = joinDetails(
     `Treatment on ${format.formatDate(claim.treatmentDate)}`,
     claim.insurerClaimNo && `Claim ${claim.insurerClaimNo}`,
+    overrideCents === undefined
+      ? undefined
+      : `${format.formatCents(overrideCents)} was left before it, as entered`,
     claim.status === 'draft' ? 'Not submitted yet' : undefined,
   );
   return html`<tbody>

@@ -1,9 +1,8 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 
-import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
-import { useServices } from '../../services/ServicesContext';
+import { OpenSettingsButton } from '../common/OpenSettingsButton';
 import type { ImageOrigin, ImportProblem } from './useAttachmentImport';
 
 const DENIED_TEXTS: Record<ImageOrigin, { title: string; message: string }> = {
@@ -20,23 +19,12 @@ const DENIED_TEXTS: Record<ImageOrigin, { title: string; message: string }> = {
 };
 
 export function ImportProblemNotice({ problem }: { problem: ImportProblem }): ReactElement {
-  const { linkOpener, logger, toaster } = useServices();
-
-  async function openSettings(): Promise<void> {
-    try {
-      await linkOpener.openAppSettings();
-    } catch (error) {
-      logger.logError('linkOpener.settingsFailed', error);
-      toaster.showError('Settings didn’t open');
-    }
-  }
-
   if (problem.kind === 'failed') {
     return <Notice isAnnounced tone="danger" icon={TriangleAlert} message={problem.message} />;
   }
   return (
     <Notice isAnnounced tone="warning" icon={TriangleAlert} {...DENIED_TEXTS[problem.origin]}>
-      <Button variant="plain" isCompact label="Open Settings" onPress={openSettings} />
+      <OpenSettingsButton />
     </Notice>
   );
 }

@@ -9,6 +9,7 @@ import { pickAndImportPdf } from '../../state/attachments/pickAndImportPdf';
 import type { CommandFailure } from '../../state/commandResult';
 import { useCommandContext } from '../common/useCommandContext';
 import { useCommandFeedback } from '../common/useCommandFeedback';
+import { useIsMountedRef } from '../common/useIsMountedRef';
 
 export type ImageOrigin = 'photos' | 'camera';
 
@@ -50,15 +51,11 @@ export function useAttachmentImport({
   const [problem, setProblem] = useState<ImportProblem>();
   const importedUrisRef = useRef<string[]>([]);
   const isBusyRef = useRef(false);
-  const isMountedRef = useRef(false);
+  const isMountedRef = useIsMountedRef();
 
   useEffect(() => {
     const importedUris = importedUrisRef.current;
-    isMountedRef.current = true;
-    return () => {
-      isMountedRef.current = false;
-      discardUnsavedAttachments(context, importedUris);
-    };
+    return () => discardUnsavedAttachments(context, importedUris);
   }, [context]);
 
   function showFailure(failure: CommandFailure): void {

@@ -49,8 +49,8 @@ export function EvidenceAttachments({
           <CardList>
             <ListRow
               icon={Lock}
-              title="Attach photos and PDFs with Pro"
-              subtitle="Keep each document with its item, ready for an appeal packet."
+              title="Attach files with Pro"
+              subtitle="Keep photos and PDFs with each item, ready for an appeal."
               onPress={() => navigation.openRoute({ name: 'upgrade', proFeature: 'attachments' })}
             />
           </CardList>

@@ -62,7 +62,7 @@ export function CoverNoteField({ claimId, initialText, ref }: CoverNoteFieldProp
     <TextBox
       label="Cover note"
       placeholder="What you are asking for, your name and how to reach you"
-      hint="Optional. It goes on the first page and is kept with this claim."
+      hint="Optional. Kept with this claim for next time."
       multiline
       value={text}
       error={error}

@@ -14,7 +14,7 @@ export function PacketLockedState(): ReactElement {
     <ProLockedState
       icon={FileText}
       title="This claim as one PDF"
-      message="Ready to send to your insurer or an ombudsman."
+      message="For your insurer or an ombudsman."
       benefits={BENEFITS}
     />
   );

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 
 import type { PacketProgress } from '../../packet/packetContent';
 import type { CommandResult } from '../../state/commandResult';
@@ -7,6 +7,7 @@ import { viewPdf } from '../../state/attachments/viewPdf';
 import { shareDocument } from '../../state/backup/shareDocument';
 import { useCommandContext } from '../common/useCommandContext';
 import { useCommandFeedback } from '../common/useCommandFeedback';
+import { useIsMountedRef } from '../common/useIsMountedRef';
 
 type GenerationState =
   | { status: 'editing' }
@@ -32,14 +33,7 @@ export function usePacketGeneration(claimId: string): PacketGeneration {
   const [state, setState] = useState<GenerationState>({ status: 'editing' });
   const [error, setError] = useState<string>();
   const isBusyRef = useRef(false);
-  const isMountedRef = useRef(false);
-
-  useEffect(() => {
-    isMountedRef.current = true;
-    return () => {
-      isMountedRef.current = false;
-    };
-  }, []);
+  const isMountedRef = useIsMountedRef();
 
   /** Runs one `command` at a time: the viewer and the share sheet fail when they overlap. */
   async function runCommand(command: () => Promise<CommandResult<unknown>>): Promise<void> {

@@ -57,7 +57,7 @@ export function PhotoGrid({ library, maxImageCount, onPick }: PhotoGridProps): R
         <EmptyState
           icon={TriangleAlert}
           title="Your photos didn’t load"
-          message="Nothing was changed."
+          message="Try again, or go back and use the camera."
         >
           <Button variant="secondary" label="Try again" onPress={loadMorePhotos} />
         </EmptyState>

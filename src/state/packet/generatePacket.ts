@@ -2,7 +2,6 @@ import { toCalendarDate } from '../../domain/dates/calendarDate';
 import { createFormatter } from '../../domain/format/formatter';
 import type { FailedAttachment } from '../../domain/packet/exhibit';
 import { findPacketProblem, getPacketOptions } from '../../domain/packet/packetOptions';
-import { listEarlierDeductibleUses } from '../../domain/reconciliation/deductibleScope';
 import { getPacketFileName, getPacketTitle } from '../../packet/getPacketTitle';
 import type { PacketProgress, PacketRequest } from '../../packet/packetContent';
 import { getPageLayout } from '../../packet/pageLayout';
@@ -17,8 +16,9 @@ import {
   WRITE_FAILED,
 } from '../commandResults';
 import { isProAtom } from '../entitlement/entitlementAtom';
+import { earlierDeductibleUsesAtom } from '../reconciliation/explanationAtoms';
 import { claimEvidenceAtom } from '../records/recordAtoms';
-import { claimBundleAtom, policyReconciliationsAtom } from '../records/reconciliationAtoms';
+import { claimBundleAtom } from '../records/reconciliationAtoms';
 
 export type GeneratedPacket = {
   document: LocalDocument;
@@ -37,12 +37,10 @@ export async function generatePacket(
   if (!store.get(isProAtom)) return requirePro('appealPacket');
   const bundle = store.get(claimBundleAtom(claimId));
   if (bundle === undefined) return RECORD_NOT_FOUND;
-  const reconciliations = store.get(policyReconciliationsAtom(bundle.policy.id));
-  if (reconciliations === undefined) return RECORD_NOT_FOUND;
   const request: PacketRequest = {
     ...bundle,
     evidenceItems: store.get(claimEvidenceAtom(claimId)),
-    earlierDeductibleUses: listEarlierDeductibleUses(bundle.policy, reconciliations, bundle.claim),
+    earlierDeductibleUses: store.get(earlierDeductibleUsesAtom(claimId)),
     options: getPacketOptions(bundle.claim),
     today: toCalendarDate(services.clock.getNow()),
     formatter: createFormatter(services.locale),

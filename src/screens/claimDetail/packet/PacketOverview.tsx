@@ -70,7 +70,10 @@ export function PacketOverview({
           icon={CalendarDays}
           tone="info"
           title="Timeline"
-          subtitle={describeSection('timeline', formatCount(eventCount, 'event'))}
+          subtitle={describeSection(
+            'timeline',
+            eventCount > 0 ? formatCount(eventCount, 'event') : 'No events',
+          )}
         />
         <ListRow
           icon={Paperclip}

@@ -1,0 +1,163 @@
+import { act, screen } from '@testing-library/react-native';
+
+import {
+  createClaim,
+  createEvent,
+  createEvidenceItem,
+  createLine,
+  createPet,
+  createPolicy,
+} from '../../../test/builders';
+import { readStampedTexts } from '../../../test/readStampedTexts';
+import { renderApp } from '../../../test/renderApp';
+import { flushUpdates, openClaim, pressControl, typeText } from '../../../test/userActions';
+
+const GENERATION_WAIT = { timeout: 30_000 };
+const MISSING_PDF_ITEM = createEvidenceItem({
+  pdfAttachments: [{ uri: 'gone.pdf', name: 'Letter.pdf' }],
+});
+
+async function openPacketTab({ isPro = true, ...records } = {}) {
+  const app = await renderApp({
+    isPro,
+    records: {
+      pets: [createPet()],
+      policies: [createPolicy()],
+      claims: [createClaim({ status: 'pending' })],
+      invoiceLines: [createLine()],
+      timelineEvents: [createEvent({ type: 'call', summary: 'Asked for the calculation' })],
+      ...records,
+    },
+  });
+  await openClaim({ tab: 'Packet' });
+  return app;
+}
+
+async function openPacket(options) {
+  const { services } = await openPacketTab(options);
+  await pressControl('Prepare packet');
+  return services;
+}
+
+async function generatePacket() {
+  await pressControl('Generate PDF');
+  await screen.findByText('Your packet is ready', {}, GENERATION_WAIT);
+  await flushUpdates();
+}
+
+async function readCoverNoteAfterLaunch(services) {
+  screen.unmount();
+  await renderApp({ services });
+  await openClaim({ tab: 'Packet' });
+  await pressControl('Prepare packet');
+  return screen.getByLabelText('Cover note').props.value;
+}
+
+it('opens the preview after generating', async () => {
+  const services = await openPacket();
+  await generatePacket();
+  expect(services.documentViewer.viewedDocuments).toMatchObject([
+    { title: 'Appeal packet for Biscuit' },
+  ]);
+});
+
+it('shares a PDF with the disclaimer footer', async () => {
+  const services = await openPacket();
+  await generatePacket();
+  await pressControl('Share');
+  expect(await readStampedTexts(services.shareSheet.sharedDocuments[0].content)).toEqual([
+    ['Organized by the owner; verify all figures.', 'Page 1 of 1'],
+  ]);
+});
+
+it('still shares when no app can show the PDF', async () => {
+  const services = await openPacket();
+  services.documentViewer.isViewerInstalled = false;
+  await generatePacket();
+  expect(screen.getByText('No app on this phone opens PDFs.')).toBeOnTheScreen();
+  await pressControl('Share');
+  expect(services.shareSheet.sharedDocuments).toHaveLength(1);
+});
+
+it('shows progress while the pages are printed', async () => {
+  const services = await openPacket();
+  services.pdfPrinter.printHtml = () => new Promise(() => undefined);
+  await pressControl('Generate PDF');
+  expect(await screen.findByText('Laying out the pages…', {}, GENERATION_WAIT)).toBeOnTheScreen();
+});
+
+it('returns to the form with the cover note when printing fails', async () => {
+  const services = await openPacket();
+  services.pdfPrinter.isFailing = true;
+  await typeText('Cover note', 'Please review.');
+  await pressControl('Generate PDF');
+  await screen.findByText(/The PDF couldn’t be made/, {}, GENERATION_WAIT);
+  expect(screen.getByLabelText('Cover note')).toHaveDisplayValue('Please review.');
+});
+
+it('prints a cover note that was typed just before generating', async () => {
+  const services = await openPacket();
+  await typeText('Cover note', 'Please review.');
+  await generatePacket();
+  expect(services.pdfPrinter.printedHtmlDocuments[0]).toContain('Please review.');
+});
+
+it('saves the cover note when the screen closes', async () => {
+  const services = await openPacket();
+  await typeText('Cover note', 'Please review.');
+  expect(await readCoverNoteAfterLaunch(services)).toBe('Please review.');
+});
+
+it('saves the cover note when the app goes to the background', async () => {
+  const services = await openPacket();
+  await typeText('Cover note', 'Please review.');
+  act(() => services.appLifecycle.emitState('background'));
+  expect(services.recordStore.getString('claims')).toContain('Please review.');
+});
+
+it('generates nothing while the cover note is too long', async () => {
+  await openPacket();
+  await typeText('Cover note', 'a'.repeat(10_001));
+  await pressControl('Generate PDF');
+  expect(screen.getByText(/Shorten the cover note/)).toBeOnTheScreen();
+});
+
+it('leaves out an unticked event', async () => {
+  const services = await openPacket();
+  await pressControl('Call');
+  await generatePacket();
+  expect(services.pdfPrinter.printedHtmlDocuments[0]).not.toContain('Asked for the calculation');
+});
+
+it('leaves out a section that is switched off', async () => {
+  const services = await openPacket();
+  await pressControl('Invoice lines');
+  await generatePacket();
+  expect(services.pdfPrinter.printedHtmlDocuments[0]).not.toContain('Emergency treatment');
+});
+
+it('leaves out an unticked exhibit', async () => {
+  const services = await openPacket({ evidenceItems: [MISSING_PDF_ITEM] });
+  await pressControl('Include Letter.pdf of Letter from the vet');
+  await generatePacket();
+  expect(services.pdfPrinter.printedHtmlDocuments[0]).not.toContain('Letter.pdf');
+});
+
+it('names an attachment that could not be added', async () => {
+  await openPacket({ evidenceItems: [MISSING_PDF_ITEM] });
+  await generatePacket();
+  expect(
+    screen.getByText('Letter.pdf (Letter from the vet): the file is missing.'),
+  ).toBeOnTheScreen();
+});
+
+it('gives the reason why a claim without lines has no packet', async () => {
+  await openPacketTab({ invoiceLines: [] });
+  expect(screen.getByText(/needs at least one invoice line/)).toBeOnTheScreen();
+});
+
+it('opens Upgrade from the locked tab', async () => {
+  await openPacketTab({ isPro: false });
+  await pressControl('Unlock with Pro');
+  expect(screen.getByRole('heading', { name: 'Upgrade' })).toBeOnTheScreen();
+});
