@@ -1,3 +1,4 @@
+import { normalizeLine } from '../lines/normalizeLine';
 import { isDiscountLine } from '../reconciliation/lineTotals';
 import type { ClaimStatus } from '../records/claim';
 import type { InvoiceLine } from '../records/invoiceLine';
@@ -34,7 +35,14 @@ function denyLine(line: InvoiceLine, denial: LineDenial): InvoiceLine {
 function createLineUpdate(previousLine: InvoiceLine, line: InvoiceLine): LineUpdate {
   const { id, decision, allowedCents, explanation, isDisputed } = previousLine;
   const previousValues = { id, decision, allowedCents, explanation, isDisputed };
-  return { line, replacedLine: { appliedDecision: line.decision, previousValues } };
+  return {
+    line,
+    replacedLine: {
+      appliedDecision: line.decision,
+      appliedExplanation: line.explanation,
+      previousValues,
+    },
+  };
 }
 
 /** Returns the lines that `input` decides, on a claim that currently has `status`. */
@@ -57,16 +65,18 @@ export function applyStatusToLines(
   return [];
 }
 
-/** Reverts `line`, unless the user has changed its decision since the status change. */
+/** Reverts `line`, unless the user has changed its decision or explanation since the status change. */
 export function revertLine(line: InvoiceLine, replacedLine: ReplacedLine): InvoiceLine {
-  if (line.decision !== replacedLine.appliedDecision) return line;
+  const { appliedDecision, appliedExplanation } = replacedLine;
+  if (line.decision !== appliedDecision || line.explanation !== appliedExplanation) return line;
   const { decision, allowedCents, explanation, isDisputed } = replacedLine.previousValues;
-  return {
+  const revertedLine = normalizeLine({
     ...line,
     decision,
     // The billed amount can have been lowered since.
     allowedCents: allowedCents === undefined ? undefined : Math.min(allowedCents, line.billedCents),
     explanation,
     isDisputed,
-  };
+  });
+  return { ...revertedLine, sortIndex: line.sortIndex };
 }

@@ -4,8 +4,9 @@ import { idSchema } from '../records/valueSchemas';
 import { z } from '../zod';
 
 const replacedLineSchema = z.object({
-  /** The decision that the status change wrote. A line with another decision was edited since. */
+  /** What the status change left on the line. A line with other values was edited since. */
   appliedDecision: invoiceLineSchema.shape.decision,
+  appliedExplanation: invoiceLineSchema.shape.explanation,
   previousValues: invoiceLineSchema.pick({
     id: true,
     decision: true,

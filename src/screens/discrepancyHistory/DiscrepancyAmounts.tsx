@@ -22,17 +22,19 @@ function AmountRow({ label, amountCents, previousCents, currency }: AmountRowPro
   return (
     <View accessible>
       <SplitRow
-        trailing={<MoneyText variant="bodyMedium" amountCents={amountCents} currency={currency} />}
+        alignItems="flex-start"
+        trailing={
+          <>
+            <MoneyText variant="bodyMedium" amountCents={amountCents} currency={currency} />
+            {isChanged && (
+              <Text variant="secondary" color="secondaryText">
+                was {formatMoney(previousCents, currency)}
+              </Text>
+            )}
+          </>
+        }
       >
-        <Text>
-          {label}
-          {isChanged && (
-            <Text
-              variant="secondary"
-              color="secondaryText"
-            >{` · was ${formatMoney(previousCents, currency)}`}</Text>
-          )}
-        </Text>
+        <Text>{label}</Text>
       </SplitRow>
     </View>
   );

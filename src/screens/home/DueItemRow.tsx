@@ -5,6 +5,7 @@ import Paperclip from 'lucide-react-native/icons/paperclip';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 
+import { useIsStackedLayout } from '../../components/hooks/useIsStackedLayout';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { describeDueDate } from '../../domain/deadlines/dueDate';
@@ -27,6 +28,7 @@ const KIND_OPTIONS: Record<DueItemKind, { icon: LucideIcon; tone: Tone; tab: Cla
 export function DueItemRow({ item }: { item: DueItem }): ReactElement | null {
   const { claimId, dueDate } = item;
   const navigation = useNavigation();
+  const isStacked = useIsStackedLayout();
   const today = useAtomValue(todayAtom);
   const bundle = useAtomValue(claimBundleAtom(claimId));
   if (bundle === undefined) return null;
@@ -38,7 +40,7 @@ export function DueItemRow({ item }: { item: DueItem }): ReactElement | null {
       icon={icon}
       tone={isPastDue ? 'danger' : tone}
       title={item.title}
-      maxLineCount={2}
+      maxLineCount={isStacked ? 4 : 2}
       subtitle={
         <>
           <Text

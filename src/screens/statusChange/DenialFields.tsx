@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import { SuggestionChips } from '../../components/form/SuggestionChips';
 import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
 import { formatCount } from '../../domain/format/formatCount';
+import { listReasonSuggestions } from '../../domain/lines/listReasonSuggestions';
 import { listDeniableLines } from '../../domain/status/applyStatusToLines';
 import type { ClaimBundle } from '../../state/records/reconciliationAtoms';
 import type { StatusChangeForm } from './statusChangeForm';
@@ -32,6 +34,11 @@ export function DenialFields({ form, bundle }: DenialFieldsProps): ReactElement 
             label="Insurer’s explanation"
             placeholder="Optional"
             multiline
+          />
+          <SuggestionChips
+            form={form}
+            name="explanation"
+            suggestions={listReasonSuggestions(bundle.lines)}
           />
           <SwitchField
             form={form}

@@ -57,10 +57,12 @@ test('restores the lines that the change denied', () => {
   expect(context.store.get(claimLinesAtom('claim-1'))).toEqual([line]);
 });
 
-test('keeps a decision that the user made after the change', () => {
+test.each([
+  ['decision', createLine({ decision: 'partial', allowedCents: 4000 })],
+  ['explanation', createLine({ decision: 'denied', explanation: 'Clause 4.2' })],
+])('keeps a line whose %s the user changed afterwards', (_fieldName, editedLine) => {
   const context = createClaimContext();
   const eventId = applyChange(context, DENIED);
-  const editedLine = createLine({ decision: 'partial', allowedCents: 4000 });
   runTransaction(context, (transaction) => {
     transaction.putRecord('invoiceLines', editedLine);
     return SUCCESS;

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../../components/hooks/useFormatter';
+import { useIsStackedLayout } from '../../../components/hooks/useIsStackedLayout';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { countDaysBetween } from '../../../domain/dates/calendarDate';
@@ -24,6 +25,7 @@ function getDeadlineColor(remainingDayCount: number): ColorName {
 
 export function DeadlineRow({ claimId }: { claimId: string }): ReactElement | null {
   const { formatShortDate } = useFormatter();
+  const isStacked = useIsStackedLayout();
   const today = useAtomValue(todayAtom);
   const deadline = useAtomValue(claimDeadlineAtom(claimId));
   if (deadline === undefined) return null;
@@ -32,7 +34,7 @@ export function DeadlineRow({ claimId }: { claimId: string }): ReactElement | nu
   const color = getDeadlineColor(countDaysBetween(today, dueDate));
   return (
     <View style={styles.row}>
-      <Icon icon={CalendarClock} color={color} size={16} />
+      {!isStacked && <Icon icon={CalendarClock} color={color} size={16} />}
       <Text
         variant={color === 'secondaryText' ? 'secondary' : 'secondaryStrong'}
         color={color}
