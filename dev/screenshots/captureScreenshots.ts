@@ -35,7 +35,11 @@ async function captureScreenshots(): Promise<void> {
   const viteConfig = {
     configFile: path.join(__dirname, '../vite.config.mts'),
     logLevel: 'error',
-    build: { outDir: await mkdtemp(path.join(tmpdir(), 'preview-')), minify: false },
+    build: {
+      outDir: await mkdtemp(path.join(tmpdir(), 'preview-')),
+      minify: false,
+      modulePreload: false,
+    },
     preview: { port: 0 },
   } as const;
   await build(viteConfig);

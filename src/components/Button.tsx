@@ -71,7 +71,7 @@ export function Button({
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  button: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, maxWidth: '100%' },
   filled: { borderRadius: RADIUS.pill, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   fullHeight: { minHeight: BUTTON_HEIGHT },
   label: { flexShrink: 1 },
