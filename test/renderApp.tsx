@@ -1,5 +1,5 @@
 import { render } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Platform, VirtualizedList } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '../src/App';
@@ -19,6 +19,12 @@ const PHONE_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
   insets: { top: 47, right: 0, bottom: 34, left: 0 },
 };
+
+const MAX_TIMER_DELAY_MS = 2 ** 31 - 1;
+
+// After each update, a list sets a 50 ms timer to choose its rows from its measured viewport. Jest
+// measures nothing, so the timer changes no row, but it sets state outside `act` in a slow test.
+Object.assign(VirtualizedList, { defaultProps: { updateCellsBatchingPeriod: MAX_TIMER_DELAY_MS } });
 
 /** Launches the real app on fake services. */
 export async function renderApp({
