@@ -2,7 +2,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-// Evaluates a module on first use, so that screens and native packages add nothing to the launch.
+// Defers a module with only named imports to its first use, which keeps it out of the launch.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });

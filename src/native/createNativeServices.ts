@@ -30,10 +30,7 @@ function useFontScale(): number {
   return useWindowDimensions().fontScale;
 }
 
-/**
- * Metro inlines imports (see metro.config.js), so an adapter's package is evaluated on first use.
- * That holds only while no adapter reads an import at the top level of its module.
- */
+/** Metro inlines named imports (see metro.config.js), so most packages are evaluated on first use. */
 export function createNativeServices(): Services {
   const logger = createNativeLogger();
   const fileStore = createNativeFileStore();
