@@ -25,6 +25,7 @@ export function IconButton({
 }: IconButtonProps): ReactElement {
   return (
     <Touchable
+      testID={`iconButton.${label}`}
       aria-label={label}
       disabled={isDisabled}
       onPress={() => onPress()}

@@ -55,6 +55,7 @@ export function ListScreen<Item>({
   return (
     <ScreenFrame footer={footer}>
       <SectionList
+        testID="screen.scrollView"
         sections={[{ key: 'items', data: items }]}
         keyExtractor={getItemKey}
         renderItem={({ item, index }) => (

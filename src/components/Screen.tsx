@@ -13,6 +13,7 @@ export function Screen({ children, footer }: ScreenProps): ReactElement {
   return (
     <ScreenFrame footer={footer}>
       <ScrollView
+        testID="screen.scrollView"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.scrollContent}
         {...scrollViewProps}

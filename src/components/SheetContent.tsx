@@ -12,6 +12,7 @@ export function SheetContent({ children }: { children: ReactNode }): ReactElemen
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.lg;
   return (
     <ScrollView
+      testID="screen.scrollView"
       nestedScrollEnabled
       bounces={false}
       style={{ maxHeight }}

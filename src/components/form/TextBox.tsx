@@ -87,6 +87,7 @@ export function TextBox({
         ) : null}
         <TextInput
           ref={inputRef}
+          testID={`input.${label}`}
           aria-label={label}
           accessibilityHint={error ?? hint}
           allowFontScaling={false}
