@@ -88,8 +88,13 @@ export function NativeStackItem({
       onNativeDismissCancelled={onDismissRequest}
       onDismissed={(event) => onDismissed(event.nativeEvent.dismissCount)}
     >
-      {/* A sheet takes its height from its content, which `flex: 1` would collapse. */}
-      <View testID="stack.entry" style={entry.presentation !== 'sheet' && styles.fullHeight}>
+      <View
+        // Detox scopes its queries to this view, so it must stay the content's native ancestor.
+        collapsable={false}
+        testID={isCovered ? 'stack.coveredEntry' : 'stack.entry'}
+        // A sheet takes its height from its content, which `flex: 1` would collapse.
+        style={entry.presentation !== 'sheet' && styles.fullHeight}
+      >
         <SafeAreaInsetsContext value={contentInsets}>{entry.content}</SafeAreaInsetsContext>
       </View>
     </ScreenStackItem>
