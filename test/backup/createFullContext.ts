@@ -12,7 +12,7 @@ import {
 import type { FakeServices } from '../fakes/createFakeServices';
 import type { SeedRecords } from '../seedRecords';
 
-/** One or more records in every collection, with every optional field in use. */
+/** One or more records in every collection, with optional fields in use. */
 export const FULL_RECORDS = {
   pets: [
     createPet({
@@ -101,6 +101,14 @@ export const FULL_RECORDS = {
       type: 'statusChange',
       previousStatus: 'pending',
       nextStatus: 'paid',
+      statusIndex: 0,
+      undoState: {
+        previousClaimValues: { status: 'pending', submittedDate: '2026-10-14' },
+        replacedLines: [
+          { appliedDecision: 'covered', previousValues: { id: 'line-1', decision: 'pending' } },
+        ],
+        createdEventIds: ['payment-1'],
+      },
     }),
   ],
   evidenceItems: [

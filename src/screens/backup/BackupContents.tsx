@@ -6,8 +6,8 @@ import { CardList } from '../../components/CardList';
 import { useFormatter } from '../../components/hooks/useFormatter';
 import { ListRow } from '../../components/ListRow';
 import { formatCount } from '../../domain/format/formatCount';
+import { formatInstant } from '../../domain/format/formatInstant';
 import type { InspectedBackup } from '../../state/backup/inspectBackup';
-import { formatInstant } from './formatInstant';
 import { RecordSummaryRow } from './RecordSummaryRow';
 
 /** What a backup or a snapshot holds. `title` names its kind. */

@@ -28,7 +28,7 @@ export function CurrentDataWarning({
       <Button
         isCompact
         variant="plain"
-        label={isReady ? 'Export a backup first' : 'Export the raw data first'}
+        label={isReady ? 'Back up first' : 'Export data first'}
         onPress={isReady ? () => openRoute({ name: 'backupExport' }) : exportRawData}
       />
     </Notice>

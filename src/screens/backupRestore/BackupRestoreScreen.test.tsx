@@ -74,7 +74,7 @@ test('keeps the current records when the confirmation is cancelled', async () =>
 
 test('restores the attachments after the current data was exported first', async () => {
   const services = await reviewOnUsedPhone();
-  await pressControl('Export a backup first');
+  await pressControl('Back up first');
   await pressControl('Export backup');
   await screen.findByText('Your backup is ready');
   await pressControl('Done');

@@ -32,7 +32,7 @@ export function RestoreReviewView({
   const currentDataText =
     currentRecords.petNames.length > 0
       ? `The ${describeRecordCounts(currentRecords)} on this phone`
-      : 'The data that can’t be opened';
+      : 'The data on this phone';
 
   async function confirmRestore(): Promise<void> {
     const isConfirmed = await dialogs.requestConfirmation({
@@ -56,7 +56,7 @@ export function RestoreReviewView({
       <BackupContents title="Backup" backup={backup} />
       <CurrentDataWarning
         task={task}
-        title="This replaces your current data"
+        title="Before you restore"
         message={`${currentDataText} will be replaced.`}
       />
       <Button variant="plain" label="Choose another file" onPress={onPickAnother} />

@@ -41,7 +41,7 @@ test('restores a backup file when there is no snapshot', async () => {
   services.documentPicker.nextDocument = { name: 'backup.json', content };
   await pressControl('Restore backup');
   await pressControl('Choose backup file');
-  await screen.findByText('Export the raw data first');
+  await screen.findByText('Export data first');
 
   await pressControl('Restore this backup');
   await pressDialogButton(services, 'Replace');

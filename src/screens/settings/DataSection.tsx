@@ -8,9 +8,9 @@ import { CardList } from '../../components/CardList';
 import { useFormatter } from '../../components/hooks/useFormatter';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
+import { formatInstant } from '../../domain/format/formatInstant';
 import { useNavigation } from '../../navigation/useNavigation';
 import { metaAtom } from '../../state/records/recordAtoms';
-import { formatInstant } from '../backup/formatInstant';
 
 export function DataSection(): ReactElement {
   const formatter = useFormatter();

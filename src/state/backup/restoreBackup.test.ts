@@ -9,6 +9,7 @@ import {
 import {
   createFullContext,
   FULL_ATTACHMENTS,
+  FULL_RECORDS,
   writeAttachments,
 } from '../../../test/backup/createFullContext';
 import { createPet } from '../../../test/builders';
@@ -122,6 +123,16 @@ test('does not unlock Pro from the backup of a Pro user', async () => {
   await restoreContent(context, archive);
 
   expect(launchContext(context.services).store.get(isProAtom)).toBe(false);
+});
+
+test('records the differences of a free-tier backup on Pro', async () => {
+  const source = createTestContext({ records: { ...FULL_RECORDS, discrepancies: [] } });
+  const context = createTestContext({ isPro: true });
+
+  await restoreContent(context, await exportText(source));
+
+  const rows = Object.values(context.store.get(collectionsAtom).discrepancies);
+  expect(rows).toMatchObject([{ claimId: 'claim-1', diffCents: -5000 }]);
 });
 
 test('keeps the reminder setting of the device', async () => {

@@ -2,6 +2,8 @@ import { installAttachments } from '../../storage/backup/installAttachments';
 import { discardFiles } from '../../storage/backup/temporaryFiles';
 import type { CommandContext } from '../commandContext';
 import { SUCCESS } from '../commandResults';
+import { recordCurrentDifferences } from '../discrepancies/recordCurrentDifferences';
+import { isProAtom } from '../entitlement/entitlementAtom';
 import { loadStatusAtom } from '../load/loadStatusAtom';
 import { runTransaction } from '../transaction/runTransaction';
 import { discardInspectedBackup, type InspectedBackup } from './inspectBackup';
@@ -39,5 +41,7 @@ export async function restoreBackup(
     return transactionResult;
   });
   discardInspectedBackup(context, inspected);
+  // A backup made on the free tier has no history rows. After a failure, the next launch adds them.
+  if (result.ok && store.get(isProAtom)) recordCurrentDifferences(context);
   return result;
 }

@@ -78,6 +78,13 @@ test('the earlier snapshot is offered when the newest is damaged', async () => {
   expect(inspectSnapshot(context).records.petNames).toEqual(['Crème Brûlée 🐶']);
 });
 
+test('a snapshot that is no newer than a readable store is not offered', async () => {
+  const context = launchOlder(await createDevice());
+  context.services.fileStore.writeFile('file:///app/snapshots/snapshot-2.json', '{');
+
+  expect(inspectSnapshot(context)).toBeUndefined();
+});
+
 test('a failed restore leaves the unreadable store as it was', async () => {
   const context = launchUnreadable(await createDevice());
   const expectedDevice = captureDevice(context);

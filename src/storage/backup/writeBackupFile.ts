@@ -1,5 +1,5 @@
 import { listAttachmentUris } from '../attachmentUris';
-import { validateData } from '../validation/validateData';
+import { checkIntegrity } from '../validation/checkIntegrity';
 import { listArchiveSources, RECORDS_ENTRY_NAME } from './archiveLayout';
 import { type Backup, serializeBackup } from './backupFormat';
 import type { TaskOptions } from './progressTracker';
@@ -9,7 +9,8 @@ import { writeTextFile } from './writeTextFile';
 
 /** Returns the size of the file in bytes. Throws `InvalidDataError` for data that a restore would refuse. */
 export function writeBackupJson({ fileStore }: FileServices, uri: string, backup: Backup): number {
-  validateData(backup);
+  // Each record passed its schema when it was stored, so only the rules between them remain.
+  checkIntegrity(backup.collections);
   const sizeBytes = writeTextFile(fileStore, uri, serializeBackup(backup));
   checkRecordsSize(sizeBytes);
   return sizeBytes;
