@@ -7,6 +7,7 @@ function createSearchScene(name: string, query: string, searchText: string): Sce
     prepare: async (app) => {
       await app.pressControl('Find a claim');
       await app.typeText('Search', searchText);
+      await app.waitForText(searchText === '' ? /^All claims/ : /found$|^No claim matches/);
     },
   };
 }

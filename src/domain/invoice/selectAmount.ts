@@ -47,7 +47,8 @@ export function selectAmount(row: InvoiceRow, amountColumn: AmountColumn): RowAm
 }
 
 function hasOtherCandidate(row: InvoiceRow, cell: Token): boolean {
-  const isFollowedByNumber = !cell.hasCurrency && row.cells.at(-1)?.kind === 'number';
+  const isFollowedByNumber =
+    !cell.hasCurrency && row.cells[row.cells.length - 1]?.kind === 'number';
   return (
     row.isAmountEmbedded ||
     cell.isAmbiguous === true ||
@@ -62,7 +63,7 @@ function getAmountCells(cells: Token[]): Token[] {
   const moneyCells = cells.filter((cell) => cell.kind === 'money');
   // In `gabapentin 0.25 24` the number with decimals is the dose.
   const hasOnlyDoses =
-    cells.at(-1)?.kind === 'number' && moneyCells.every((cell) => DOSE.test(cell.text));
+    cells[cells.length - 1]?.kind === 'number' && moneyCells.every((cell) => DOSE.test(cell.text));
   if (moneyCells.length === 0 || hasOnlyDoses) return cells.filter(isNumeric);
   // An unreadable cell may have lost its currency sign, and must not give way to a unit price.
   const hasCurrency = moneyCells.some((cell) => cell.hasCurrency);

@@ -5,6 +5,7 @@ import { FormProvider } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { FormScreen } from '../../components/form/FormScreen';
+import { useIsStackedLayout } from '../../components/hooks/useIsStackedLayout';
 import type { RouteParameters } from '../../navigation/routes';
 import { useNavigation } from '../../navigation/useNavigation';
 import { saveLine } from '../../state/lines/saveLine';
@@ -25,6 +26,7 @@ export function LineEditorScreen({
   const context = useCommandContext();
   const feedback = useCommandFeedback();
   const navigation = useNavigation();
+  const isStacked = useIsStackedLayout();
   const deleteSelection = useLineDeletion(navigation.closeRoute);
   const { idGenerator, locale } = context.services;
   const [id, setId] = useState(() => lineId ?? idGenerator.createId());
@@ -52,15 +54,17 @@ export function LineEditorScreen({
   }
 
   const { currency } = bundle.policy;
+  const addAnotherButton = line === undefined && (
+    <Button
+      variant="secondary"
+      label="Save and add another"
+      onPress={() => submitForm(startNextLine)}
+    />
+  );
+  // Two stacked buttons above the keyboard would leave no room for the fields.
   const footer = (
     <ButtonRow>
-      {line === undefined && (
-        <Button
-          variant="secondary"
-          label="Save and add another"
-          onPress={() => submitForm(startNextLine)}
-        />
-      )}
+      {!isStacked && addAnotherButton}
       <Button label="Save line" onPress={() => submitForm(navigation.closeRoute)} />
     </ButtonRow>
   );
@@ -75,6 +79,7 @@ export function LineEditorScreen({
           currency={currency}
           hint={getAppealHint(bundle.claim, line ? [line] : [])}
         />
+        {isStacked && addAnotherButton}
         {line && (
           <Button
             variant="plainDestructive"
