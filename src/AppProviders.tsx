@@ -9,6 +9,7 @@ import { ServicesContext } from './services/ServicesContext';
 import type { CommandContext } from './state/commandContext';
 import { loadStoredData } from './state/load/loadStoredData';
 import { startBackgroundTasks } from './state/startBackgroundTasks';
+import { ThemeProvider } from './theme/ThemeProvider';
 
 function createLoadedContext(services: Services): CommandContext {
   const context = { store: createStore(), services };
@@ -33,7 +34,9 @@ export function AppProviders({
   return (
     <ServicesContext value={services}>
       <AtomProvider store={context.store}>
-        <SafeAreaProvider initialMetrics={initialWindowMetrics}>{children}</SafeAreaProvider>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <ThemeProvider>{children}</ThemeProvider>
+        </SafeAreaProvider>
       </AtomProvider>
     </ServicesContext>
   );
