@@ -35,11 +35,33 @@ export function observeDevice({
   const documentViewer = createFakeDocumentViewer();
   const shareSheet = createFakeShareSheet(fileStore);
   const printedHtmlDocuments: string[] = [];
+  let pendingShare = Promise.resolve();
+
+  async function readDeviceState(): Promise<DeviceState> {
+    // The share sheet reads its file asynchronously, and Detox does not wait for that.
+    await pendingShare;
+    const sharedPdfs = shareSheet.sharedDocuments.map(async ({ content, ...document }) => ({
+      ...document,
+      stampedTextsByPage: await readStampedTexts(content),
+    }));
+    return {
+      attachmentFileNames: fileStore.listFileNames('attachments'),
+      printedHtmlDocuments,
+      viewedDocuments: documentViewer.viewedDocuments,
+      sharedPdfs: await Promise.all(sharedPdfs),
+    };
+  }
 
   return {
     services: {
       documentViewer,
-      shareSheet,
+      shareSheet: {
+        ...shareSheet,
+        shareDocument: (document) => {
+          pendingShare = shareSheet.shareDocument(document);
+          return pendingShare;
+        },
+      },
       pdfPrinter: {
         printHtml: (html, layout) => {
           printedHtmlDocuments.push(html);
@@ -47,16 +69,6 @@ export function observeDevice({
         },
       },
     },
-    readDeviceState: async () => ({
-      attachmentFileNames: fileStore.listFileNames('attachments'),
-      printedHtmlDocuments,
-      viewedDocuments: documentViewer.viewedDocuments,
-      sharedPdfs: await Promise.all(
-        shareSheet.sharedDocuments.map(async ({ content, ...document }) => ({
-          ...document,
-          stampedTextsByPage: await readStampedTexts(content),
-        })),
-      ),
-    }),
+    readDeviceState,
   };
 }

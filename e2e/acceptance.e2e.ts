@@ -1,0 +1,4 @@
+import { defineScenarios } from '../test/acceptance/defineScenarios';
+import { detoxDriver } from './detoxDriver';
+
+defineScenarios(detoxDriver);
