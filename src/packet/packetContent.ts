@@ -32,10 +32,3 @@ export type PacketContent = PacketRequest & {
   exhibits: readonly Exhibit[];
   failedAttachments: readonly FailedAttachment[];
 };
-
-/** `completedStepCount` of `stepCount` steps are done, and `stage` is running. */
-export type PacketProgress = {
-  stage: 'exhibits' | 'printing' | 'saving';
-  completedStepCount: number;
-  stepCount: number;
-};

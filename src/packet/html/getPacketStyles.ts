@@ -26,7 +26,7 @@ p { orphans: 3; widows: 3; }
 .facts div { width: 33.33%; padding: 6pt 10pt 0 0; break-inside: avoid; }
 dt { font-size: 8.5pt; color: #56625d; }
 dd { font-weight: 500; }
-.figures { display: flex; padding: 10pt 12pt; border-radius: 6pt; background: #f6f4ef; break-inside: avoid; }
+.figures { display: flex; flex-wrap: wrap; padding: 10pt 12pt; border-radius: 6pt; background: #f6f4ef; break-inside: avoid; }
 .figures div { flex: auto; padding-right: 8pt; }
 .figures dd { font-size: 14pt; font-weight: 700; white-space: nowrap; }
 

@@ -7,9 +7,10 @@ import { html, type Html } from './html';
 
 function renderEvent(event: TimelineEvent, { policy, formatter }: PacketContent): Html {
   const { title, date, time, details, body, amountCents } = describeEvent(event, formatter);
+  const dueLabel = event.type === 'followUp' ? 'Due' : 'Follow-up due';
   const dueText =
     event.dueDate &&
-    `Follow-up due ${formatter.formatDate(event.dueDate)}${event.done ? ', done' : ''}`;
+    `${dueLabel} ${formatter.formatDate(event.dueDate)}${event.done ? ', done' : ''}`;
   return html`
     <tbody>
       <tr>

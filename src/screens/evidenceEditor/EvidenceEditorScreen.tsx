@@ -91,12 +91,7 @@ export function EvidenceEditorScreen({
         />
       }
     >
-      <TextField
-        form={form}
-        name="title"
-        label="Title"
-        placeholder="Such as “Letter from the vet”"
-      />
+      <TextField form={form} name="title" label="Title" placeholder="Such as X-rays" />
       <ChoiceField
         form={form}
         name="owner"

@@ -51,12 +51,13 @@ export function PacketChoices({
     const { title, date, details, body, amountCents } = describeEvent(event, formatter);
     const amountText =
       amountCents === undefined ? undefined : formatter.formatMoney(amountCents, policy.currency);
+    const detailsText = joinDetails(formatter.formatDate(date), amountText, details);
     return (
       <ToggleRow
         key={event.id}
         role="checkbox"
         label={title}
-        description={joinDetails(formatter.formatDate(date), amountText, details, body)}
+        description={body === undefined ? detailsText : `${detailsText}\n${body}`}
         isChecked={!excludedEventIds.includes(event.id)}
         onChange={(isChecked) =>
           saveChanges({ excludedEventIds: setMembership(excludedEventIds, event.id, !isChecked) })

@@ -10,7 +10,7 @@ import { useNavigation } from '../../navigation/useNavigation';
 export function PacketNoLinesState({ claimId }: { claimId: string }): ReactElement {
   const navigation = useNavigation();
   return (
-    <EmptyState icon={FileText} title="No invoice lines yet" message={NO_LINES_MESSAGE}>
+    <EmptyState icon={FileText} title="Nothing for a packet yet" message={NO_LINES_MESSAGE}>
       <Button
         icon={Plus}
         label="Add line"

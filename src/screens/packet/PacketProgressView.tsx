@@ -6,7 +6,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { useAnnouncement } from '../../components/hooks/useAnnouncement';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
-import type { PacketProgress } from '../../packet/packetContent';
+import type { PacketProgress } from '../../domain/packet/packetProgress';
 
 const TITLE = 'Making your packet';
 

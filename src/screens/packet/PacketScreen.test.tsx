@@ -151,6 +151,15 @@ it('names an attachment that could not be added', async () => {
   ).toBeOnTheScreen();
 });
 
+it('withdraws the PDF when the claim is edited after a reminder', async () => {
+  const services = await openPacket();
+  await generatePacket();
+  act(() => services.reminderScheduler.tapReminder('claim-1'));
+  await pressControl('Evidence');
+  await pressControl('Add Medical records');
+  expect(screen.queryByText('Your packet is ready', { includeHiddenElements: true })).toBeNull();
+});
+
 it('gives the reason why a claim without lines has no packet', async () => {
   await openPacketTab({ invoiceLines: [] });
   expect(screen.getByText(/needs at least one invoice line/)).toBeOnTheScreen();

@@ -1,10 +1,12 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
-import type { PacketProgress } from '../../packet/packetContent';
+import type { PacketProgress } from '../../domain/packet/packetProgress';
 import type { CommandResult } from '../../state/commandResult';
 import { type GeneratedPacket, generatePacket } from '../../state/packet/generatePacket';
 import { viewPdf } from '../../state/attachments/viewPdf';
 import { shareDocument } from '../../state/backup/shareDocument';
+import { claimBundleAtom } from '../../state/records/reconciliationAtoms';
+import { claimEvidenceAtom } from '../../state/records/recordAtoms';
 import { useCommandContext } from '../common/useCommandContext';
 import { useCommandFeedback } from '../common/useCommandFeedback';
 import { useIsMountedRef } from '../common/useIsMountedRef';
@@ -34,6 +36,15 @@ export function usePacketGeneration(claimId: string): PacketGeneration {
   const [error, setError] = useState<string>();
   const isBusyRef = useRef(false);
   const isMountedRef = useIsMountedRef();
+
+  // A reminder can open the claim above this screen. After an edit there, the PDF is out of date.
+  useEffect(() => {
+    if (state.status !== 'ready') return undefined;
+    const unsubscribers = [claimBundleAtom(claimId), claimEvidenceAtom(claimId)].map((sourceAtom) =>
+      context.store.sub(sourceAtom, () => setState({ status: 'editing' })),
+    );
+    return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+  }, [context, claimId, state.status]);
 
   /** Runs one `command` at a time: the viewer and the share sheet fail when they overlap. */
   async function runCommand(command: () => Promise<CommandResult<unknown>>): Promise<void> {
