@@ -35,7 +35,7 @@ export const ONE_LINE_RECORDS: SeedRecords = {
   timelineEvents: [createPayment(55_000)],
 };
 
-/** Each row starts with `StartN` and ends with `EndN`, and the rows vary in height. */
+/** Each row starts with `StartN` and has `EndN` at the end of its notes, and the rows vary in height. */
 function createNumberedLine(lineIndex: number): InvoiceLine {
   const isDenied = lineIndex % 7 === 0;
   const explanation = 'The charge is above the usual fee for the area. '.repeat(lineIndex % 5);
@@ -46,7 +46,7 @@ function createNumberedLine(lineIndex: number): InvoiceLine {
     billedCents: 1999 + lineIndex * 137,
     decision: isDenied ? 'denied' : 'covered',
     reasonCode: 'R2',
-    explanation: isDenied ? explanation : `${explanation} End${lineIndex}`,
+    explanation: isDenied ? explanation : `${explanation} End${lineIndex} applies.`,
     isDisputed: isDenied,
     disputeNote: isDenied
       ? `The vet ordered this as part of the treatment. End${lineIndex}`
