@@ -17,6 +17,7 @@ import { useOpenEditor } from '../common/useOpenEditor';
 import { DueItemList } from './DueItemList';
 import { ExportPrompt } from './ExportPrompt';
 import { PetCard } from './PetCard';
+import { ReadOnlyNotice } from './ReadOnlyNotice';
 
 export function HomeScreen(): ReactElement {
   const navigation = useNavigation();
@@ -38,6 +39,7 @@ export function HomeScreen(): ReactElement {
           </>
         }
       >
+        <ReadOnlyNotice />
         <EmptyState
           icon={PawPrint}
           title="Add your first pet"
@@ -55,9 +57,12 @@ export function HomeScreen(): ReactElement {
       getItemKey={({ pet }) => pet.id}
       renderItem={(summary) => <PetCard summary={summary} />}
       header={
-        <Text variant="title" role="heading" style={styles.title}>
-          Your pets
-        </Text>
+        <>
+          <Text variant="title" role="heading" style={styles.title}>
+            Your pets
+          </Text>
+          <ReadOnlyNotice />
+        </>
       }
       afterItems={
         <>

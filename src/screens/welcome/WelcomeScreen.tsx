@@ -18,6 +18,7 @@ import { acceptDisclaimer } from '../../state/disclaimer/acceptDisclaimer';
 import { SPACING } from '../../theme/metrics';
 import { useCommandContext } from '../common/useCommandContext';
 import { useCommandFeedback } from '../common/useCommandFeedback';
+import { ReadOnlyNotice } from '../home/ReadOnlyNotice';
 
 const MIN_TALL_SCREEN_HEIGHT = 780;
 
@@ -35,6 +36,7 @@ export function WelcomeScreen(): ReactElement {
   const disclaimer = <Notice message={APP_DISCLAIMER} />;
   return (
     <Screen footer={<Button label="I understand" onPress={confirmDisclaimer} />}>
+      <ReadOnlyNotice />
       <View style={styles.hero}>
         <ReceiptIllustration icon={PawPrint} size={isCompact ? 104 : 190} hasCheckMark />
         <Text variant={isCompact ? 'heading' : 'title'} role="heading" align="center">
