@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { createServer } from 'vite';
 
-import { launchChromium } from '../scripts/chromium/launchChromium';
+import { launchChromium } from '../scripts/chromium/launchChromium.mts';
 import { PreviewPage } from './screenshots/PreviewPage';
 import { DEFAULT_VIEWPORT } from './screenshots/variants';
 

@@ -1,6 +1,6 @@
 import { defineConfig } from 'vite';
 
-import { createPdfPrintPlugin } from './createPdfPrintPlugin';
+import { createPdfPrintPlugin } from './createPdfPrintPlugin.mts';
 
 // Third-party packages ship their browser builds as `.web.js` files.
 const EXTENSIONS = ['.web.js', '.mjs', '.js', '.mts', '.ts', '.tsx', '.json'];

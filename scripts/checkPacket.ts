@@ -4,7 +4,7 @@ import { before, test } from 'node:test';
 
 import { PAGE_MARGINS } from '../src/packet/pageLayout';
 import { UK_LOCALE, US_LOCALE } from '../test/fakes/locales';
-import { launchChromium } from './chromium/launchChromium';
+import { launchChromium } from './chromium/launchChromium.mts';
 import { createExhibitFiles, ROTATIONS } from './packet/exhibitFiles';
 import {
   LONG_CLAIM_LINE_COUNT,

@@ -5,7 +5,7 @@ import { parseArgs } from 'node:util';
 
 import { build, preview } from 'vite';
 
-import { launchChromium } from '../../scripts/chromium/launchChromium';
+import { launchChromium } from '../../scripts/chromium/launchChromium.mts';
 import { type Capture, captureScene } from './captureScene';
 import type { Scene } from './scene';
 import { VARIANTS } from './variants';

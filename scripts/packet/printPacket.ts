@@ -9,7 +9,7 @@ import { generatePacket } from '../../src/state/packet/generatePacket';
 import { writeAttachment } from '../../test/attachmentFixtures';
 import { createTestContext } from '../../test/createTestContext';
 import type { SeedRecords } from '../../test/seedRecords';
-import { printHtmlToPdf } from '../chromium/printHtmlToPdf';
+import { printHtmlToPdf } from '../chromium/printHtmlToPdf.mts';
 import { type PdfPage, readPdfPages } from './readPdfPages';
 
 const OUTPUT_DIRECTORY = 'build/packets';

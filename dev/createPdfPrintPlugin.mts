@@ -3,8 +3,8 @@ import { json } from 'node:stream/consumers';
 
 import type { Connect, Plugin } from 'vite';
 
-import { launchChromium } from '../scripts/chromium/launchChromium';
-import { printHtmlToPdf } from '../scripts/chromium/printHtmlToPdf';
+import { launchChromium } from '../scripts/chromium/launchChromium.mts';
+import { printHtmlToPdf } from '../scripts/chromium/printHtmlToPdf.mts';
 
 async function printRequestBody(request: IncomingMessage, response: ServerResponse): Promise<void> {
   const html = String(await json(request));
