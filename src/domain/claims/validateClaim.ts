@@ -1,10 +1,11 @@
 import type { CalendarDate } from '../dates/calendarDate';
 import type { Formatter } from '../format/formatter';
+import type { FieldError } from '../input/fieldError';
 import { isConditionRequired } from '../policies/isConditionRequired';
 import { describePolicyDates, isWithinPolicyDates } from '../policies/policyDates';
 import type { Claim } from '../records/claim';
 import type { Policy } from '../records/policy';
-import { type FieldError, validateStatusDates } from '../status/validateStatusDates';
+import { validateStatusDates } from '../status/validateStatusDates';
 
 /** Returns the first rule that `claim` breaks on `policy`. */
 export function validateClaim(

@@ -1,7 +1,7 @@
 import type { CalendarDate } from '../dates/calendarDate';
 import type { Reconciliation } from '../reconciliation/reconciliation';
 import type { Policy } from '../records/policy';
-import { isDecisionStatus } from '../status/statusTransitions';
+import { isPaidOrDenied } from '../status/statusTransitions';
 import { getAppealDueDate, getFilingDueDate } from './deadlineDates';
 
 export type DeadlineKind = 'filingDeadline' | 'appealDeadline';
@@ -22,7 +22,7 @@ export type DeadlineFacts = {
 
 function isAppealDeadlineShown(facts: DeadlineFacts): boolean {
   const { claim, diffCents, lineTotals } = facts.reconciliation;
-  if (!isDecisionStatus(claim.status)) return false;
+  if (!isPaidOrDenied(claim.status)) return false;
   const isUnderpaid = facts.hasOpenDifference && diffCents < 0;
   if (claim.status !== 'denied' && !isUnderpaid && lineTotals.disputedLineCount === 0) return false;
   // The policy's window covers the first appeal. A further one needs a date from the user.

@@ -3,6 +3,7 @@ import { isDecidedStatus, type Reconciliation } from '../reconciliation/reconcil
 
 export type ClaimOutcome =
   | 'undecided'
+  | 'paidBeforeLines'
   | 'underpaid'
   | 'overpaid'
   | 'disputed'
@@ -13,10 +14,19 @@ export type ClaimOutcome =
   | 'nothingPaid'
   | 'matched';
 
+/** Without a decided charge, `expectedCents` is 0 only because nothing has been entered. */
+function hasDecidedCharge(reconciliation: Reconciliation): boolean {
+  const { lineCount, chargeCents, pendingChargeCents } = reconciliation.lineTotals;
+  if (estimatePendingCovered(reconciliation) === undefined) return lineCount > 0;
+  return pendingChargeCents < chargeCents;
+}
+
 /** Returns the fact that matters most about a claim. Only `matched` is the success state. */
 export function getClaimOutcome(reconciliation: Reconciliation): ClaimOutcome {
   const { claim, lineTotals, diffCents } = reconciliation;
   if (!isDecidedStatus(claim.status)) return 'undecided';
+  const isPaid = claim.status === 'paid' || reconciliation.paidCents > 0;
+  if (isPaid && !hasDecidedCharge(reconciliation)) return 'paidBeforeLines';
   if (reconciliation.isFlagged) return diffCents < 0 ? 'underpaid' : 'overpaid';
   if (lineTotals.disputedLineCount > 0) return 'disputed';
   if (claim.status === 'appealed' || claim.status === 'denied') return claim.status;

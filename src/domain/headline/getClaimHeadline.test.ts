@@ -93,6 +93,30 @@ describe('getClaimHeadline', () => {
     });
   });
 
+  test('leads with the payment of a claim that has no lines to compare it with', () => {
+    expect(getClaimHeadline(createInput('paid', { lines: [], paidCents: 55_000 }))).toMatchObject({
+      amountCents: 55_000,
+      label: 'paid',
+      details: 'No invoice lines to compare it with yet',
+    });
+  });
+
+  test('leads with the payment and gives the estimate while every line is pending', () => {
+    const input = createInput('paid', { lines: PENDING_LINES, paidCents: 55_000 });
+    expect(getClaimHeadline(input)).toMatchObject({
+      amountCents: 55_000,
+      label: 'paid',
+      details: 'Expected $600.00 if the pending line is covered',
+    });
+  });
+
+  test('adds the estimate to a difference while some lines are pending', () => {
+    const lines = [createLine(), createLine({ id: 'line-2', decision: 'pending' })];
+    expect(getClaimHeadline(createInput('paid', { lines, paidCents: 90_000 })).details).toBe(
+      'Expected $600.00, or $1,400.00 if the pending line is covered · Paid $900.00',
+    );
+  });
+
   test('has no figure for a draft without lines', () => {
     expect(getClaimHeadline(createInput('draft', { lines: [] })).amountCents).toBeUndefined();
   });
@@ -121,9 +145,15 @@ describe('getClaimSummary', () => {
     ],
     ['Nothing paid', 'neutral', createInput('denied', { lines: DENIED_LINES })],
     ['1 line still pending', 'neutral', createInput('paid', { lines: PENDING_LINES })],
+    ['No invoice lines yet', 'neutral', createInput('paid', { lines: [], paidCents: 100 })],
     ['Waiting on the appeal', 'neutral', createInput('appealed', { lines: DENIED_LINES })],
   ])('reads "%s" in the %s tone', (text, tone, input) => {
     expect(getClaimSummary(input)).toEqual({ text, tone });
+  });
+
+  test('names the disputed lines of a claim whose difference is resolved', () => {
+    const input = createInput('paid', { lines: [createLine(), DISPUTED_LINE], paidCents: 55_000 });
+    expect(getClaimSummary({ ...input, hasOpenDifference: false }).text).toBe('1 line questioned');
   });
 });
 

@@ -1,6 +1,10 @@
 import { describeElapsedDays } from '../deadlines/dueDate';
 import { joinDetails } from '../format/joinDetails';
-import { estimateDisputedCovered, estimatePendingCovered } from '../reconciliation/estimates';
+import {
+  type Estimate,
+  estimateDisputedCovered,
+  estimatePendingCovered,
+} from '../reconciliation/estimates';
 import type { Reconciliation } from '../reconciliation/reconciliation';
 import { getClaimOutcome, isAbsorbedByDeductible } from './claimOutcome';
 import { type ClaimSummaryInput, describeSubmission, type SummaryTone } from './getClaimSummary';
@@ -29,6 +33,10 @@ function getDisputedFigure(reconciliation: Reconciliation): HeadlineFigure {
   return { amountCents: additionalCents, label: `more if the ${subject} covered`, tone: 'appeal' };
 }
 
+function describePendingCondition({ lineCount }: Estimate): string {
+  return `if the pending ${lineCount === 1 ? 'line is' : 'lines are'} covered`;
+}
+
 function getUndecidedFigure(reconciliation: Reconciliation): HeadlineFigure {
   const { lineTotals, expectedCents } = reconciliation;
   if (lineTotals.lineCount === 0) return { label: 'No invoice lines yet', tone: 'neutral' };
@@ -36,8 +44,7 @@ function getUndecidedFigure(reconciliation: Reconciliation): HeadlineFigure {
 
   const estimate = estimatePendingCovered(reconciliation);
   if (estimate !== undefined) {
-    const subject = estimate.lineCount === 1 ? 'line is' : 'lines are';
-    const label = `if the pending ${subject} covered`;
+    const label = describePendingCondition(estimate);
     return { amountCents: estimate.expectedCents, label, tone: 'neutral' };
   }
   if (isAbsorbedByDeductible(reconciliation)) {
@@ -74,8 +81,9 @@ function getFigure({ reconciliation, hasOpenDifference }: ClaimSummaryInput): He
         label: 'went toward your deductible',
         tone: 'neutral',
       };
+    case 'paidBeforeLines':
     case 'nothingPaid':
-      return { amountCents: 0, label: 'paid', tone: 'neutral' };
+      return { amountCents: paidCents, label: 'paid', tone: 'neutral' };
     case 'matched':
       return { amountCents: paidCents, label: 'paid, as expected', tone: 'accent' };
   }
@@ -86,6 +94,10 @@ function getDetails({ reconciliation, formatter, currency, today }: ClaimSummary
   const billed = `Billed ${formatter.formatMoney(billedCents, currency)}`;
   const expected = `Expected ${formatter.formatMoney(expectedCents, currency)}`;
   const paid = `Paid ${formatter.formatMoney(paidCents, currency)}`;
+  const estimate = estimatePendingCovered(reconciliation);
+  const estimateText =
+    estimate &&
+    `${formatter.formatMoney(estimate.expectedCents, currency)} ${describePendingCondition(estimate)}`;
 
   switch (getClaimOutcome(reconciliation)) {
     case 'undecided':
@@ -94,9 +106,13 @@ function getDetails({ reconciliation, formatter, currency, today }: ClaimSummary
         paidCents > 0 ? paid : undefined,
         describeSubmission(claim, today),
       );
+    case 'paidBeforeLines':
+      return estimateText ? `Expected ${estimateText}` : 'No invoice lines to compare it with yet';
     case 'underpaid':
     case 'overpaid':
-      return joinDetails(expected, paid);
+      return joinDetails(estimateText ? `${expected}, or ${estimateText}` : expected, paid);
+    case 'linesPending':
+      return joinDetails(billed, `Expected ${estimateText}`);
     case 'disputed':
     case 'appliedToDeductible':
       return joinDetails(billed, paid);

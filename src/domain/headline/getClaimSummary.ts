@@ -28,7 +28,12 @@ export function describeSubmission(claim: Claim, today: CalendarDate): string {
 export function getClaimSummary(input: ClaimSummaryInput): ClaimSummary {
   const { reconciliation, formatter, currency } = input;
   const { claim, diffCents, lineTotals } = reconciliation;
+  const disputeSummary: ClaimSummary = {
+    text: `${formatCount(lineTotals.disputedLineCount, 'line')} questioned`,
+    tone: 'appeal',
+  };
   if (reconciliation.isFlagged && !input.hasOpenDifference) {
+    if (lineTotals.disputedLineCount > 0) return disputeSummary;
     return { text: 'Difference resolved', tone: 'neutral' };
   }
   const difference = formatter.formatMoney(Math.abs(diffCents), currency);
@@ -41,10 +46,7 @@ export function getClaimSummary(input: ClaimSummaryInput): ClaimSummary {
     case 'overpaid':
       return { text: `${difference} more than expected`, tone: 'neutral' };
     case 'disputed':
-      return {
-        text: `${formatCount(lineTotals.disputedLineCount, 'line')} questioned`,
-        tone: 'appeal',
-      };
+      return disputeSummary;
     case 'appealed':
       return { text: 'Waiting on the appeal', tone: 'neutral' };
     case 'denied':
@@ -52,7 +54,9 @@ export function getClaimSummary(input: ClaimSummaryInput): ClaimSummary {
         text: reconciliation.paidCents > 0 ? 'Partly paid' : 'Nothing paid',
         tone: 'neutral',
       };
+    case 'paidBeforeLines':
     case 'linesPending':
+      if (lineTotals.lineCount === 0) return { text: 'No invoice lines yet', tone: 'neutral' };
       return {
         text: `${formatCount(lineTotals.pendingLineCount, 'line')} still pending`,
         tone: 'neutral',

@@ -1,6 +1,6 @@
 import type { CalendarDate } from '../dates/calendarDate';
+import { type FieldError, FUTURE_DATE_MESSAGE } from '../input/fieldError';
 import type { Pet } from '../records/pet';
-import { type FieldError, FUTURE_DATE_MESSAGE } from '../status/validateStatusDates';
 
 export function validatePet(pet: Pet, today: CalendarDate): FieldError | undefined {
   if (pet.name === '') return { fieldName: 'name', message: 'Enter your pet’s name' };

@@ -1,8 +1,8 @@
 import type { Formatter } from '../format/formatter';
 import { getClaimTitle } from '../format/labels';
+import type { FieldError } from '../input/fieldError';
 import type { Claim } from '../records/claim';
 import type { Policy } from '../records/policy';
-import type { FieldError } from '../status/validateStatusDates';
 import { isConditionRequired } from './isConditionRequired';
 import { describePolicyDates, isWithinPolicyDates } from './policyDates';
 

@@ -1,5 +1,6 @@
+import type { InvoiceLine } from '../records/invoiceLine';
 import { calculatePayout, type Payout } from './calculatePayout';
-import { getAllowedCents } from './lineTotals';
+import { getAllowedCents, sumLines } from './lineTotals';
 import type { Reconciliation } from './reconciliation';
 
 /** The same claim calculated with more of its lines covered. */
@@ -34,4 +35,13 @@ export function estimatePendingCovered(reconciliation: Reconciliation): Estimate
 export function estimateDisputedCovered(reconciliation: Reconciliation): Estimate | undefined {
   const { disputedLineCount, disputedChargeCents } = reconciliation.lineTotals;
   return estimateWithCovered(reconciliation, disputedLineCount, disputedChargeCents);
+}
+
+/** `lines` are charges of the claim. Returns undefined when there are none. */
+export function estimateLinesCovered(
+  reconciliation: Reconciliation,
+  lines: readonly InvoiceLine[],
+): Estimate | undefined {
+  const { chargeCents, allowedChargeCents } = sumLines(lines);
+  return estimateWithCovered(reconciliation, lines.length, chargeCents - allowedChargeCents);
 }

@@ -1,15 +1,15 @@
+import { applyLineDecision } from '../lines/applyLineDecision';
+import { listPendingLines } from '../lines/listPendingLines';
 import { normalizeLine } from '../lines/normalizeLine';
-import { isDiscountLine } from '../reconciliation/lineTotals';
+import { isDiscountLine, isDisputedLine } from '../reconciliation/lineTotals';
+import { isDecidedStatus } from '../reconciliation/reconciliation';
 import type { ClaimStatus } from '../records/claim';
 import type { InvoiceLine } from '../records/invoiceLine';
 import type { LineDenial, StatusChangeInput } from './statusChangeInput';
-import type { ReplacedLine } from './statusUndoState';
 
-export type LineUpdate = { line: InvoiceLine; replacedLine: ReplacedLine };
+export type LineUpdate = { previousLine: InvoiceLine; line: InvoiceLine };
 
-export function listPendingLines(lines: readonly InvoiceLine[]): InvoiceLine[] {
-  return lines.filter((line) => !isDiscountLine(line) && line.decision === 'pending');
-}
+export type CoverableLines = { kind: 'disputed' | 'denied' | 'pending'; lines: InvoiceLine[] };
 
 /** A rejected appeal leaves the earlier decisions as they are, so it denies only pending lines. */
 export function listDeniableLines(
@@ -18,6 +18,25 @@ export function listDeniableLines(
 ): InvoiceLine[] {
   if (status === 'appealed') return listPendingLines(lines);
   return lines.filter((line) => !isDiscountLine(line));
+}
+
+/** Returns the lines that a payment can cover. After a decision, it overturns that decision. */
+export function findCoverableLines(
+  lines: readonly InvoiceLine[],
+  status: ClaimStatus,
+): CoverableLines {
+  if (isDecidedStatus(status)) {
+    const disputedLines = lines.filter(isDisputedLine);
+    if (disputedLines.length > 0) return { kind: 'disputed', lines: disputedLines };
+    const deniedLines = lines.filter((line) => !isDiscountLine(line) && line.decision === 'denied');
+    if (deniedLines.length > 0) return { kind: 'denied', lines: deniedLines };
+  }
+  return { kind: 'pending', lines: listPendingLines(lines) };
+}
+
+function coverLine(line: InvoiceLine): InvoiceLine {
+  const coveredLine = normalizeLine(applyLineDecision(line, { decision: 'covered' }));
+  return { ...coveredLine, sortIndex: line.sortIndex };
 }
 
 function denyLine(line: InvoiceLine, denial: LineDenial): InvoiceLine {
@@ -32,19 +51,6 @@ function denyLine(line: InvoiceLine, denial: LineDenial): InvoiceLine {
   return { ...deniedLine, explanation: denial.explanation?.trim() || line.explanation };
 }
 
-function createLineUpdate(previousLine: InvoiceLine, line: InvoiceLine): LineUpdate {
-  const { id, decision, allowedCents, explanation, isDisputed } = previousLine;
-  const previousValues = { id, decision, allowedCents, explanation, isDisputed };
-  return {
-    line,
-    replacedLine: {
-      appliedDecision: line.decision,
-      appliedExplanation: line.explanation,
-      previousValues,
-    },
-  };
-}
-
 /** Returns the lines that `input` decides, on a claim that currently has `status`. */
 export function applyStatusToLines(
   lines: readonly InvoiceLine[],
@@ -53,30 +59,16 @@ export function applyStatusToLines(
 ): LineUpdate[] {
   const { denial } = input;
   if (input.nextStatus === 'denied' && denial !== undefined) {
-    return listDeniableLines(lines, status).map((line) =>
-      createLineUpdate(line, denyLine(line, denial)),
-    );
+    return listDeniableLines(lines, status).map((previousLine) => ({
+      previousLine,
+      line: denyLine(previousLine, denial),
+    }));
   }
-  if (input.nextStatus === 'paid' && input.shouldCoverPendingLines) {
-    return listPendingLines(lines).map((line) =>
-      createLineUpdate(line, { ...line, decision: 'covered', allowedCents: undefined }),
-    );
+  if (input.nextStatus === 'paid' && input.shouldCoverLines) {
+    return findCoverableLines(lines, status).lines.map((previousLine) => ({
+      previousLine,
+      line: coverLine(previousLine),
+    }));
   }
   return [];
-}
-
-/** Reverts `line`, unless the user has changed its decision or explanation since the status change. */
-export function revertLine(line: InvoiceLine, replacedLine: ReplacedLine): InvoiceLine {
-  const { appliedDecision, appliedExplanation } = replacedLine;
-  if (line.decision !== appliedDecision || line.explanation !== appliedExplanation) return line;
-  const { decision, allowedCents, explanation, isDisputed } = replacedLine.previousValues;
-  const revertedLine = normalizeLine({
-    ...line,
-    decision,
-    // The billed amount can have been lowered since.
-    allowedCents: allowedCents === undefined ? undefined : Math.min(allowedCents, line.billedCents),
-    explanation,
-    isDisputed,
-  });
-  return { ...revertedLine, sortIndex: line.sortIndex };
 }

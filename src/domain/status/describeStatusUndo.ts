@@ -1,28 +1,30 @@
 import { formatCount } from '../format/formatCount';
 import type { Formatter } from '../format/formatter';
 import { CLAIM_STATUS_LABELS } from '../format/labels';
-import type { TimelineEvent } from '../records/timelineEvent';
-import type { StatusUndoState } from './statusUndoState';
+import type { Claim } from '../records/claim';
+import type { StatusUndoPlan } from './planStatusUndo';
 
-/** Says what undoing a status change takes back. `events` are those of its claim. */
+/** Says what `plan` takes back from `claim`. */
 export function describeStatusUndo(
-  undoState: StatusUndoState,
-  events: readonly TimelineEvent[],
+  plan: StatusUndoPlan,
+  claim: Claim,
   formatter: Formatter,
   currency: string,
 ): string {
-  const { previousClaimValues, createdEventIds, replacedLines } = undoState;
-  const sentences = [`The claim goes back to ${CLAIM_STATUS_LABELS[previousClaimValues.status]}.`];
-  for (const { id, amountCents } of events) {
-    if (amountCents === undefined || !createdEventIds.includes(id)) continue;
-    sentences.push(
-      `The ${formatter.formatMoney(amountCents, currency)} payment entered with this change is removed.`,
-    );
+  const { revertedClaim, revertedLines, removedEvents } = plan;
+  const sentences = [`The claim goes back to ${CLAIM_STATUS_LABELS[revertedClaim.status]}.`];
+  for (const { amountCents } of removedEvents) {
+    if (amountCents === undefined) continue;
+    const amount = formatter.formatMoney(amountCents, currency);
+    sentences.push(`The ${amount} payment entered with this change is removed.`);
   }
-  if (replacedLines.length > 0) {
-    sentences.push(
-      `What it decided for ${formatCount(replacedLines.length, 'invoice line')} is undone too.`,
-    );
+  if (revertedLines.length > 0) {
+    const lines = formatCount(revertedLines.length, 'invoice line');
+    sentences.push(`The decision and reason it gave ${lines} are taken back.`);
+  }
+  if (claim.appealDueDate !== undefined && claim.appealDueDate !== revertedClaim.appealDueDate) {
+    const date = formatter.formatDate(claim.appealDueDate);
+    sentences.push(`The appeal deadline of ${date} is removed.`);
   }
   return sentences.join(' ');
 }

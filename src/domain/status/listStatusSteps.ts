@@ -2,7 +2,7 @@ import type { CalendarDate } from '../dates/calendarDate';
 import type { Claim, ClaimStatus } from '../records/claim';
 import { applyStatusToClaim } from './applyStatusToClaim';
 import type { StatusChangeInput } from './statusChangeInput';
-import { isDecisionStatus } from './statusTransitions';
+import { isPaidOrDenied } from './statusTransitions';
 
 export type StatusStep = {
   previousStatus: ClaimStatus;
@@ -30,7 +30,7 @@ export function listStatusSteps(
   if (nextStatus === 'submitted') return [submission];
 
   let date = isDraft ? submittedDate : today;
-  if (isDecisionStatus(nextStatus)) date = decisionDate;
+  if (isPaidOrDenied(nextStatus)) date = decisionDate;
   if (nextStatus === 'appealed') date = input.appealDate ?? today;
 
   return isDraft

@@ -19,8 +19,8 @@ export type StatusChangeInput = {
   /** For `paid`: a new payment. Required, and can be 0, when the claim has no payment yet. */
   paidCents?: number;
   payee?: Payee;
-  /** For `paid`. */
-  shouldCoverPendingLines?: boolean;
+  /** For `paid`: covers the lines that `findCoverableLines` returns. */
+  shouldCoverLines?: boolean;
   /** For `denied`. */
   denial?: LineDenial;
 };

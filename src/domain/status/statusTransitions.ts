@@ -19,6 +19,6 @@ export function canChangeStatus(status: ClaimStatus, nextStatus: ClaimStatus): b
   return NEXT_STATUSES[status].includes(nextStatus);
 }
 
-export function isDecisionStatus(status: ClaimStatus): boolean {
+export function isPaidOrDenied(status: ClaimStatus): boolean {
   return status === 'paid' || status === 'denied';
 }

@@ -11,8 +11,10 @@ const replacedLineSchema = z.object({
     id: true,
     decision: true,
     allowedCents: true,
+    reasonCode: true,
     explanation: true,
     isDisputed: true,
+    disputeNote: true,
   }),
 });
 

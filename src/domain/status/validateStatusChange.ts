@@ -1,13 +1,14 @@
 import type { CalendarDate } from '../dates/calendarDate';
 import { CLAIM_STATUS_LABELS } from '../format/labels';
+import { type FieldError, FUTURE_DATE_MESSAGE } from '../input/fieldError';
 import type { Claim } from '../records/claim';
 import type { TimelineEvent } from '../records/timelineEvent';
 import { getEventDate } from '../timeline/describeEvent';
 import { applyStatusToClaim } from './applyStatusToClaim';
 import type { StatusChangeInput } from './statusChangeInput';
 import { findLatestAppeal, hasPayment } from './statusHistory';
-import { canChangeStatus, isDecisionStatus } from './statusTransitions';
-import { type FieldError, FUTURE_DATE_MESSAGE, validateStatusDates } from './validateStatusDates';
+import { canChangeStatus, isPaidOrDenied } from './statusTransitions';
+import { validateStatusDates } from './validateStatusDates';
 
 function validateAppeal(
   claim: Claim,
@@ -65,5 +66,5 @@ export function validateStatusChange(
   if (input.nextStatus === 'appealed') {
     return validateAppeal(claim, input.appealDate ?? today, today);
   }
-  return isDecisionStatus(input.nextStatus) ? validateDecision(claim, events, input) : undefined;
+  return isPaidOrDenied(input.nextStatus) ? validateDecision(claim, events, input) : undefined;
 }

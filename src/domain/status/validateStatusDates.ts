@@ -1,10 +1,7 @@
 import type { CalendarDate } from '../dates/calendarDate';
+import { type FieldError, FUTURE_DATE_MESSAGE } from '../input/fieldError';
 import { isDecidedStatus } from '../reconciliation/reconciliation';
 import type { Claim } from '../records/claim';
-
-export type FieldError = { fieldName: string; message: string };
-
-export const FUTURE_DATE_MESSAGE = 'Enter today or an earlier date';
 
 type StatusDates = Pick<Claim, 'status' | 'treatmentDate' | 'submittedDate' | 'decisionDate'>;
 

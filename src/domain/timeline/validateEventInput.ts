@@ -1,6 +1,6 @@
 import { type CalendarDate, toCalendarDate } from '../dates/calendarDate';
+import { type FieldError, FUTURE_DATE_MESSAGE } from '../input/fieldError';
 import type { Payee, UserEventType } from '../records/timelineEvent';
-import { type FieldError, FUTURE_DATE_MESSAGE } from '../status/validateStatusDates';
 
 export type EventInput = {
   id: string;

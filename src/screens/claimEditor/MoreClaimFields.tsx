@@ -8,7 +8,7 @@ import { SwitchField } from '../../components/form/SwitchField';
 import { getAppealDueDate, getFilingDueDate } from '../../domain/deadlines/deadlineDates';
 import type { ClaimStatus } from '../../domain/records/claim';
 import type { Policy } from '../../domain/records/policy';
-import { isDecisionStatus } from '../../domain/status/statusTransitions';
+import { isPaidOrDenied } from '../../domain/status/statusTransitions';
 import type { ClaimForm } from './claimForm';
 import { useDeductibleQuestion } from './useDeductibleQuestion';
 
@@ -59,7 +59,7 @@ export function MoreClaimFields({
           hint="Shown on Home while the claim is a draft."
         />
       )}
-      {isDecisionStatus(storedStatus) && (
+      {isPaidOrDenied(storedStatus) && (
         <DateField
           form={form}
           name="appealDueDate"

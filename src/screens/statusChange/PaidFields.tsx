@@ -3,11 +3,8 @@ import type { ReactElement } from 'react';
 
 import { AmountField } from '../../components/form/AmountField';
 import { ChoiceField } from '../../components/form/ChoiceField';
-import { SwitchField } from '../../components/form/SwitchField';
 import { useFormatter } from '../../components/hooks/useFormatter';
 import { Notice } from '../../components/Notice';
-import { formatCount } from '../../domain/format/formatCount';
-import { estimatePendingCovered } from '../../domain/reconciliation/estimates';
 import { findCurrentPayment } from '../../domain/status/statusHistory';
 import type { ClaimBundle } from '../../state/records/reconciliationAtoms';
 import { PAYEE_OPTIONS } from '../eventEditor/payeeOptions';
@@ -59,19 +56,5 @@ export function PaidFields({ form, bundle }: PaidFieldsProps): ReactElement {
         options={PAYEE_OPTIONS}
       />
     </>
-  );
-}
-
-export function PendingLinesField({ form, bundle }: PaidFieldsProps): ReactElement | null {
-  const { formatMoney } = useFormatter();
-  const estimate = estimatePendingCovered(bundle.reconciliation);
-  if (estimate === undefined) return null;
-  return (
-    <SwitchField
-      form={form}
-      name="shouldCoverPendingLines"
-      label={`Mark ${formatCount(estimate.lineCount, 'pending line')} covered`}
-      hint={`The expected amount would then be ${formatMoney(estimate.expectedCents, bundle.policy.currency)}.`}
-    />
   );
 }

@@ -8,7 +8,7 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { CLAIM_STATUS_LABELS } from '../../domain/format/labels';
 import type { ClaimStatus } from '../../domain/records/claim';
 import { findCurrentPayment, findLatestAppeal } from '../../domain/status/statusHistory';
-import { isDecisionStatus } from '../../domain/status/statusTransitions';
+import { isPaidOrDenied } from '../../domain/status/statusTransitions';
 import type { RouteParameters } from '../../navigation/routes';
 import { useNavigation } from '../../navigation/useNavigation';
 import { type ClaimBundle, claimBundleAtom } from '../../state/records/reconciliationAtoms';
@@ -19,8 +19,9 @@ import { useCommandContext } from '../common/useCommandContext';
 import { useCommandFeedback } from '../common/useCommandFeedback';
 import { useEditorForm } from '../common/useEditorForm';
 import { AppealDeadlineField } from './AppealDeadlineField';
+import { CoverLinesField } from './CoverLinesField';
 import { DenialFields } from './DenialFields';
-import { PaidFields, PendingLinesField } from './PaidFields';
+import { PaidFields } from './PaidFields';
 import { createStatusChangeSchema, toStatusChangeValues } from './statusChangeForm';
 import { StatusTransitionRow } from './StatusTransitionRow';
 import { SubmittedDateField } from './SubmittedDateField';
@@ -78,7 +79,7 @@ function StatusChangeEditor({ bundle, nextStatus }: StatusChangeEditorProps): Re
       {claim.status === 'draft' && (
         <SubmittedDateField form={form} treatmentDate={claim.treatmentDate} />
       )}
-      {isDecisionStatus(nextStatus) && (
+      {isPaidOrDenied(nextStatus) && (
         <DateField form={form} name="decisionDate" label="Decision date" />
       )}
       {nextStatus === 'appealed' && (
@@ -89,7 +90,7 @@ function StatusChangeEditor({ bundle, nextStatus }: StatusChangeEditorProps): Re
           hint="The day you sent your appeal to the insurer."
         />
       )}
-      {nextStatus === 'paid' && <PendingLinesField form={form} bundle={bundle} />}
+      {nextStatus === 'paid' && <CoverLinesField form={form} bundle={bundle} />}
       {nextStatus === 'denied' && <DenialFields form={form} bundle={bundle} />}
       {nextStatus === 'denied' && (
         <AppealDeadlineField

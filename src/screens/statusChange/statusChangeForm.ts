@@ -19,7 +19,7 @@ type StatusChangeValues = {
   appealDate: string;
   paidCents: string;
   payee: Payee;
-  shouldCoverPendingLines: boolean;
+  shouldCoverLines: boolean;
   shouldDenyLines: boolean;
   explanation: string;
   isDisputed: boolean;
@@ -40,7 +40,7 @@ export function createStatusChangeSchema(
       appealDate: optionalDateSchema,
       paidCents: createOptionalAmountSchema(decimalSeparator),
       payee: payeeSchema,
-      shouldCoverPendingLines: z.boolean(),
+      shouldCoverLines: z.boolean(),
       shouldDenyLines: z.boolean(),
       explanation: z.string(),
       isDisputed: z.boolean(),
@@ -65,7 +65,7 @@ export function toStatusChangeValues(
     appealDate: today,
     paidCents: '',
     payee: 'me',
-    shouldCoverPendingLines: false,
+    shouldCoverLines: false,
     // Overwriting lines that the user marked as allowed is left to an explicit choice.
     shouldDenyLines: pendingLineCount > 0 && allowedChargeCents === 0,
     explanation: '',

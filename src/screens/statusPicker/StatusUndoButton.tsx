@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { useFormatter } from '../../components/hooks/useFormatter';
 import { CLAIM_STATUS_LABELS } from '../../domain/format/labels';
 import { describeStatusUndo } from '../../domain/status/describeStatusUndo';
-import { findLatestStatusChange } from '../../domain/status/statusHistory';
+import { planStatusUndo } from '../../domain/status/planStatusUndo';
 import { useNavigation } from '../../navigation/useNavigation';
 import type { ClaimBundle } from '../../state/records/reconciliationAtoms';
 import { undoStatusChange } from '../../state/status/undoStatusChange';
@@ -17,17 +17,12 @@ export function StatusUndoButton({ bundle }: { bundle: ClaimBundle }): ReactElem
   const feedback = useCommandFeedback();
   const navigation = useNavigation();
   const formatter = useFormatter();
-  const event = findLatestStatusChange(bundle.events);
-  if (event?.undoState === undefined) return null;
+  const plan = planStatusUndo(bundle);
+  if (plan === undefined) return null;
 
-  const eventId = event.id;
-  const message = describeStatusUndo(
-    event.undoState,
-    bundle.events,
-    formatter,
-    bundle.policy.currency,
-  );
-  const previousStatusLabel = CLAIM_STATUS_LABELS[event.undoState.previousClaimValues.status];
+  const { eventId, revertedClaim } = plan;
+  const message = describeStatusUndo(plan, bundle.claim, formatter, bundle.policy.currency);
+  const previousStatusLabel = CLAIM_STATUS_LABELS[revertedClaim.status];
 
   async function confirmUndo(): Promise<void> {
     const isConfirmed = await context.services.dialogs.requestConfirmation({

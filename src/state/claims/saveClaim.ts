@@ -60,7 +60,10 @@ export function stageClaim(
 
   const { status: nextStatus, submittedDate, decisionDate, appealDueDate } = claim;
   const statusInput = { nextStatus, submittedDate, decisionDate, appealDueDate };
-  return stageStatusChange(transaction, claim.id, { ...statusChangeDetails, ...statusInput });
+  return stageStatusChange(transaction, formatter, claim.id, {
+    ...statusChangeDetails,
+    ...statusInput,
+  });
 }
 
 function applyInput(storedClaim: Claim | undefined, input: ClaimInput, now: string): Claim {

@@ -1,5 +1,5 @@
 import { createFormatter } from '../../domain/format/formatter';
-import { listPendingLines } from '../../domain/status/applyStatusToLines';
+import { listPendingLines } from '../../domain/lines/listPendingLines';
 import type { CommandContext } from '../commandContext';
 import type { CommandResult } from '../commandResult';
 import { succeed } from '../commandResults';

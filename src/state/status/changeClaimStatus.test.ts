@@ -1,9 +1,8 @@
 import { createClaim, createLine, createPayment } from '../../../test/builders';
 import { createClaimContext } from '../../../test/createClaimContext';
-import type { TestContext } from '../../../test/createTestContext';
+import { listTimelineTexts } from '../../../test/listTimelineTexts';
+import type { InvoiceLine } from '../../domain/records/invoiceLine';
 import type { StatusChangeInput } from '../../domain/status/statusChangeInput';
-import { getEventDate, getEventTitle } from '../../domain/timeline/describeEvent';
-import { sortEvents } from '../../domain/timeline/sortEvents';
 import { reconciliationAtom } from '../records/reconciliationAtoms';
 import { claimAtom, claimEventsAtom, claimLinesAtom } from '../records/recordAtoms';
 import { changeClaimStatus } from './changeClaimStatus';
@@ -15,12 +14,6 @@ const PAID: StatusChangeInput = {
   paidCents: 55_000,
 };
 const DENIED: StatusChangeInput = { nextStatus: 'denied', decisionDate: '2026-10-26' };
-
-function listTimeline({ store }: TestContext) {
-  return sortEvents(store.get(claimEventsAtom('claim-1'))).map(
-    (event) => `${getEventDate(event)} ${getEventTitle(event)}`,
-  );
-}
 
 test.each<[string, string, Partial<StatusChangeInput>]>([
   ['submittedDate', 'Enter the date you sent the claim', { submittedDate: undefined }],
@@ -50,7 +43,7 @@ test('records the submission, decision and payment of a skip on their own dates'
 
   changeClaimStatus(context, 'claim-1', PAID);
 
-  expect(listTimeline(context)).toEqual([
+  expect(listTimelineTexts(context)).toEqual([
     '2026-10-15 Submitted',
     '2026-10-26 Claim paid',
     '2026-10-26 Payment received',
@@ -73,7 +66,7 @@ test('accepts 0.00 as the amount paid and records no payment', () => {
 
   changeClaimStatus(context, 'claim-1', { ...PAID, paidCents: 0 });
 
-  expect(listTimeline(context)).toEqual(['2026-10-26 Claim paid']);
+  expect(listTimelineTexts(context)).toEqual(['2026-10-26 Claim paid']);
 });
 
 test('needs no amount when the claim has a payment', () => {
@@ -141,11 +134,68 @@ test('covers the pending lines of a paid claim on request', () => {
     { records: { invoiceLines: [createLine({ decision: 'pending' })] } },
   );
 
-  changeClaimStatus(context, 'claim-1', { ...PAID, shouldCoverPendingLines: true });
+  changeClaimStatus(context, 'claim-1', { ...PAID, shouldCoverLines: true });
 
   expect(context.store.get(claimLinesAtom('claim-1'))).toEqual([
     createLine({ decision: 'covered' }),
   ]);
+});
+
+describe('a successful appeal', () => {
+  const DENIED_LINE = createLine({ id: 'line-2', sortIndex: 1, decision: 'denied' });
+  const DISPUTED_LINE = createLine({ decision: 'denied', explanation: 'Dental', isDisputed: true });
+
+  function recordOutcome(...invoiceLines: InvoiceLine[]) {
+    const context = createClaimContext(
+      { status: 'appealed', decisionDate: '2026-10-20' },
+      { records: { invoiceLines } },
+    );
+    changeClaimStatus(context, 'claim-1', { ...PAID, shouldCoverLines: true });
+    return context.store;
+  }
+
+  test('covers only the disputed lines', () => {
+    const store = recordOutcome(DISPUTED_LINE, DENIED_LINE);
+
+    expect(store.get(claimLinesAtom('claim-1'))).toEqual([createLine(), DENIED_LINE]);
+  });
+
+  test('covers the denied lines when none is disputed', () => {
+    const store = recordOutcome(DENIED_LINE);
+
+    expect(store.get(claimLinesAtom('claim-1'))).toMatchObject([{ decision: 'covered' }]);
+  });
+
+  test('keeps the original denial on the timeline', () => {
+    const events = recordOutcome(DISPUTED_LINE).get(claimEventsAtom('claim-1'));
+
+    expect(events.find(({ type }) => type === 'decision')?.summary).toBe(
+      'Emergency treatment ($1,000.00) changed from denied (“Dental”) to covered.',
+    );
+  });
+});
+
+test('moves a pending stage that was recorded late back to the day of the decision', () => {
+  const context = createClaimContext({ status: 'submitted' });
+  changeClaimStatus(context, 'claim-1', { nextStatus: 'pending' });
+
+  changeClaimStatus(context, 'claim-1', DENIED);
+
+  expect(listTimelineTexts(context)).toEqual([
+    '2026-10-26 Marked as pending',
+    '2026-10-26 Claim denied',
+  ]);
+});
+
+test('lists a change dated yesterday after one that was recorded yesterday evening', () => {
+  const context = createClaimContext({ status: 'denied', decisionDate: '2026-10-26' });
+  context.services.clock.now = new Date(2027, 0, 9, 23, 59);
+  changeClaimStatus(context, 'claim-1', { nextStatus: 'appealed' });
+  context.services.clock.now = new Date(2027, 0, 10, 0, 1);
+
+  changeClaimStatus(context, 'claim-1', { ...DENIED, decisionDate: '2027-01-09' });
+
+  expect(listTimelineTexts(context)).toEqual(['2027-01-09 Appealed', '2027-01-09 Claim denied']);
 });
 
 test('rejects an appeal dated before the decision', () => {

@@ -1,3 +1,4 @@
+import { createFormatter } from '../../domain/format/formatter';
 import type { StatusChangeInput } from '../../domain/status/statusChangeInput';
 import type { CommandContext } from '../commandContext';
 import type { CommandResult } from '../commandResult';
@@ -9,5 +10,8 @@ export function changeClaimStatus(
   claimId: string,
   input: StatusChangeInput,
 ): CommandResult {
-  return runTransaction(context, (transaction) => stageStatusChange(transaction, claimId, input));
+  const formatter = createFormatter(context.services.locale);
+  return runTransaction(context, (transaction) =>
+    stageStatusChange(transaction, formatter, claimId, input),
+  );
 }

@@ -4,20 +4,31 @@ import { findLatestStatusChange } from '../../domain/status/statusHistory';
 import { getEventDate } from '../../domain/timeline/describeEvent';
 import { toEventInstant } from '../../domain/timeline/toEventInstant';
 import type { Transaction } from '../transaction/transaction';
+import { stageStatusEventOrder } from './stageStatusEventOrder';
 
+/** Moves the latest change to one of `statuses`, and the events that took their date from it. */
 function stageEventDate(
   transaction: Transaction,
   claimId: string,
   statuses: ClaimStatus[],
   date: CalendarDate | undefined,
 ): void {
-  const event = findLatestStatusChange(
-    transaction
-      .listChildren('timelineEvents', claimId)
-      .filter(({ nextStatus }) => nextStatus !== undefined && statuses.includes(nextStatus)),
+  const events = transaction.listChildren('timelineEvents', claimId);
+  const statusEvent = findLatestStatusChange(
+    events.filter(({ nextStatus }) => nextStatus !== undefined && statuses.includes(nextStatus)),
   );
-  if (event === undefined || date === undefined || getEventDate(event) === date) return;
-  transaction.putRecord('timelineEvents', { ...event, at: toEventInstant(date, transaction.now) });
+  if (statusEvent === undefined || date === undefined) return;
+
+  const dependentEvents = events.filter(
+    (event) =>
+      event.type !== 'statusChange' &&
+      statusEvent.undoState?.createdEventIds.includes(event.id) &&
+      getEventDate(event) === getEventDate(statusEvent),
+  );
+  const at = toEventInstant(date, transaction.now);
+  for (const event of [statusEvent, ...dependentEvents]) {
+    transaction.putRecord('timelineEvents', { ...event, at });
+  }
 }
 
 /** Moves the submission and the latest decision on the timeline to the dates of an edited `claim`. */
@@ -32,4 +43,5 @@ export function stageStatusEventDates(
   if (claim.decisionDate !== previousClaim.decisionDate) {
     stageEventDate(transaction, claim.id, ['paid', 'denied'], claim.decisionDate);
   }
+  stageStatusEventOrder(transaction, claim.id);
 }

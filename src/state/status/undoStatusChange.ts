@@ -1,6 +1,4 @@
-import { revertClaimStatus } from '../../domain/status/applyStatusToClaim';
-import { revertLine } from '../../domain/status/applyStatusToLines';
-import { findLatestStatusChange } from '../../domain/status/statusHistory';
+import { planStatusUndo } from '../../domain/status/planStatusUndo';
 import type { CommandContext } from '../commandContext';
 import type { CommandResult } from '../commandResult';
 import { RECORD_NOT_FOUND, SUCCESS } from '../commandResults';
@@ -14,23 +12,17 @@ export function undoStatusChange(context: CommandContext, eventId: string): Comm
   return runTransaction(context, (transaction) => {
     const event = transaction.getRecord('timelineEvents', eventId);
     const claim = event && transaction.getRecord('claims', event.claimId);
-    if (event?.undoState === undefined || claim === undefined) return RECORD_NOT_FOUND;
-    const events = transaction.listChildren('timelineEvents', claim.id);
-    if (findLatestStatusChange(events)?.id !== eventId) return RECORD_NOT_FOUND;
-
-    const { undoState } = event;
-    transaction.putRecord('claims', {
-      ...revertClaimStatus(claim, undoState),
-      updatedAt: transaction.now,
+    if (claim === undefined) return RECORD_NOT_FOUND;
+    const plan = planStatusUndo({
+      claim,
+      lines: transaction.listChildren('invoiceLines', claim.id),
+      events: transaction.listChildren('timelineEvents', claim.id),
     });
-    for (const replacedLine of undoState.replacedLines) {
-      const line = transaction.getRecord('invoiceLines', replacedLine.previousValues.id);
-      if (line?.claimId !== claim.id) continue;
-      transaction.putRecord('invoiceLines', revertLine(line, replacedLine));
-    }
-    for (const { id } of events.filter(({ id }) => undoState.createdEventIds.includes(id))) {
-      transaction.removeRecord('timelineEvents', id);
-    }
+    if (plan?.eventId !== eventId) return RECORD_NOT_FOUND;
+
+    transaction.putRecord('claims', { ...plan.revertedClaim, updatedAt: transaction.now });
+    for (const line of plan.revertedLines) transaction.putRecord('invoiceLines', line);
+    for (const { id } of plan.removedEvents) transaction.removeRecord('timelineEvents', id);
     return SUCCESS;
   });
 }

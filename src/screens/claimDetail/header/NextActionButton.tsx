@@ -10,7 +10,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { getNextAction, type NextAction } from '../../../domain/headline/getNextAction';
-import { listPendingLines } from '../../../domain/status/applyStatusToLines';
+import { listPendingLines } from '../../../domain/lines/listPendingLines';
 import type { Route } from '../../../navigation/routes';
 import { useNavigation } from '../../../navigation/useNavigation';
 import type { ClaimBundle } from '../../../state/records/reconciliationAtoms';
