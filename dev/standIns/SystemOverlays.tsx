@@ -1,6 +1,6 @@
 import { useAtom } from 'jotai/react';
 import { type ReactElement, useEffect } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, Text as NativeText, View } from 'react-native';
 
 import { Button } from '../../src/components/Button';
 import { ButtonRow } from '../../src/components/ButtonRow';
@@ -62,9 +62,7 @@ export function ToastOverlay(): ReactElement | null {
       role="status"
       style={[styles.toast, { backgroundColor: toast.isError ? colors.danger : colors.text }]}
     >
-      <Text variant="captionStrong" color="background">
-        {toast.title}
-      </Text>
+      <NativeText style={{ color: colors.background, fontWeight: '600' }}>{toast.title}</NativeText>
     </View>
   );
 }

@@ -57,7 +57,11 @@ export function ListRow({
           ) : null}
         </SplitRow>
       </View>
-      {hasChevron && <Icon icon={ChevronRight} color="secondaryText" size={18} />}
+      {hasChevron && (
+        <View style={styles.chevron}>
+          <Icon icon={ChevronRight} color="secondaryText" size={18} />
+        </View>
+      )}
     </>
   );
 
@@ -72,4 +76,5 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
   content: { flex: 1 },
+  chevron: { marginLeft: -SPACING.sm, marginRight: -SPACING.xs },
 });

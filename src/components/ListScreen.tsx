@@ -1,9 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, RefObject } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
 import { CardListItem } from './CardListItem';
+import { useRetainedHeaderScroll } from './hooks/useRetainedHeaderScroll';
 import { ScreenFrame } from './ScreenFrame';
 
 export type ListScreenProps<Item> = {
@@ -14,6 +15,8 @@ export type ListScreenProps<Item> = {
   itemLayout?: 'dividedCard' | 'plainCard' | 'separate';
   /** Scrolls away above `stickyHeader`. */
   header?: ReactNode;
+  /** Shared by lists that replace each other under the same `header`. */
+  headerOffsetRef?: RefObject<number>;
   stickyHeader?: ReactNode;
   beforeItems?: ReactNode;
   /** Also the position of an empty state. */
@@ -28,12 +31,14 @@ export function ListScreen<Item>({
   renderItem,
   itemLayout = 'dividedCard',
   header,
+  headerOffsetRef,
   stickyHeader,
   beforeItems,
   afterItems,
   footer,
 }: ListScreenProps<Item>): ReactElement {
   const { colors } = useTheme();
+  const { listRef, onHeaderLayout, onScroll } = useRetainedHeaderScroll<Item>(headerOffsetRef);
 
   function renderRow(item: Item, index: number): ReactElement {
     if (itemLayout === 'separate')
@@ -55,6 +60,8 @@ export function ListScreen<Item>({
   return (
     <ScreenFrame footer={footer}>
       <SectionList
+        ref={listRef}
+        onScroll={onScroll}
         testID="screen.scrollView"
         sections={[{ key: 'items', data: items }]}
         keyExtractor={getItemKey}
@@ -72,7 +79,13 @@ export function ListScreen<Item>({
             </View>
           ) : null
         }
-        ListHeaderComponent={header ? <View style={styles.leadingGroup}>{header}</View> : null}
+        ListHeaderComponent={
+          header ? (
+            <View onLayout={onHeaderLayout} style={styles.leadingGroup}>
+              {header}
+            </View>
+          ) : null
+        }
         ListFooterComponent={
           <View style={[styles.trailingGroup, items.length > 0 && styles.separateItem]}>
             {items.length === 0 && beforeItems}

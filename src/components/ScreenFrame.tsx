@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
 import { useBottomInset } from './hooks/useBottomInset';
+import { ScrollEdgeFade } from './ScrollEdgeFade';
 
 type ScreenFrameProps = {
   /** One scrolling view. */
@@ -22,7 +23,10 @@ export function ScreenFrame({ children, footer }: ScreenFrameProps): ReactElemen
       style={[styles.frame, { backgroundColor: colors.background, paddingBottom: bottomInset }]}
     >
       <View style={styles.column}>
-        {children}
+        <View style={styles.scrollArea}>
+          {children}
+          <ScrollEdgeFade />
+        </View>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
     </View>
@@ -32,5 +36,6 @@ export function ScreenFrame({ children, footer }: ScreenFrameProps): ReactElemen
 const styles = StyleSheet.create({
   frame: { flex: 1, alignItems: 'center' },
   column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH },
+  scrollArea: { flex: 1 },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
 });

@@ -29,6 +29,7 @@ async function openRenewedPolicy(app: PreviewPage): Promise<void> {
   await pressControls(app, 'Save policy', /^Harbor/);
 }
 
+const SCROLL_SETTLE_MS = 500;
 const HOUSEHOLD = 'sample=household&pro';
 const LONG_TEXT = 'sample=longText&pro';
 
@@ -114,6 +115,17 @@ export const scenes: Scene[] = [
     query: HOUSEHOLD,
     prepare: (app) =>
       app.openClaim().then(() => pressControls(app, 'Claim options', 'Edit claim', 'More')),
+  },
+  {
+    name: 'claimDetail-scrolled',
+    query: HOUSEHOLD,
+    prepare: async (app) => {
+      await app.openClaim({ tab: 'Math' });
+      await app.page.mouse.wheel(0, 600);
+      await app.page.waitForTimeout(SCROLL_SETTLE_MS);
+      await app.pressControl('Timeline');
+      await app.pressControl('Math');
+    },
   },
   {
     name: 'claimMenu',

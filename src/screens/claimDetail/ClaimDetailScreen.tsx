@@ -1,5 +1,5 @@
 import { useAtomValue, useSetAtom } from 'jotai/react';
-import { type ComponentType, type ReactElement, useEffect, useState } from 'react';
+import { type ComponentType, type ReactElement, useEffect, useRef, useState } from 'react';
 
 import { type Option, SegmentedControl } from '../../components/SegmentedControl';
 import type { ClaimTab, RouteParameters } from '../../navigation/routes';
@@ -36,12 +36,14 @@ export function ClaimDetailScreen({
   const claim = useAtomValue(claimAtom(claimId));
   const setUndoOffer = useSetAtom(undoOfferAtom);
   const [tab, setTab] = useState(initialTab);
+  const headerOffsetRef = useRef(0);
   useEffect(() => () => setUndoOffer(undefined), [setUndoOffer, tab]);
   if (claim === undefined) return null;
 
   const TabComponent = TAB_COMPONENTS[tab];
   const headers = {
     header: <ClaimHeader claimId={claimId} />,
+    headerOffsetRef,
     stickyHeader: (
       <SegmentedControl
         role="tab"

@@ -3,7 +3,10 @@ import { createContext, type ReactElement, type ReactNode, useContext } from 're
 import { ListScreen, type ListScreenProps } from '../../components/ListScreen';
 import { UndoBar } from './UndoBar';
 
-type ClaimTabHeaders = Pick<ListScreenProps<unknown>, 'header' | 'stickyHeader'>;
+type ClaimTabHeaders = Pick<
+  ListScreenProps<unknown>,
+  'header' | 'headerOffsetRef' | 'stickyHeader'
+>;
 
 export const ClaimTabHeadersContext = createContext<ClaimTabHeaders>({});
 

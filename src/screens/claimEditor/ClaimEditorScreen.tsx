@@ -89,7 +89,7 @@ export function ClaimEditorScreen({
         form={form}
         name="condition"
         label="Condition"
-        placeholder="What the visit was for"
+        placeholder="Reason for visit"
         nextFieldName="clinic"
       />
       <SuggestionChips form={form} name="condition" suggestions={conditionSuggestions} />

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { ClaimStatusCounts } from '../../components/ClaimStatusCounts';
+import { useIsStackedLayout } from '../../components/hooks/useIsStackedLayout';
 import { Icon } from '../../components/Icon';
 import { PetAvatar } from '../../components/PetAvatar';
 import { Text } from '../../components/Text';
@@ -19,6 +20,7 @@ import { OpenDifferenceRow } from './OpenDifferenceRow';
 export function PetCard({ summary }: { summary: PetSummary }): ReactElement {
   const navigation = useNavigation();
   const { pet, policyCount, claimCount, claimCountsByStatus, openDifferences } = summary;
+  const isStacked = useIsStackedLayout();
   const description = describePet(pet, useAtomValue(todayAtom));
 
   return (
@@ -28,7 +30,7 @@ export function PetCard({ summary }: { summary: PetSummary }): ReactElement {
         style={styles.summary}
       >
         <View style={styles.identity}>
-          <PetAvatar species={pet.species} photoUri={pet.photoUri} size={52} />
+          {!isStacked && <PetAvatar species={pet.species} photoUri={pet.photoUri} size={52} />}
           <View style={styles.texts}>
             <Text variant="section" numberOfLines={3}>
               {pet.name}

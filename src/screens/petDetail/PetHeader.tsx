@@ -2,6 +2,7 @@ import { useAtomValue } from 'jotai/react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsStackedLayout } from '../../components/hooks/useIsStackedLayout';
 import { PetAvatar } from '../../components/PetAvatar';
 import { Text } from '../../components/Text';
 import { describePet } from '../../domain/format/describePet';
@@ -12,10 +13,11 @@ import { SPACING } from '../../theme/metrics';
 const MAX_TITLE_NAME_LENGTH = 14;
 
 export function PetHeader({ pet }: { pet: Pet }): ReactElement {
+  const isStacked = useIsStackedLayout();
   const description = describePet(pet, useAtomValue(todayAtom));
   return (
     <View style={styles.header}>
-      <PetAvatar species={pet.species} photoUri={pet.photoUri} size={68} />
+      {!isStacked && <PetAvatar species={pet.species} photoUri={pet.photoUri} size={68} />}
       <View style={styles.texts}>
         <Text
           variant={pet.name.length > MAX_TITLE_NAME_LENGTH ? 'heading' : 'title'}

@@ -70,7 +70,7 @@ export function TermsEditorScreen({
   return (
     <FormScreen form={form} footer={<Button label="Save terms" onPress={submitForm} />}>
       {isTermChange && (
-        <DateField form={form} name="termChangeDate" label="These terms started on" />
+        <DateField form={form} name="termChangeDate" label="These terms apply from" />
       )}
       <DeductibleField form={form} />
       <PayoutFields form={form} />
