@@ -6,6 +6,7 @@ import { useTheme } from '../theme/useTheme';
 import { CardListItem } from './CardListItem';
 import { useRetainedHeaderScroll } from './hooks/useRetainedHeaderScroll';
 import { ScreenFrame } from './ScreenFrame';
+import { IsInStickyHeaderContext } from './Touchable';
 
 export type ListScreenProps<Item> = {
   items: readonly Item[];
@@ -75,7 +76,7 @@ export function ListScreen<Item>({
         renderSectionHeader={() =>
           stickyHeader ? (
             <View style={[styles.stickyHeader, { backgroundColor: colors.background }]}>
-              {stickyHeader}
+              <IsInStickyHeaderContext value>{stickyHeader}</IsInStickyHeaderContext>
             </View>
           ) : null
         }

@@ -44,6 +44,8 @@ export function SegmentedControl<Value extends string>({
         role={role}
         aria-label={option.label}
         {...(role === 'tab' ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected })}
+        // iOS has no trait for a tab, so VoiceOver needs the hint to present it as a control.
+        accessibilityHint={role === 'tab' ? 'Shows this section' : undefined}
         onPress={() => onChange(option.value)}
         onLayout={isSelected ? scrollToSegment : undefined}
         style={styles.segment}

@@ -53,6 +53,7 @@ export function ToggleRow({
         <View aria-hidden style={styles.switch}>
           <Switch
             value={isChecked}
+            ios_backgroundColor={colors.controlOutline}
             thumbColor={SWITCH_THUMB_COLOR}
             trackColor={{ true: colors.accent, false: colors.controlOutline }}
           />

@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import {
   type FieldPath,
   type FieldValues,
@@ -13,6 +13,7 @@ import { SPACING } from '../../theme/metrics';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { useRevealField } from './useRevealField';
 
 type MoreFieldsProps<Values extends FieldValues, Output> = {
   form: UseFormReturn<Values, unknown, Output>;
@@ -30,17 +31,29 @@ export function MoreFields<Values extends FieldValues, Output>({
   children,
 }: MoreFieldsProps<Values, Output>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
+  const { fieldRef, revealField } = useRevealField();
+  const isRevealPendingRef = useRef(false);
   const formState = useFormState({ control: form.control });
   const hasError = fieldNames.some((name) => form.getFieldState(name, formState).invalid);
   if (hasError && !isOpen) setIsOpen(true);
 
+  function toggleSection(): void {
+    isRevealPendingRef.current = !isOpen;
+    setIsOpen(!isOpen);
+  }
+
+  function revealOpenedSection(): void {
+    if (isRevealPendingRef.current) revealField();
+    isRevealPendingRef.current = false;
+  }
+
   return (
-    <>
+    <View ref={fieldRef} onLayout={revealOpenedSection} style={styles.section}>
       <Touchable
         aria-label="More"
         accessibilityHint={summary}
         aria-expanded={isOpen}
-        onPress={() => setIsOpen(!isOpen)}
+        onPress={toggleSection}
         style={styles.row}
       >
         <View style={styles.texts}>
@@ -54,11 +67,12 @@ export function MoreFields<Values extends FieldValues, Output>({
         <Icon icon={isOpen ? ChevronUp : ChevronDown} color="accent" />
       </Touchable>
       {isOpen && children}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  section: { gap: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.xs },
   texts: { flex: 1 },
 });

@@ -5,7 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 /** Returns the height that the home indicator or the keyboard covers at the bottom of the screen. */
 export function useBottomInset(): number {
   const safeAreaBottom = useSafeAreaInsets().bottom;
-  const [keyboardHeight, setKeyboardHeight] = useState(0);
+  const [keyboardHeight, setKeyboardHeight] = useState(() =>
+    Keyboard.isVisible() ? (Keyboard.metrics()?.height ?? 0) : 0,
+  );
 
   useEffect(() => {
     const isIos = Platform.OS === 'ios';
