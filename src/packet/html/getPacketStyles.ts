@@ -13,7 +13,7 @@ body {
 }
 header { padding-bottom: 10pt; border-bottom: 1.5pt solid #0d5f51; }
 h1 { font-size: 22pt; line-height: 1.2; letter-spacing: -0.3pt; color: #0d5f51; }
-h2 { margin: 20pt 0 6pt; font-size: 13pt; break-after: avoid; }
+h2 { margin: 18pt 0 6pt; font-size: 13pt; break-after: avoid; }
 h3 { margin: 12pt 0 4pt; font-size: 10pt; break-after: avoid; }
 p { orphans: 3; widows: 3; }
 .subject { margin-top: 2pt; font-size: 12pt; font-weight: 600; }
@@ -26,14 +26,13 @@ p { orphans: 3; widows: 3; }
 .facts div { width: 33.33%; padding: 6pt 10pt 0 0; break-inside: avoid; }
 dt { font-size: 8.5pt; color: #56625d; }
 dd { font-weight: 500; }
-.figures { display: flex; flex-wrap: wrap; padding: 10pt 12pt; border-radius: 6pt; background: #f6f4ef; break-inside: avoid; }
-.figures div { flex: auto; padding-right: 8pt; }
-.figures dd { font-size: 14pt; font-weight: 700; white-space: nowrap; }
+.figures .facts div { width: 25%; padding-right: 4pt; }
+.figures dd { font-size: 11pt; font-weight: 600; }
 
 table { width: 100%; border-collapse: collapse; }
 tbody { break-inside: avoid; border-bottom: 0.5pt solid #d5d2c8; }
 tr { break-inside: avoid; }
-th, td { padding: 4.5pt 10pt 4.5pt 0; text-align: left; vertical-align: baseline; }
+th, td { padding: 4pt 10pt 4pt 0; text-align: left; vertical-align: baseline; }
 th:last-child, td:last-child { padding-right: 0; }
 thead { border-bottom: 0.75pt solid #15211d; }
 thead th { font-size: 8.5pt; font-weight: 600; color: #56625d; }
@@ -47,8 +46,12 @@ thead th { font-size: 8.5pt; font-weight: 600; color: #56625d; }
 .notes p + p { margin-top: 3pt; }
 .notes .disputed { border-color: #5b36a8; }
 .total { font-weight: 700; break-before: avoid; }
-.negative { color: #a3221b; }
 b { font-weight: 600; }
+
+.highlight { padding: 3pt 12pt; border-radius: 6pt; background: #f6f4ef; font-weight: 600; }
+.highlight td { padding-top: 6pt; padding-bottom: 6pt; }
+.highlight tbody:last-child { border-bottom: 0; }
+.highlight tbody:last-child .amount { font-size: 16pt; font-weight: 700; color: #0d5f51; }
 `;
 
 export function getPacketStyles({ width, height, margins }: PageLayout): Html {

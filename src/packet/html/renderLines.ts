@@ -1,8 +1,9 @@
 import { LINE_DECISION_LABELS } from '../../domain/format/labels';
 import { describeLineReason } from '../../domain/lines/describeLineReason';
-import { createFigureFormat } from '../../domain/reconciliation/figureFormat';
+import { createFigureFormat, type FigureFormat } from '../../domain/reconciliation/figureFormat';
 import { getAllowedCentsByLineId } from '../../domain/reconciliation/getAllowedCentsByLineId';
 import { isDiscountLine, isDisputedLine } from '../../domain/reconciliation/lineTotals';
+import type { Reconciliation } from '../../domain/reconciliation/reconciliation';
 import type { InvoiceLine } from '../../domain/records/invoiceLine';
 import type { PacketContent } from '../packetContent';
 import { html, type Html } from './html';
@@ -29,6 +30,19 @@ function renderNotes(line: InvoiceLine): Html | undefined {
   `;
 }
 
+/** Explains an allowed column that a reader could not otherwise reproduce. */
+function describeAllowedColumn(
+  { claim, lineTotals }: Reconciliation,
+  { formatCents }: FigureFormat,
+): string | undefined {
+  if (claim.allowedTotalOverrideCents !== undefined) {
+    return 'The allowed total is the insurer’s figure, not a sum of the lines.';
+  }
+  const { proratedDiscountCents, allowedChargeCents, chargeCents } = lineTotals;
+  if (proratedDiscountCents === 0 || allowedChargeCents === chargeCents) return undefined;
+  return `A discount counts in the same share as the charges are allowed: ${formatCents(proratedDiscountCents)} × ${formatCents(allowedChargeCents)} allowed ÷ ${formatCents(chargeCents)} charged.`;
+}
+
 export function renderLines({
   lines,
   claim,
@@ -36,7 +50,9 @@ export function renderLines({
   reconciliation,
   formatter,
 }: PacketContent): Html {
-  const { formatCents } = createFigureFormat(formatter, policy.currency);
+  const format = createFigureFormat(formatter, policy.currency);
+  const { formatCents } = format;
+  const remark = describeAllowedColumn(reconciliation, format);
   const allowedCentsByLineId = getAllowedCentsByLineId(lines);
   const hasAllowedTotal = claim.allowedTotalOverrideCents !== undefined;
 
@@ -80,6 +96,6 @@ export function renderLines({
         </tr>
       </tbody>
     </table>
-    ${hasAllowedTotal && html`<p class="remark secondary">The allowed total is the insurer’s figure, not a sum of the lines.</p>`}
+    ${remark && html`<p class="remark secondary">${remark}</p>`}
   `;
 }

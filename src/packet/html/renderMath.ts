@@ -1,4 +1,3 @@
-import { joinDetails } from '../../domain/format/joinDetails';
 import { describeEstimates } from '../../domain/reconciliation/describeEstimates';
 import { describeMathSteps, type MathStep } from '../../domain/reconciliation/describeMathSteps';
 import { createFigureFormat, type FigureFormat } from '../../domain/reconciliation/figureFormat';
@@ -6,10 +5,10 @@ import {
   getPolicyYearIndex,
   getPolicyYearRange,
 } from '../../domain/reconciliation/policyYearRange';
-import type { Reconciliation } from '../../domain/reconciliation/reconciliation';
 import type { CalculationOrder, DeductibleBasis } from '../../domain/records/policy';
 import type { PacketContent } from '../packetContent';
 import { html, type Html } from './html';
+import { renderEarlierDeductibleUses } from './renderEarlierDeductibleUses';
 import { type Fact, renderFacts } from './renderFacts';
 
 const BASIS_PHRASES: Record<DeductibleBasis, string> = {
@@ -23,12 +22,22 @@ const ORDER_PHRASES: Record<CalculationOrder, string> = {
   rateFirst: 'Rate, then the deductible',
 };
 
+function formatLimitUse(
+  limitCents: number,
+  remainingCents: number | undefined,
+  { formatCents }: FigureFormat,
+): string {
+  const usedCents = limitCents - (remainingCents ?? limitCents);
+  return usedCents > 0 ? ` (${formatCents(usedCents)} used before this claim)` : '';
+}
+
 function listTermFacts(
   { policy, claim, reconciliation }: PacketContent,
   format: FigureFormat,
 ): Fact[] {
   const { deductibleCents, ratePct, calculationOrder, annualLimitCents, conditionLimit } =
     reconciliation.terms;
+  const { annualLimitRemainingCents, conditionLimitRemainingCents } = reconciliation;
   const { formatCents, formatDate } = format;
   const year = getPolicyYearRange(
     policy,
@@ -42,11 +51,18 @@ function listTermFacts(
     ['Reimbursement rate', format.formatRate(ratePct)],
     ['Order applied', ORDER_PHRASES[calculationOrder]],
     ['Policy year', `${formatDate(year.startDate)} – ${formatDate(year.endDate)}`],
-    ['Annual limit', annualLimitCents === undefined ? 'None' : formatCents(annualLimitCents)],
+    [
+      'Annual limit',
+      annualLimitCents === undefined
+        ? 'None'
+        : formatCents(annualLimitCents) +
+          formatLimitUse(annualLimitCents, annualLimitRemainingCents, format),
+    ],
     [
       'Condition limit',
       conditionLimit &&
-        `${formatCents(conditionLimit.amountCents)} ${BASIS_PHRASES[conditionLimit.basis]}`,
+        `${formatCents(conditionLimit.amountCents)} ${BASIS_PHRASES[conditionLimit.basis]}` +
+          formatLimitUse(conditionLimit.amountCents, conditionLimitRemainingCents, format),
     ],
   ];
 }
@@ -66,29 +82,8 @@ function renderStep(
   `;
 }
 
-function renderEarlierUse(
-  { claim, deductibleAppliedCents }: Reconciliation,
-  format: FigureFormat,
-): Html {
-  const overrideCents = claim.deductibleRemainingOverrideCents;
-  const description = joinDetails(
-    `Treatment on ${format.formatDate(claim.treatmentDate)}`,
-    claim.insurerClaimNo && `Claim ${claim.insurerClaimNo}`,
-    overrideCents === undefined
-      ? undefined
-      : `${format.formatCents(overrideCents)} was left before it, as entered`,
-    claim.status === 'draft' ? 'Not submitted yet' : undefined,
-  );
-  return html`<tbody>
-    <tr>
-      <td>${description}</td>
-      <td class="amount">${format.formatCents(deductibleAppliedCents)}</td>
-    </tr>
-  </tbody>`;
-}
-
 export function renderMath(content: PacketContent): Html {
-  const { reconciliation, earlierDeductibleUses, policy, formatter } = content;
+  const { reconciliation, policy, formatter } = content;
   const format = createFigureFormat(formatter, policy.currency);
   // Without events, the paid step names no payment, so one that is left out stays unnamed.
   const steps = describeMathSteps(reconciliation, format);
@@ -113,13 +108,6 @@ export function renderMath(content: PacketContent): Html {
         ${steps.map((step) => renderStep(step, format))}
       </table>
     </section>
-    ${estimates}
-    ${
-      earlierDeductibleUses.length > 0 &&
-      html`<h3>Earlier claims that used the deductible</h3>
-        <table class="headless">
-          ${earlierDeductibleUses.map((use) => renderEarlierUse(use, format))}
-        </table>`
-    }
+    ${estimates} ${renderEarlierDeductibleUses(content, format)}
   `;
 }

@@ -9,10 +9,13 @@ import {
   US_FORMATTER,
 } from '../../../test/builders';
 import { getPacketOptions } from '../../domain/packet/packetOptions';
+import { listEarlierDeductibleUses } from '../../domain/reconciliation/deductibleScope';
 import { reconcileClaims } from '../../domain/reconciliation/reconcileClaims';
 import { getPageLayout } from '../pageLayout';
 import { renderPacketHtml } from './renderPacketHtml';
 
+const EARLIER_BILLED_CENTS = 9000;
+const EARLIER_CLAIM = createClaim({ id: 'earlier', status: 'paid', treatmentDate: '2026-09-20' });
 const DISPUTED_LINE = createLine({
   id: 'line-2',
   description: 'Exam',
@@ -29,9 +32,19 @@ function renderHtml({
   lines = [createLine()],
   events = [createPayment(55_000)],
   options = {},
+  policy = createPolicy(),
+  earlierClaims = [],
   ...overrides
 } = {}) {
-  const policy = createPolicy();
+  const earlierLines = earlierClaims.map(({ id }) =>
+    createLine({ id, claimId: id, billedCents: EARLIER_BILLED_CENTS }),
+  );
+  const reconciliations = reconcileClaims({
+    policy,
+    claims: [...earlierClaims, claim],
+    lines: [...earlierLines, ...lines],
+    events,
+  });
   return renderPacketHtml({
     pet: createPet(),
     policy,
@@ -39,8 +52,8 @@ function renderHtml({
     lines,
     events,
     evidenceItems: [],
-    reconciliation: reconcileClaims({ policy, claims: [claim], lines, events }).get(claim.id),
-    earlierDeductibleUses: [],
+    reconciliation: reconciliations.get(claim.id),
+    earlierDeductibleUses: listEarlierDeductibleUses(policy, reconciliations, claim),
     options: { ...getPacketOptions(claim), ...options },
     exhibits: [],
     failedAttachments: [],
@@ -87,18 +100,106 @@ it.each([
   expect(markup.match(/<h2>.*?<\/h2>/g)).toEqual([expect.stringContaining(heading)]);
 });
 
-it('states an underpayment', () => {
-  expect(renderText()).toContain('The amount paid is $50.00 less than');
+describe('the summary', () => {
+  it('leads with an underpayment', () => {
+    expect(renderText()).toContain(
+      'Amounts in question Paid less than expected The recorded decisions and policy terms give $600.00, and $550.00 was paid. $50.00',
+    );
+  });
+
+  it('leads with the disputed lines of a denied claim', () => {
+    const claim = createClaim({ status: 'denied' });
+    const lines = [{ ...DISPUTED_LINE, billedCents: 100_000 }];
+    expect(renderText({ claim, lines, events: [] })).toContain(
+      'Amounts in question The decision on 1 invoice line: Exam (no. 1) Covered in full, the allowed amount goes from $0.00 to $1,000.00, and the expected amount from $0.00 to $600.00. $600.00',
+    );
+  });
+
+  it('adds an underpayment and the disputed lines', () => {
+    expect(renderText({ lines: [createLine(), DISPUTED_LINE] })).toContain(
+      '$57.60 Total in question $107.60',
+    );
+  });
+
+  it('subtracts an overpayment from the disputed lines', () => {
+    const events = [createPayment(61_000)];
+    expect(renderText({ lines: [createLine(), DISPUTED_LINE], events })).toContain(
+      'Total in question $47.60',
+    );
+  });
+
+  it('names no disputed line when the line table is left out', () => {
+    expect(
+      renderText({ lines: [DISPUTED_LINE], options: { sections: ['summary'] } }),
+    ).not.toContain('Exam');
+  });
+
+  it('states a denial that has no disputed line', () => {
+    const claim = createClaim({ status: 'denied' });
+    const lines = [createLine({ decision: 'denied' })];
+    expect(renderText({ claim, lines, events: [] })).toContain(
+      'Paid $0.00 $1,000.00 of the bill was not allowed.',
+    );
+  });
+
+  it('states no difference before a decision', () => {
+    const text = renderText({ claim: createClaim({ status: 'pending' }), events: [] });
+    expect(text).toContain('Paid $0.00 No decision is recorded');
+  });
 });
 
-it('states no difference before a decision', () => {
-  const text = renderText({ claim: createClaim({ status: 'pending' }), events: [] });
-  expect(text).toContain('Paid $0.00 No decision is recorded');
+describe('the deductible before the claim', () => {
+  it('is the policy’s amount less the earlier claims', () => {
+    expect(renderText({ earlierClaims: [EARLIER_CLAIM] })).toContain(
+      'In the policy terms $250.00 Treatment on Sep 20, 2026 −$90.00 Left before this claim $160.00',
+    );
+  });
+
+  it('starts from the latest override', () => {
+    const overriddenClaim = {
+      ...EARLIER_CLAIM,
+      id: 'overridden',
+      treatmentDate: '2026-10-01',
+      deductibleRemainingOverrideCents: 20_000,
+    };
+    expect(renderText({ earlierClaims: [EARLIER_CLAIM, overriddenClaim] })).toContain(
+      'before this claim Left at an earlier claim, as entered by the owner $200.00 Treatment on Oct 1, 2026 −$90.00 Left before this claim $110.00',
+    );
+  });
+
+  it('shows the effect of a term change', () => {
+    const terms = { deductibleCents: 5000, ratePct: 80, calculationOrder: 'deductibleFirst' };
+    const policy = createPolicy({ termChanges: [{ ...terms, effectiveDate: '2026-10-01' }] });
+    expect(renderText({ policy, earlierClaims: [EARLIER_CLAIM] })).toContain(
+      '$50.00 Treatment on Sep 20, 2026 −$90.00 Change of policy terms $40.00 Left before this claim $0.00',
+    );
+  });
+
+  it.each([{ deductibleRemainingOverrideCents: 1000 }, { isDeductibleWaived: true }])(
+    'names no earlier claim for a claim with %j',
+    (overrides) => {
+      const claim = createClaim({ status: 'paid', ...overrides });
+      expect(renderText({ claim, earlierClaims: [EARLIER_CLAIM] })).not.toContain('Sep 20');
+    },
+  );
+
+  it('omits the date of a treatment that was never claimed', () => {
+    const earlierClaims = [{ ...EARLIER_CLAIM, status: 'draft' }];
+    expect(renderText({ earlierClaims })).not.toContain('Sep 20');
+  });
 });
 
-it('states the amount that the disputed lines add', () => {
-  expect(renderText({ lines: [createLine(), DISPUTED_LINE] })).toContain(
-    '1 invoice line (no. 2), where $72.00 was not allowed. With that amount covered, the same calculation gives $657.60, which is $57.60 more',
+it('states how much of the annual limit earlier claims used', () => {
+  const policy = createPolicy({ deductibleCents: 0, annualLimitCents: 100_000 });
+  expect(renderText({ policy, earlierClaims: [EARLIER_CLAIM] })).toContain(
+    'Annual limit $1,000.00 ($72.00 used before this claim)',
+  );
+});
+
+it('shows how a discount is prorated', () => {
+  const discount = createLine({ id: 'discount', billedCents: -10_720, decision: 'pending' });
+  expect(renderText({ lines: [createLine(), DISPUTED_LINE, discount] })).toContain(
+    '$107.20 × $1,000.00 allowed ÷ $1,072.00 charged',
   );
 });
 

@@ -15,14 +15,12 @@ function renderEvent(event: TimelineEvent, { policy, formatter }: PacketContent)
     <tbody>
       <tr>
         <td class="narrow">${formatter.formatDate(date)}</td>
-        <td>
+        <td colspan="${amountCents === undefined ? 2 : 1}">
           <b class="text">${title}</b>
           <span class="secondary">${joinDetails(time, details, dueText)}</span>
           <p class="text">${body}</p>
         </td>
-        <td class="amount">
-          ${amountCents !== undefined && formatter.formatMoney(amountCents, policy.currency)}
-        </td>
+        ${amountCents !== undefined && html`<td class="amount">${formatter.formatMoney(amountCents, policy.currency)}</td>`}
       </tr>
     </tbody>
   `;
