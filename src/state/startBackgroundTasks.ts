@@ -1,10 +1,10 @@
-import { clearTemporaryFiles } from './backup/clearTemporaryFiles';
+import { deleteUnusedAttachments } from './attachments/deleteUnusedAttachments';
 import type { CommandContext } from './commandContext';
+import { clearTemporaryFiles } from './files/clearTemporaryFiles';
 import { startPurchaseSync } from './purchases/startPurchaseSync';
 import { startSnapshots } from './recovery/startSnapshots';
 import { startReminderSync } from './reminders/startReminderSync';
 import { startTodayUpdates } from './today/startTodayUpdates';
-import { deleteUnusedAttachments } from './transaction/deleteUnusedAttachments';
 
 /** Starts the work that follows the first render. Returns the function that stops it. */
 export function startBackgroundTasks(context: CommandContext): () => void {

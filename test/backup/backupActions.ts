@@ -1,7 +1,7 @@
 import { type BackupKind, createBackupFile } from '../../src/state/backup/createBackupFile';
 import { pickBackup } from '../../src/state/backup/pickBackup';
 import { restoreBackup } from '../../src/state/backup/restoreBackup';
-import type { TaskOptions, TaskResult } from '../../src/state/backup/runFileTask';
+import type { TaskOptions, TaskResult } from '../../src/state/files/runFileTask';
 import type { TestContext } from '../createTestContext';
 
 export function getValue<Value>(result: TaskResult<Value>): Value {

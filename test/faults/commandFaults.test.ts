@@ -1,8 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { deleteUnusedAttachments } from '../../src/state/attachments/deleteUnusedAttachments';
 import { deletePet } from '../../src/state/pets/deletePet';
-import { deleteUnusedAttachments } from '../../src/state/transaction/deleteUnusedAttachments';
 import { validateData } from '../../src/storage/validation/validateData';
 import { launchContext } from '../createTestContext';
 import { RECORD_COMMAND_CASES } from './recordCommandCases';

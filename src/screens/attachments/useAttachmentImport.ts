@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import type { PdfAttachment } from '../../domain/records/evidenceItem';
 import { useNavigation } from '../../navigation/useNavigation';
 import type { PickImagesResult } from '../../services/photoLibrary';
-import { discardUnsavedAttachments } from '../../state/attachments/discardUnsavedAttachments';
+import { discardUnnamedAttachments } from '../../state/attachments/discardUnnamedAttachments';
 import { importImage } from '../../state/attachments/importImage';
 import { pickAndImportPdf } from '../../state/attachments/pickAndImportPdf';
 import type { CommandFailure } from '../../state/commandResult';
@@ -55,7 +55,7 @@ export function useAttachmentImport({
 
   useEffect(() => {
     const importedUris = importedUrisRef.current;
-    return () => discardUnsavedAttachments(context, importedUris);
+    return () => discardUnnamedAttachments(context, importedUris);
   }, [context]);
 
   function showFailure(failure: CommandFailure): void {
@@ -78,7 +78,7 @@ export function useAttachmentImport({
     }
     isBusyRef.current = false;
     setIsImporting(false);
-    if (!isMountedRef.current) discardUnsavedAttachments(context, importedUrisRef.current);
+    if (!isMountedRef.current) discardUnnamedAttachments(context, importedUrisRef.current);
   }
 
   async function importImages(origin: ImageOrigin, picked: PickImagesResult): Promise<void> {

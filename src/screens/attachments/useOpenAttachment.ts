@@ -1,6 +1,6 @@
 import type { Attachment } from '../../domain/evidence/evidenceAttachments';
 import { useNavigation } from '../../navigation/useNavigation';
-import { viewPdf } from '../../state/attachments/viewPdf';
+import { viewDocument } from '../../state/documents/viewDocument';
 import { useCommandContext } from '../common/useCommandContext';
 import { useCommandFeedback } from '../common/useCommandFeedback';
 import { ATTACHMENT_MISSING_LABEL } from './useAttachmentFile';
@@ -17,7 +17,7 @@ export function useOpenAttachment(): (attachment: Attachment) => Promise<void> {
     const fileUri = fileStore.getFileUri('attachments', uri);
     if (fileStore.getSizeBytes(fileUri) === undefined)
       return toaster.showError(ATTACHMENT_MISSING_LABEL);
-    const result = await viewPdf(context, {
+    const result = await viewDocument(context, {
       uri: fileUri,
       mimeType: 'application/pdf',
       title: name,

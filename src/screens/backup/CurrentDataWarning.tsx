@@ -7,7 +7,7 @@ import { Notice } from '../../components/Notice';
 import { useNavigation } from '../../navigation/useNavigation';
 import { hasStoredDataAtom } from '../../state/backup/recordSummaryAtom';
 import { loadStatusAtom } from '../../state/load/loadStatusAtom';
-import type { FileTask } from './useFileTask';
+import type { FileTask } from '../fileTask/useFileTask';
 import { useRawDataExport } from './useRawDataExport';
 
 type CurrentDataWarningProps = { task: FileTask; title: string; message: string };

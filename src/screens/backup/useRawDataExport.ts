@@ -1,6 +1,6 @@
 import { exportRawData } from '../../state/recovery/exportRawData';
 import { useCommandContext } from '../common/useCommandContext';
-import type { FileTask } from './useFileTask';
+import type { FileTask } from '../fileTask/useFileTask';
 
 const TITLES = {
   progressTitle: 'Collecting the raw data',

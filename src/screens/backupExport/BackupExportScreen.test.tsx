@@ -59,7 +59,7 @@ test('explains a preview that no app can show', async () => {
 
   await pressControl('Preview the records');
 
-  expect(await screen.findByText(/No app on this phone can show/)).toBeOnTheScreen();
+  expect(await screen.findByText(/No app on this phone opens/)).toBeOnTheScreen();
 });
 
 test('explains an export that failed on a full disk', async () => {

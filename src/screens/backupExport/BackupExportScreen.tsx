@@ -13,8 +13,8 @@ import {
 } from '../../state/backup/createBackupFile';
 import { hasStoredDataAtom } from '../../state/backup/recordSummaryAtom';
 import { shareBackupFile } from '../../state/backup/shareBackupFile';
-import { useFileTask } from '../backup/useFileTask';
 import { useCommandContext } from '../common/useCommandContext';
+import { useFileTask } from '../fileTask/useFileTask';
 import { ExportedFileView } from './ExportedFileView';
 import { ExportOptionsView } from './ExportOptionsView';
 

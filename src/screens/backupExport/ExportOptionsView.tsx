@@ -19,9 +19,9 @@ import { measureAttachments } from '../../state/backup/measureAttachments';
 import { previewBackup } from '../../state/backup/previewBackup';
 import { recordSummaryAtom } from '../../state/backup/recordSummaryAtom';
 import { RecordSummaryRow } from '../backup/RecordSummaryRow';
-import { TaskScreen } from '../backup/TaskScreen';
-import type { FileTask } from '../backup/useFileTask';
+import { TaskScreen } from '../fileTask/TaskScreen';
 import { useCommandContext } from '../common/useCommandContext';
+import type { FileTask } from '../fileTask/useFileTask';
 
 type ExportOptionsViewProps = { task: FileTask; onExport: (kind: BackupKind) => unknown };
 

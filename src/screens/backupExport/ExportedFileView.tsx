@@ -13,8 +13,8 @@ import { joinDetails } from '../../domain/format/joinDetails';
 import { useNavigation } from '../../navigation/useNavigation';
 import { useServices } from '../../services/ServicesContext';
 import type { BackupFile } from '../../state/backup/createBackupFile';
-import { TaskScreen } from '../backup/TaskScreen';
-import type { FileTask } from '../backup/useFileTask';
+import { TaskScreen } from '../fileTask/TaskScreen';
+import type { FileTask } from '../fileTask/useFileTask';
 
 type ExportedFileViewProps = { task: FileTask; file: BackupFile; onShare: () => unknown };
 

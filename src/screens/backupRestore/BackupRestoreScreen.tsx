@@ -8,10 +8,10 @@ import { useNavigation } from '../../navigation/useNavigation';
 import { discardInspectedBackup, type InspectedBackup } from '../../state/backup/inspectBackup';
 import { pickBackup } from '../../state/backup/pickBackup';
 import { restoreBackup } from '../../state/backup/restoreBackup';
-import { TaskScreen } from '../backup/TaskScreen';
-import { useFileTask } from '../backup/useFileTask';
+import { TaskScreen } from '../fileTask/TaskScreen';
 import { useCommandContext } from '../common/useCommandContext';
 import { useCommandFeedback } from '../common/useCommandFeedback';
+import { useFileTask } from '../fileTask/useFileTask';
 import { RestoreReviewView } from './RestoreReviewView';
 
 const PICK_TITLES = {

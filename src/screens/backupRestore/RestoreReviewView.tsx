@@ -10,8 +10,8 @@ import { hasStoredDataAtom, recordSummaryAtom } from '../../state/backup/recordS
 import { BackupContents } from '../backup/BackupContents';
 import { CurrentDataWarning } from '../backup/CurrentDataWarning';
 import { describeRecordCounts } from '../backup/describeRecords';
-import { TaskScreen } from '../backup/TaskScreen';
-import type { FileTask } from '../backup/useFileTask';
+import { TaskScreen } from '../fileTask/TaskScreen';
+import type { FileTask } from '../fileTask/useFileTask';
 
 type RestoreReviewViewProps = {
   task: FileTask;

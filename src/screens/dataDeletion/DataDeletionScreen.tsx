@@ -16,9 +16,9 @@ import { recordSummaryAtom } from '../../state/backup/recordSummaryAtom';
 import { deleteAllData } from '../../state/deletion/deleteAllData';
 import { CurrentDataWarning } from '../backup/CurrentDataWarning';
 import { describeRecordCounts } from '../backup/describeRecords';
-import { TaskScreen } from '../backup/TaskScreen';
-import { useFileTask } from '../backup/useFileTask';
+import { TaskScreen } from '../fileTask/TaskScreen';
 import { useCommandContext } from '../common/useCommandContext';
+import { useFileTask } from '../fileTask/useFileTask';
 
 export function DataDeletionScreen(): ReactElement {
   const context = useCommandContext();

@@ -2,9 +2,9 @@ import { useEffect, useRef, useState } from 'react';
 
 import type { PacketProgress } from '../../domain/packet/packetProgress';
 import type { CommandResult } from '../../state/commandResult';
+import { shareDocument } from '../../state/documents/shareDocument';
+import { viewDocument } from '../../state/documents/viewDocument';
 import { type GeneratedPacket, generatePacket } from '../../state/packet/generatePacket';
-import { viewPdf } from '../../state/attachments/viewPdf';
-import { shareDocument } from '../../state/backup/shareDocument';
 import { claimBundleAtom } from '../../state/records/reconciliationAtoms';
 import { claimEvidenceAtom } from '../../state/records/recordAtoms';
 import { useCommandContext } from '../common/useCommandContext';
@@ -67,14 +67,14 @@ export function usePacketGeneration(claimId: string): PacketGeneration {
     setState(result.ok ? { status: 'ready', packet: result.value } : { status: 'editing' });
     if (!result.ok || !isMountedRef.current) return result;
     feedback.reportSuccess();
-    return viewPdf(context, result.value.document);
+    return viewDocument(context, result.value.document);
   }
 
   return {
     state,
     error,
     startGeneration: () => runCommand(generateAndPreview),
-    previewPacket: (packet) => runCommand(() => viewPdf(context, packet.document)),
+    previewPacket: (packet) => runCommand(() => viewDocument(context, packet.document)),
     sharePacket: (packet) => runCommand(() => shareDocument(context, packet.document)),
     resumeEditing: () => {
       setError(undefined);

@@ -14,10 +14,10 @@ import { useNavigation } from '../../navigation/useNavigation';
 import { loadStatusAtom } from '../../state/load/loadStatusAtom';
 import { loadStoredData } from '../../state/load/loadStoredData';
 import { keepOlderData } from '../../state/recovery/keepOlderData';
-import type { FileTask } from '../backup/useFileTask';
 import { useRawDataExport } from '../backup/useRawDataExport';
 import { useCommandContext } from '../common/useCommandContext';
 import { useCommandFeedback } from '../common/useCommandFeedback';
+import type { FileTask } from '../fileTask/useFileTask';
 
 type RecoveryOptionsProps = { task: FileTask; hasBackupOption: boolean };
 

@@ -12,10 +12,10 @@ import { type LoadStatus, loadStatusAtom } from '../../state/load/loadStatusAtom
 import { inspectSnapshot } from '../../state/recovery/inspectSnapshot';
 import { restoreSnapshot } from '../../state/recovery/restoreSnapshot';
 import { BackupContents } from '../backup/BackupContents';
-import { TaskScreen } from '../backup/TaskScreen';
-import { useFileTask } from '../backup/useFileTask';
+import { TaskScreen } from '../fileTask/TaskScreen';
 import { useCommandContext } from '../common/useCommandContext';
 import { useCommandFeedback } from '../common/useCommandFeedback';
+import { useFileTask } from '../fileTask/useFileTask';
 import { RecoveryOptions } from './RecoveryOptions';
 
 function describeProblem(

@@ -1,9 +1,9 @@
 import { MAX_IMAGE_EDGE_PIXELS } from '../../domain/inputLimits';
+import { discardFiles } from '../../storage/discardFiles';
 import type { CommandContext } from '../commandContext';
 import type { CommandResult } from '../commandResult';
 import { rejectInput, requirePro } from '../commandResults';
 import { isProAtom } from '../entitlement/entitlementAtom';
-import { deleteTemporaryFile } from './deleteFiles';
 import { moveToAttachments } from './moveToAttachments';
 
 /**
@@ -24,8 +24,9 @@ export async function importImage(
       'A photo couldn’t be read. If it is in the cloud, download it and try again.',
     );
   } finally {
-    // A picker's own copy still holds the location data.
-    deleteTemporaryFile(services, sourceUri);
+    // A picker's copy still holds the location data. Any other source is the user's own photo.
+    const isPickerCopy = sourceUri.startsWith(services.fileStore.getFileUri('temporary', ''));
+    if (isPickerCopy) discardFiles(services, [sourceUri]);
   }
   return moveToAttachments(services, jpegUri, 'jpg');
 }

@@ -1,12 +1,14 @@
-import { MAX_LABEL_LENGTH, MAX_PDF_ATTACHMENT_BYTES } from '../../domain/inputLimits';
+import { MAX_LABEL_LENGTH } from '../../domain/inputLimits';
 import type { PdfAttachment } from '../../domain/records/evidenceItem';
 import type { FileStore } from '../../services/fileStore';
 import type { DeviceServices } from '../../services/services';
+import { discardFiles } from '../../storage/discardFiles';
+import { quoteText } from '../../storage/validation/quoteText';
 import type { CommandContext } from '../commandContext';
 import type { CommandFailure, CommandResult } from '../commandResult';
 import { rejectInput, requirePro, succeed } from '../commandResults';
+import type { PickedDocument } from '../documents/pickDocument';
 import { isProAtom } from '../entitlement/entitlementAtom';
-import { deleteUnusedFile } from './deleteFiles';
 import { moveToAttachments } from './moveToAttachments';
 
 /** PDF readers accept the header anywhere in this many leading bytes. */
@@ -21,39 +23,31 @@ function hasPdfHeader(fileStore: FileStore, uri: string): boolean {
   }
 }
 
-export function rejectOversizedPdf(name: string): CommandFailure {
-  return rejectInput(
-    `“${name}” is larger than 25 MB. Attach a smaller copy or only the pages you need.`,
-  );
-}
-
 function validatePdf(
   { fileStore, logger }: DeviceServices,
   uri: string,
   name: string,
 ): CommandFailure | undefined {
   try {
-    if ((fileStore.getSizeBytes(uri) ?? 0) > MAX_PDF_ATTACHMENT_BYTES)
-      return rejectOversizedPdf(name);
     return hasPdfHeader(fileStore, uri)
       ? undefined
-      : rejectInput(`“${name}” isn’t a PDF. Choose a PDF file.`);
+      : rejectInput(`${quoteText(name)} isn’t a PDF. Choose a PDF file.`);
   } catch (error) {
     logger.logError('attachments.pdfUnreadable', error);
-    return rejectInput(`“${name}” couldn’t be read. Choose it again.`);
+    return rejectInput(`${quoteText(name)} couldn’t be read. Choose it again.`);
   }
 }
 
 /** Moves the temporary file at `uri` into the attachments directory, or deletes it when it is refused. */
 export async function importPdf(
   { store, services }: CommandContext,
-  { uri, name }: { uri: string; name: string },
+  { uri, name }: PickedDocument,
 ): Promise<CommandResult<PdfAttachment>> {
   const failure = store.get(isProAtom)
     ? validatePdf(services, uri, name)
     : requirePro('attachments');
   if (failure !== undefined) {
-    deleteUnusedFile(services, uri);
+    discardFiles(services, [uri]);
     return failure;
   }
   const result = await moveToAttachments(services, uri, 'pdf');

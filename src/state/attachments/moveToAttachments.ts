@@ -1,7 +1,7 @@
 import type { DeviceServices } from '../../services/services';
+import { discardFiles } from '../../storage/discardFiles';
 import type { CommandResult } from '../commandResult';
 import { succeed, WRITE_FAILED } from '../commandResults';
-import { deleteUnusedFile } from './deleteFiles';
 
 /** Moves the temporary file to a unique name in the attachments directory, and returns that name. */
 export async function moveToAttachments(
@@ -16,7 +16,7 @@ export async function moveToAttachments(
     return succeed(attachmentUri);
   } catch (error) {
     logger.logError('attachments.moveFailed', error);
-    deleteUnusedFile(services, temporaryUri);
+    discardFiles(services, [temporaryUri]);
     return WRITE_FAILED;
   }
 }

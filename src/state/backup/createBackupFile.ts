@@ -2,9 +2,9 @@ import type { LocalDocument } from '../../services/localDocument';
 import { writeBackupArchive, writeBackupJson } from '../../storage/backup/writeBackupFile';
 import type { CommandContext } from '../commandContext';
 import { succeed } from '../commandResults';
+import { runFileTask, type TaskOptions, type TaskResult } from '../files/runFileTask';
 import { createCurrentBackup } from './createCurrentBackup';
 import { createExportDocument } from './createExportDocument';
-import { runFileTask, type TaskOptions, type TaskResult } from './runFileTask';
 
 export type BackupKind = 'withAttachments' | 'recordsOnly';
 

@@ -1,7 +1,7 @@
 import { toCalendarDate } from '../../domain/dates/calendarDate';
 import type { LocalDocument } from '../../services/localDocument';
 import type { DeviceServices } from '../../services/services';
-import { discardFiles } from '../../storage/backup/temporaryFiles';
+import { discardFiles } from '../../storage/discardFiles';
 
 /**
  * Creates `<baseName>-<date>.<extension>` in the temporary directory with `writeFile`. The file

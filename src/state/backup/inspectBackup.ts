@@ -3,10 +3,10 @@ import type { FileStore } from '../../services/fileStore';
 import { listAttachmentUris } from '../../storage/attachmentUris';
 import { stageBackupFile } from '../../storage/backup/stageBackupFile';
 import type { StagedBackup } from '../../storage/backup/stagedBackup';
-import { discardFiles } from '../../storage/backup/temporaryFiles';
+import { discardFiles } from '../../storage/discardFiles';
 import type { CommandContext } from '../commandContext';
 import { succeed } from '../commandResults';
-import { runFileTask, type TaskOptions, type TaskResult } from './runFileTask';
+import { runFileTask, type TaskOptions, type TaskResult } from '../files/runFileTask';
 
 /** A valid backup that is ready for `restoreBackup`, or else for `discardInspectedBackup`. */
 export type InspectedBackup = {

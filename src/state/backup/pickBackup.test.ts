@@ -60,7 +60,7 @@ test('explains a file that could not be copied', async () => {
   context.services.documentPicker.nextDocument = new Error('copy failed');
 
   expect(await pickBackup(context)).toMatchObject({
-    message: expect.stringContaining('It couldn’t be copied.'),
+    message: expect.stringContaining('The file couldn’t be copied.'),
   });
 });
 
@@ -79,5 +79,5 @@ test('refuses a file above 2 GB', async () => {
     name: 'a.zip',
   });
 
-  expect(await pickBackup(context)).toMatchObject({ message: 'It is over the limit of 2 GB.' });
+  expect((await pickBackup(context)).message).toMatch('is larger than 2 GB.');
 });

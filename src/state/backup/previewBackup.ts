@@ -1,7 +1,7 @@
 import type { CommandContext } from '../commandContext';
-import { rejectInput, SUCCESS } from '../commandResults';
+import { viewDocument } from '../documents/viewDocument';
+import type { TaskOptions, TaskResult } from '../files/runFileTask';
 import { createBackupFile } from './createBackupFile';
-import type { TaskOptions, TaskResult } from './runFileTask';
 
 /** Opens the records of a backup in the device's viewer. It does not count as an export. */
 export async function previewBackup(
@@ -9,14 +9,5 @@ export async function previewBackup(
   options: TaskOptions = {},
 ): Promise<TaskResult> {
   const result = await createBackupFile(context, 'recordsOnly', options);
-  if (!result.ok) return result;
-
-  const { documentViewer, logger } = context.services;
-  try {
-    if ((await documentViewer.viewDocument(result.value.document)) === 'opened') return SUCCESS;
-    return rejectInput('No app on this phone can show a JSON file. You can still export it.');
-  } catch (error) {
-    logger.logError('backup.previewFailed', error);
-    return rejectInput('The viewer didn’t open. You can still export the backup.');
-  }
+  return result.ok ? viewDocument(context, result.value.document) : result;
 }

@@ -1,13 +1,13 @@
 import { installAttachments } from '../../storage/backup/installAttachments';
-import { discardFiles } from '../../storage/backup/temporaryFiles';
+import { discardFiles } from '../../storage/discardFiles';
 import type { CommandContext } from '../commandContext';
 import { SUCCESS } from '../commandResults';
 import { recordCurrentDifferences } from '../discrepancies/recordCurrentDifferences';
 import { isProAtom } from '../entitlement/entitlementAtom';
+import { runFileTask, type TaskOptions, type TaskResult } from '../files/runFileTask';
 import { loadStatusAtom } from '../load/loadStatusAtom';
 import { runTransaction } from '../transaction/runTransaction';
 import { discardInspectedBackup, type InspectedBackup } from './inspectBackup';
-import { runFileTask, type TaskOptions, type TaskResult } from './runFileTask';
 
 /**
  * Replaces every record with those of `inspected` in one transaction, also during recovery.

@@ -1,9 +1,9 @@
 import type { CommandContext } from '../commandContext';
 import type { CommandResult } from '../commandResult';
 import { SUCCESS } from '../commandResults';
+import { shareDocument } from '../documents/shareDocument';
 import { runTransaction } from '../transaction/runTransaction';
 import type { BackupFile } from './createBackupFile';
-import { shareDocument } from './shareDocument';
 
 /**
  * Opens the share sheet, then stores the time of the export. The sheet reports a cancel like a

@@ -1,8 +1,8 @@
 import { writeRawDataArchive } from '../../storage/backup/writeRawDataArchive';
 import { createExportDocument } from '../backup/createExportDocument';
-import { runFileTask, type TaskOptions, type TaskResult } from '../backup/runFileTask';
-import { shareDocument } from '../backup/shareDocument';
 import type { CommandContext } from '../commandContext';
+import { shareDocument } from '../documents/shareDocument';
+import { runFileTask, type TaskOptions, type TaskResult } from '../files/runFileTask';
 
 /** Shares a ZIP of the store, snapshots and attachments exactly as they are, in any load status. */
 export function exportRawData(

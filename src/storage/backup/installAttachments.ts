@@ -1,9 +1,10 @@
 import type { Collections } from '../../domain/records/collections';
+import { discardFiles } from '../discardFiles';
 import { hasEqualContent } from './hasEqualContent';
 import { type TaskOptions, throwIfCancelled, yieldToEventLoop } from './progressTracker';
 import { renameAttachments } from './renameAttachments';
 import type { StagedBackup } from './stagedBackup';
-import { discardFiles, type FileServices } from './temporaryFiles';
+import type { FileServices } from './temporaryFiles';
 
 export type InstalledAttachments = {
   /** The backup's records, naming the installed files. */

@@ -1,12 +1,13 @@
 import type { FileReader } from '../../services/fileStore';
 import { listAttachmentUris } from '../attachmentUris';
+import { discardFiles } from '../discardFiles';
 import { sumSizeBytes } from './archiveLayout';
 import { findAttachmentEntries, findRecordsEntry } from './findBackupEntries';
 import { createProgressTracker, type TaskOptions } from './progressTracker';
 import { readBackupJson } from './readBackupJson';
 import { checkArchiveSize, checkAttachmentSize, checkRecordsSize } from './sizeLimits';
 import type { StagedBackup } from './stagedBackup';
-import { createTemporaryUri, discardFiles, type FileServices } from './temporaryFiles';
+import { createTemporaryUri, type FileServices } from './temporaryFiles';
 import { extractZipEntry } from './zip/extractZipEntry';
 import { listZipEntries, type ZipEntry } from './zip/listZipEntries';
 

@@ -1,10 +1,11 @@
 import { listAttachmentUris } from '../attachmentUris';
+import { discardFiles } from '../discardFiles';
 import { checkIntegrity } from '../validation/checkIntegrity';
 import { listArchiveSources, RECORDS_ENTRY_NAME } from './archiveLayout';
 import { type Backup, serializeBackup } from './backupFormat';
 import type { TaskOptions } from './progressTracker';
 import { checkArchiveSize, checkAttachmentSize, checkRecordsSize } from './sizeLimits';
-import { createTemporaryUri, discardFiles, type FileServices } from './temporaryFiles';
+import { createTemporaryUri, type FileServices } from './temporaryFiles';
 import { writeTextFile } from './writeTextFile';
 
 /** Returns the size of the file in bytes. Throws `InvalidDataError` for data that a restore would refuse. */

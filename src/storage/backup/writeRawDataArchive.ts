@@ -1,8 +1,9 @@
 import type { KeyValueStore } from '../../services/keyValueStore';
+import { discardFiles } from '../discardFiles';
 import { STORAGE_KEYS } from '../storageKeys';
 import { type ArchiveSource, listArchiveSources } from './archiveLayout';
 import type { TaskOptions } from './progressTracker';
-import { createTemporaryUri, discardFiles, type FileServices } from './temporaryFiles';
+import { createTemporaryUri, type FileServices } from './temporaryFiles';
 import { writeTextFile } from './writeTextFile';
 
 /** Writes a ZIP of every stored value, snapshot and attachment as it is, with no validation. */

@@ -3,15 +3,16 @@ import type { CommandContext } from '../commandContext';
 import type { CommandResult } from '../commandResult';
 import { rejectInput, SUCCESS } from '../commandResults';
 
-export async function viewPdf(
+export async function viewDocument(
   { services }: CommandContext,
   document: LocalDocument,
 ): Promise<CommandResult> {
   try {
-    const outcome = await services.documentViewer.viewDocument(document);
-    return outcome === 'opened' ? SUCCESS : rejectInput('No app on this phone opens PDFs.');
+    if ((await services.documentViewer.viewDocument(document)) === 'opened') return SUCCESS;
+    const typeName = document.mimeType === 'application/pdf' ? 'PDFs' : 'this kind of file';
+    return rejectInput(`No app on this phone opens ${typeName}.`);
   } catch (error) {
     services.logger.logError('documentViewer.openFailed', error);
-    return rejectInput('The PDF didn’t open. Try again.');
+    return rejectInput('The file didn’t open. Try again.');
   }
 }

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { CANCELLED, type TaskOptions, type TaskResult } from '../../state/backup/runFileTask';
+import { CANCELLED, type TaskOptions, type TaskResult } from '../../state/files/runFileTask';
 import type { CommandFailure } from '../../state/commandResult';
 
 /** Without `progressTitle`, the screen stays as it is while the task runs. */
