@@ -2,33 +2,52 @@ import Big from 'big.js';
 
 export const CENTS_PER_UNIT = 100;
 
-/** Results of `multiplyByRate` for a whole rate and an amount below one unit. */
-const subunitProductCache = new Map<number, number>();
-const rateFactorCache = new Map<number, Big>();
+const BASIS_POINTS_PER_WHOLE = 10_000;
 
-function multiplyByRate(amountCents: number, ratePct: number): number {
-  const rateFactor = rateFactorCache.get(ratePct) ?? new Big(ratePct).times('0.01');
-  rateFactorCache.set(ratePct, rateFactor);
-  return rateFactor.times(amountCents).round(0, Big.roundHalfUp).toNumber();
+/** A rate as the reduced fraction `numerator / denominator`: 87.5% is 7 / 8. */
+type Rate = {
+  factor: Big;
+  numerator: number;
+  denominator: number;
+  /** The rounded product of `factor` and each amount below `denominator` that has occurred. */
+  productsByAmount: Map<number, number>;
+};
+
+const ratesByPct = new Map<number, Rate>();
+
+function getGreatestCommonDivisor(first: number, second: number): number {
+  return second === 0 ? first : getGreatestCommonDivisor(second, first % second);
+}
+
+function createRate(ratePct: number): Rate {
+  const factor = new Big(ratePct).times('0.01');
+  const basisPoints = factor.times(BASIS_POINTS_PER_WHOLE).round().toNumber();
+  const divisor = getGreatestCommonDivisor(BASIS_POINTS_PER_WHOLE, basisPoints);
+  const rate = {
+    factor,
+    numerator: basisPoints / divisor,
+    denominator: BASIS_POINTS_PER_WHOLE / divisor,
+    productsByAmount: new Map<number, number>(),
+  };
+  ratesByPct.set(ratePct, rate);
+  return rate;
 }
 
 /**
- * Returns `amountCents × ratePct / 100`, rounded half-up to the cent.
+ * Returns `amountCents × ratePct / 100`, rounded half-up to the cent. `ratePct` has up to two decimals.
  *
- * On Hermes one big.js product costs as much as the rest of a claim. At a whole rate, whole units
- * give whole cents, so only the 0 to 99 remaining cents need rounding, and those are cached.
+ * On Hermes one big.js product costs more than the rest of a claim. A multiple of the rate's
+ * denominator gives whole cents, so only the remainder needs rounding, and its product is cached.
  */
 export function applyRate(amountCents: number, ratePct: number): number {
-  if (!Number.isInteger(ratePct)) return multiplyByRate(amountCents, ratePct);
-
-  const subunitCents = amountCents % CENTS_PER_UNIT;
-  const cacheKey = ratePct * CENTS_PER_UNIT + subunitCents;
-  let subunitProduct = subunitProductCache.get(cacheKey);
-  if (subunitProduct === undefined) {
-    subunitProduct = multiplyByRate(subunitCents, ratePct);
-    subunitProductCache.set(cacheKey, subunitProduct);
+  const rate = ratesByPct.get(ratePct) ?? createRate(ratePct);
+  const remainderCents = amountCents % rate.denominator;
+  let remainderProduct = rate.productsByAmount.get(remainderCents);
+  if (remainderProduct === undefined) {
+    remainderProduct = rate.factor.times(remainderCents).round(0, Big.roundHalfUp).toNumber();
+    rate.productsByAmount.set(remainderCents, remainderProduct);
   }
-  return Math.floor(amountCents / CENTS_PER_UNIT) * ratePct + subunitProduct;
+  return ((amountCents - remainderCents) / rate.denominator) * rate.numerator + remainderProduct;
 }
 
 /** Returns `amountCents × numerator / denominator`, rounded half-up. No argument is negative. */

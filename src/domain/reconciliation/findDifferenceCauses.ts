@@ -1,6 +1,11 @@
 import type { InvoiceLine } from '../records/invoiceLine';
 import type { PolicyRecords } from '../records/policyRecords';
 import type { Payout } from './calculatePayout';
+import {
+  assumeDeductibleAlreadyMet,
+  assumeDeductibleAppliedAgain,
+  assumeSecondDeductible,
+} from './causes/deductibleScenarios';
 import type { Assumption, DifferenceCause, Scenario } from './causes/differenceCause';
 import {
   assumeLinesIncluded,
@@ -10,15 +15,9 @@ import {
 import {
   assumeDraftsTookNoDeductible,
   assumeOtherOrder,
-  assumeOtherPolicyRates,
+  findOtherRate,
   listPrecedingClaims,
 } from './causes/policyScenarios';
-import {
-  assumeDeductibleAlreadyMet,
-  assumeDeductibleAppliedAgain,
-  assumeOtherRates,
-  assumeSecondDeductible,
-} from './causes/termScenarios';
 import { CENTS_PER_UNIT } from './centsArithmetic';
 import { reconcileClaims } from './reconcileClaims';
 import type { Reconciliation } from './reconciliation';
@@ -81,7 +80,8 @@ function findCombinations(
 
 /**
  * Returns up to three assumptions under which the calculation gives the payment of a flagged claim
- * to the cent. A caller that already has the `reconciliations` of `records` can pass them.
+ * to the cent. A caller that has the policy's `reconciliations` can pass them, and `records` then
+ * needs only the claim's own lines.
  */
 export function findDifferenceCauses(
   records: PolicyRecords,
@@ -121,10 +121,7 @@ export function findDifferenceCauses(
     ...appliedAgainMatch,
     ...findMatch(assumeDeductibleAlreadyMet(target)),
     ...findMatch(assumeSecondDeductible(target)),
-    ...findMatch([
-      ...assumeOtherPolicyRates(policy, precedingClaims, target),
-      ...assumeOtherRates(target),
-    ]),
+    ...findOtherRate(policy, precedingClaims, target),
     ...findExclusion(target),
     ...findMatch(assumeLinesIncluded(target, charges)),
     ...findRounding(target),

@@ -4,12 +4,12 @@ import type { Policy, PolicyTerms, TermChange } from '../records/policy';
 /** Returns the latest term change in effect on `date`, or undefined while the first terms apply. */
 export function findTermChangeOn(policy: Policy, date: CalendarDate): TermChange | undefined {
   let latestChange: TermChange | undefined;
-  policy.termChanges.forEach((change) => {
-    if (change.effectiveDate > date) return;
+  for (const change of policy.termChanges) {
+    if (change.effectiveDate > date) continue;
     if (latestChange === undefined || change.effectiveDate >= latestChange.effectiveDate) {
       latestChange = change;
     }
-  });
+  }
   return latestChange;
 }
 

@@ -1,85 +1,78 @@
-import type { Policy } from '../records/policy';
+import type { Policy, PolicyTerms } from '../records/policy';
 import type { PolicyRecords } from '../records/policyRecords';
-import { calculatePayout } from './calculatePayout';
-import { compareClaims } from './compareClaims';
+import { calculatePayout, type Remainders } from './calculatePayout';
+import { type ClaimTotals, sumClaims } from './claimTotals';
 import { getTermsOn } from './getTermsOn';
-import {
-  addLine,
-  createLineTotals,
-  getAllowedCents,
-  getBilledCents,
-  type LineTotals,
-} from './lineTotals';
+import { getAllowedCents, getBilledCents } from './lineTotals';
 import { isDecidedStatus, type Reconciliation } from './reconciliation';
 import { createScopeLookup, getRemainders, recordOverrides, recordPayout } from './usageLedger';
 
-/** A claim with the sums of its lines and payments. */
-export type ClaimTotals = Pick<
-  Reconciliation,
-  'claim' | 'lineTotals' | 'paidCents' | 'paymentCount'
->;
-
-function sumClaims({ claims, lines, events }: PolicyRecords): ClaimTotals[] {
-  const totalsByClaimId = new Map<string, ClaimTotals>();
-  const sortedTotals = [...claims].sort(compareClaims).map((claim) => {
-    const totals = { claim, lineTotals: createLineTotals(), paidCents: 0, paymentCount: 0 };
-    totalsByClaimId.set(claim.id, totals);
-    return totals;
+function reconcileClaim(
+  { claim, lineTotals, paidCents, paymentCount }: ClaimTotals,
+  terms: PolicyTerms,
+  remainders: Remainders,
+): Reconciliation {
+  const payout = calculatePayout({
+    terms,
+    allowedCents: getAllowedCents(lineTotals, claim.allowedTotalOverrideCents),
+    isDeductibleWaived: claim.isDeductibleWaived === true,
+    deductibleRemainingCents: remainders.deductibleRemainingCents,
+    annualLimitRemainingCents: remainders.annualLimitRemainingCents,
+    conditionLimitRemainingCents: remainders.conditionLimitRemainingCents,
   });
-
-  // A claim's lines are usually adjacent, so one lookup serves all of them.
-  let claimId: string | undefined;
-  let lineTotals: LineTotals | undefined;
-  lines.forEach((line) => {
-    if (line.claimId !== claimId) {
-      claimId = line.claimId;
-      lineTotals = totalsByClaimId.get(claimId)?.lineTotals;
-    }
-    if (lineTotals !== undefined) addLine(lineTotals, line);
+  const diffCents = paidCents - payout.expectedCents;
+  return Object.assign(payout, {
+    claim,
+    lineTotals,
+    billedCents: getBilledCents(lineTotals),
+    paidCents,
+    paymentCount,
+    diffCents,
+    isFlagged: diffCents !== 0 && isDecidedStatus(claim.status),
   });
-
-  events.forEach((event) => {
-    const totals = event.type === 'payment' ? totalsByClaimId.get(event.claimId) : undefined;
-    if (totals === undefined) return;
-    totals.paidCents += event.amountCents ?? 0;
-    totals.paymentCount += 1;
-  });
-  return sortedTotals;
 }
 
-/** Runs the formula over `sortedTotals`, which are in `compareClaims` order. */
+function hasSameInputs(
+  previous: Reconciliation,
+  totals: ClaimTotals,
+  terms: PolicyTerms,
+  remainders: Remainders,
+): boolean {
+  return (
+    previous === totals &&
+    previous.terms === terms &&
+    previous.deductibleRemainingCents === remainders.deductibleRemainingCents &&
+    previous.annualLimitRemainingCents === remainders.annualLimitRemainingCents &&
+    previous.conditionLimitRemainingCents === remainders.conditionLimitRemainingCents
+  );
+}
+
+/**
+ * Runs the formula over `sortedTotals`, which are in `compareClaims` order. For an unchanged claim,
+ * a caller can pass its entry of `previousReconciliations` as the totals. The result then holds that
+ * same object, unless the claim's terms or remainders have changed.
+ */
 export function reconcileTotals(
   policy: Policy,
   sortedTotals: readonly ClaimTotals[],
+  previousReconciliations?: ReadonlyMap<string, Reconciliation>,
 ): Map<string, Reconciliation> {
   const reconciliations = new Map<string, Reconciliation>();
   const getScopes = createScopeLookup(policy);
 
-  sortedTotals.forEach(({ claim, lineTotals, paidCents, paymentCount }) => {
+  sortedTotals.forEach((totals) => {
+    const { claim } = totals;
     const terms = getTermsOn(policy, claim.treatmentDate);
     const scopes = getScopes(claim.treatmentDate, claim.condition);
     recordOverrides(policy, terms, scopes, claim);
     const remainders = getRemainders(policy, terms, scopes);
-    const payout = calculatePayout({
-      terms,
-      allowedCents: getAllowedCents(lineTotals, claim.allowedTotalOverrideCents),
-      isDeductibleWaived: claim.isDeductibleWaived === true,
-      deductibleRemainingCents: remainders.deductibleRemainingCents,
-      annualLimitRemainingCents: remainders.annualLimitRemainingCents,
-      conditionLimitRemainingCents: remainders.conditionLimitRemainingCents,
-    });
-    recordPayout(policy, scopes, payout);
 
-    const diffCents = paidCents - payout.expectedCents;
-    const reconciliation = Object.assign(payout, {
-      claim,
-      lineTotals,
-      billedCents: getBilledCents(lineTotals),
-      paidCents,
-      paymentCount,
-      diffCents,
-      isFlagged: diffCents !== 0 && isDecidedStatus(claim.status),
-    });
+    const previous = previousReconciliations?.get(claim.id);
+    const reconciliation =
+      previous !== undefined && hasSameInputs(previous, totals, terms, remainders)
+        ? previous
+        : reconcileClaim(totals, terms, remainders);
+    recordPayout(policy, scopes, reconciliation);
     reconciliations.set(claim.id, reconciliation);
   });
   return reconciliations;

@@ -1,4 +1,4 @@
-import { atom, type Getter } from 'jotai/vanilla';
+import { atom } from 'jotai/vanilla';
 
 import { type ClaimDeadline, getClaimDeadline } from '../../domain/deadlines/getClaimDeadline';
 import {
@@ -6,62 +6,61 @@ import {
   listDueEvidence,
   listDueFollowUps,
 } from '../../domain/deadlines/listDueItems';
+import { hasOpenDifference } from '../../domain/discrepancies/hasOpenDifference';
 import type { Reconciliation } from '../../domain/reconciliation/reconciliation';
+import type { Discrepancy } from '../../domain/records/discrepancy';
 import type { Policy } from '../../domain/records/policy';
 import type { TimelineEvent } from '../../domain/records/timelineEvent';
-import { hasOpenDifferenceAtom } from '../discrepancies/hasOpenDifferenceAtom';
 import { createAtomFamily } from '../records/createAtomFamily';
+import { claimBundleAtom, policyReconciliationsAtom } from '../records/reconciliationAtoms';
 import {
-  claimBundleAtom,
-  policyReconciliationsAtom,
-  policyRecordsAtom,
-} from '../records/reconciliationAtoms';
-import { collectionAtoms, policiesAtom } from '../records/recordAtoms';
+  claimDiscrepanciesAtom,
+  collectionAtoms,
+  discrepancyIndexAtom,
+  eventIndexAtom,
+  policiesAtom,
+  policyAtom,
+  policyClaimsAtom,
+} from '../records/recordAtoms';
 import { compareText } from '../records/relations';
 import { todayAtom } from '../today/todayAtom';
 
-function getAppealedClaimIds(events: readonly TimelineEvent[]): Set<string> {
-  return new Set(
-    events.filter((event) => event.nextStatus === 'appealed').map((event) => event.claimId),
-  );
-}
-
-function readDeadline(
-  get: Getter,
+function findDeadline(
   policy: Policy,
   reconciliation: Reconciliation,
-  appealedClaimIds: Set<string>,
+  events: TimelineEvent[] = [],
+  rows: Discrepancy[] = [],
 ): ClaimDeadline | undefined {
-  const claimId = reconciliation.claim.id;
   return getClaimDeadline(policy, {
     reconciliation,
-    wasAppealed: appealedClaimIds.has(claimId),
-    hasOpenDifference: reconciliation.isFlagged && get(hasOpenDifferenceAtom(claimId)),
+    wasAppealed: events.some((event) => event.nextStatus === 'appealed'),
+    hasOpenDifference: hasOpenDifference(reconciliation, rows),
   });
 }
 
 export const claimDeadlineAtom = createAtomFamily((get, claimId) => {
   const bundle = get(claimBundleAtom(claimId));
-  return (
-    bundle &&
-    readDeadline(get, bundle.policy, bundle.reconciliation, getAppealedClaimIds(bundle.events))
-  );
+  const rows = get(claimDiscrepanciesAtom(claimId));
+  return bundle && findDeadline(bundle.policy, bundle.reconciliation, bundle.events, rows);
 });
 
 // Each source has its own atom, so that a save rescans only the policy or collection it changed.
 
 const policyDeadlinesAtom = createAtomFamily((get, policyId) => {
-  const records = get(policyRecordsAtom(policyId));
-  if (records === undefined) return [];
-  const { policy, claims, events } = records;
-  const appealedClaimIds = getAppealedClaimIds(events);
+  const policy = get(policyAtom(policyId));
+  if (policy === undefined) return [];
   const reconciliations = get(policyReconciliationsAtom(policyId));
+  const eventIndex = get(eventIndexAtom);
+  const rowIndex = get(discrepancyIndexAtom);
 
-  function getDeadline(claimId: string): ClaimDeadline | undefined {
+  const getDeadline = (claimId: string): ClaimDeadline | undefined => {
     const reconciliation = reconciliations?.get(claimId);
-    return reconciliation && readDeadline(get, policy, reconciliation, appealedClaimIds);
-  }
-  return listDueDeadlines(policy, claims, getDeadline, get(todayAtom));
+    return (
+      reconciliation &&
+      findDeadline(policy, reconciliation, eventIndex.get(claimId), rowIndex.get(claimId))
+    );
+  };
+  return listDueDeadlines(policy, get(policyClaimsAtom(policyId)), getDeadline, get(todayAtom));
 });
 
 const dueFollowUpsAtom = atom((get) =>

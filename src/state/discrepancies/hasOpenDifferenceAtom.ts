@@ -1,10 +1,11 @@
 import { hasOpenDifference } from '../../domain/discrepancies/hasOpenDifference';
 import { createAtomFamily } from '../records/createAtomFamily';
-import { reconciliationAtom } from '../records/reconciliationAtoms';
-import { claimDiscrepanciesAtom } from '../records/recordAtoms';
+import { getReconciliation, listChildren } from '../records/dataset';
+import { datasetAtom } from '../records/datasetAtom';
 
 export const hasOpenDifferenceAtom = createAtomFamily((get, claimId) => {
-  const reconciliation = get(reconciliationAtom(claimId));
+  const dataset = get(datasetAtom);
+  const reconciliation = getReconciliation(dataset, claimId);
   if (reconciliation === undefined) return false;
-  return hasOpenDifference(reconciliation, get(claimDiscrepanciesAtom(claimId)));
+  return hasOpenDifference(reconciliation, listChildren(dataset, 'discrepancies', claimId));
 });

@@ -9,7 +9,7 @@ import { listDiscrepancyUpdates } from './listDiscrepancyUpdates';
 export function recordCurrentDifferences(context: CommandContext): CommandResult {
   const dataset = context.store.get(datasetAtom);
   return runTransaction(context, (transaction) => {
-    for (const policyId of dataset.policyRecordsById.keys()) {
+    for (const policyId of dataset.reconciliations.keys()) {
       for (const row of listDiscrepancyUpdates(transaction, policyId, dataset, dataset)) {
         transaction.putRecord('discrepancies', row);
       }

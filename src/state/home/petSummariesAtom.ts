@@ -1,12 +1,12 @@
 import { atom } from 'jotai/vanilla';
 
 import { hasOpenDifference } from '../../domain/discrepancies/hasOpenDifference';
+import type { Reconciliation } from '../../domain/reconciliation/reconciliation';
 import type { ClaimStatus } from '../../domain/records/claim';
 import type { Pet } from '../../domain/records/pet';
-import type { Policy } from '../../domain/records/policy';
-import { type Dataset, getPolicyReconciliations, listChildren } from '../records/dataset';
-import { datasetAtom } from '../records/datasetAtom';
-import { petsAtom } from '../records/recordAtoms';
+import { createAtomFamily } from '../records/createAtomFamily';
+import { policyReconciliationsAtom } from '../records/reconciliationAtoms';
+import { discrepancyIndexAtom, petPoliciesAtom, petsAtom } from '../records/recordAtoms';
 
 /** A pet's open differences in one currency. `diffCents` is their sum: paid minus expected. */
 export type OpenDifferenceTotal = {
@@ -25,14 +25,11 @@ export type PetSummary = {
   openDifferences: OpenDifferenceTotal[];
 };
 
-/** One summary for each pet, oldest pet first. */
-export const petSummariesAtom = atom((get) =>
-  get(petsAtom).map((pet) => summarizePet(get(datasetAtom), pet)),
-);
-
-function summarizePet(dataset: Dataset, pet: Pet): PetSummary {
-  const policies = listChildren(dataset, 'policies', pet.id);
-  const claims = policies.flatMap((policy) => listChildren(dataset, 'claims', policy.id));
+// Each pet has its own atom, so that a save does not count the claims of the other pets again.
+const petFiguresAtom = createAtomFamily((get, petId): Omit<PetSummary, 'pet'> => {
+  const policies = get(petPoliciesAtom(petId));
+  const rowIndex = get(discrepancyIndexAtom);
+  const totalsByCurrency = new Map<string, OpenDifferenceTotal>();
   const claimCountsByStatus = {
     draft: 0,
     submitted: 0,
@@ -41,34 +38,39 @@ function summarizePet(dataset: Dataset, pet: Pet): PetSummary {
     denied: 0,
     appealed: 0,
   };
-  claims.forEach((claim) => (claimCountsByStatus[claim.status] += 1));
-  return {
-    pet,
-    policyCount: policies.length,
-    claimCount: claims.length,
-    claimCountsByStatus,
-    openDifferences: sumOpenDifferences(dataset, policies),
-  };
-}
+  let claimCount = 0;
 
-function sumOpenDifferences(dataset: Dataset, policies: Policy[]): OpenDifferenceTotal[] {
-  const totalsByCurrency = new Map<string, OpenDifferenceTotal>();
-  for (const { id: policyId, currency } of policies) {
-    getPolicyReconciliations(dataset, policyId)?.forEach((reconciliation, claimId) => {
-      if (!reconciliation.isFlagged) return;
-      const rows = listChildren(dataset, 'discrepancies', claimId);
-      if (!hasOpenDifference(reconciliation, rows)) return;
-      const total = totalsByCurrency.get(currency) ?? {
-        currency,
-        diffCents: 0,
-        claimIds: [],
-        hasUnderpayment: false,
-      };
-      total.diffCents += reconciliation.diffCents;
-      total.claimIds.push(claimId);
-      total.hasUnderpayment ||= reconciliation.diffCents < 0;
-      totalsByCurrency.set(currency, total);
+  for (const { id, currency } of policies) {
+    get(policyReconciliationsAtom(id))?.forEach((reconciliation, claimId) => {
+      claimCount += 1;
+      claimCountsByStatus[reconciliation.claim.status] += 1;
+      if (reconciliation.isFlagged && hasOpenDifference(reconciliation, rowIndex.get(claimId))) {
+        addOpenDifference(totalsByCurrency, currency, reconciliation);
+      }
     });
   }
-  return Array.from(totalsByCurrency.values());
+  const openDifferences = Array.from(totalsByCurrency.values());
+  return { policyCount: policies.length, claimCount, claimCountsByStatus, openDifferences };
+});
+
+/** One summary for each pet, oldest pet first. */
+export const petSummariesAtom = atom((get): PetSummary[] =>
+  get(petsAtom).map((pet) => ({ pet, ...get(petFiguresAtom(pet.id)) })),
+);
+
+function addOpenDifference(
+  totalsByCurrency: Map<string, OpenDifferenceTotal>,
+  currency: string,
+  { claim, diffCents }: Reconciliation,
+): void {
+  const total = totalsByCurrency.get(currency) ?? {
+    currency,
+    diffCents: 0,
+    claimIds: [],
+    hasUnderpayment: false,
+  };
+  total.diffCents += diffCents;
+  total.claimIds.push(claim.id);
+  total.hasUnderpayment ||= diffCents < 0;
+  totalsByCurrency.set(currency, total);
 }

@@ -3,20 +3,19 @@ import { listEarlierDeductibleUses } from '../../domain/reconciliation/deductibl
 import { findDifferenceCauses } from '../../domain/reconciliation/findDifferenceCauses';
 import type { Reconciliation } from '../../domain/reconciliation/reconciliation';
 import { createAtomFamily } from '../records/createAtomFamily';
-import { policyReconciliationsAtom, policyRecordsAtom } from '../records/reconciliationAtoms';
-import { claimAtom, policyAtom } from '../records/recordAtoms';
+import { claimBundleAtom, policyReconciliationsAtom } from '../records/reconciliationAtoms';
 
 export const differenceCausesAtom = createAtomFamily((get, claimId): DifferenceCause[] => {
-  const claim = get(claimAtom(claimId));
-  const records = claim && get(policyRecordsAtom(claim.policyId));
-  if (!claim || !records) return [];
-  return findDifferenceCauses(records, claimId, get(policyReconciliationsAtom(claim.policyId)));
+  const bundle = get(claimBundleAtom(claimId));
+  if (bundle === undefined) return [];
+  const { policy, claim, lines, events } = bundle;
+  const reconciliations = get(policyReconciliationsAtom(policy.id));
+  return findDifferenceCauses({ policy, claims: [claim], lines, events }, claimId, reconciliations);
 });
 
 export const earlierDeductibleUsesAtom = createAtomFamily((get, claimId): Reconciliation[] => {
-  const claim = get(claimAtom(claimId));
-  const policy = claim && get(policyAtom(claim.policyId));
-  const reconciliations = claim && get(policyReconciliationsAtom(claim.policyId));
-  if (!claim || !policy || !reconciliations) return [];
-  return listEarlierDeductibleUses(policy, reconciliations, claim);
+  const bundle = get(claimBundleAtom(claimId));
+  const reconciliations = bundle && get(policyReconciliationsAtom(bundle.policy.id));
+  if (!bundle || !reconciliations) return [];
+  return listEarlierDeductibleUses(bundle.policy, reconciliations, bundle.claim);
 });

@@ -4,7 +4,9 @@ import {
   listAffectedClaims,
 } from '../../domain/reconciliation/listAffectedClaims';
 import type { CommandContext } from '../commandContext';
-import { policyReconciliationsAtom, policyRecordsAtom } from '../records/reconciliationAtoms';
+import { getPolicyRecords } from '../records/dataset';
+import { datasetAtom } from '../records/datasetAtom';
+import { policyReconciliationsAtom } from '../records/reconciliationAtoms';
 import { claimAtom } from '../records/recordAtoms';
 
 /** Returns the other claims whose expected amount `correction` would change. It saves nothing. */
@@ -14,7 +16,7 @@ export function previewCorrection(
   correction: Correction,
 ): AffectedClaim[] {
   const claim = store.get(claimAtom(claimId));
-  const records = claim && store.get(policyRecordsAtom(claim.policyId));
+  const records = claim && getPolicyRecords(store.get(datasetAtom), claim.policyId);
   const reconciliations = claim && store.get(policyReconciliationsAtom(claim.policyId));
   if (!claim || !records || !reconciliations) return [];
   return listAffectedClaims(reconciliations, correctRecords(records, claim, correction), claimId);

@@ -6,24 +6,20 @@ import {
 } from '../../domain/records/collections';
 import type { RecordChanges } from '../../storage/recordChanges';
 import { type ChildIndex, groupChangesByParent, mergeChildren } from './childIndex';
-import { assertParentExists, collectPolicyRecords, type Dataset, listChildren } from './dataset';
+import { assertParentExists, type Dataset, listChildren } from './dataset';
 import { CHILD_COLLECTION_NAMES, type ChildCollectionName } from './relations';
+import { updateReconciliations } from './updateReconciliations';
 
 /** Returns the dataset after `changes`. It copies only the maps and lists that they touch. */
 export function applyChanges(previous: Dataset, changes: RecordChanges): Dataset {
   const next: Dataset = {
     collections: { ...previous.collections },
     indexes: { ...previous.indexes },
-    policyRecordsById: new Map(previous.policyRecordsById),
+    reconciliations: new Map(previous.reconciliations),
   };
   for (const name of COLLECTION_NAMES) updateCollection(next.collections, name, changes[name]);
   for (const name of CHILD_COLLECTION_NAMES) updateIndex(previous, next, name, changes[name]);
-
-  for (const policyId of findChangedPolicyIds(previous, next, changes)) {
-    const policy = next.collections.policies[policyId];
-    if (policy === undefined) next.policyRecordsById.delete(policyId);
-    else next.policyRecordsById.set(policyId, collectPolicyRecords(next.indexes, policy));
-  }
+  updateReconciliations(previous, next, changes);
   return next;
 }
 
@@ -61,24 +57,4 @@ function updateIndex<Name extends ChildCollectionName>(
     }
   });
   next.indexes[name] = index;
-}
-
-/** Returns the ids of the policies whose `PolicyRecords` contain a changed record, before or after. */
-function findChangedPolicyIds(
-  previous: Dataset,
-  next: Dataset,
-  changes: RecordChanges,
-): Set<string> {
-  const policyIds = new Set(changes.policies.keys());
-  for (const { collections } of [previous, next]) {
-    const addPolicyOfClaim = (claimId: string | undefined): void => {
-      const claim = claimId === undefined ? undefined : collections.claims[claimId];
-      if (claim !== undefined) policyIds.add(claim.policyId);
-    };
-    changes.claims.forEach((_claim, id) => addPolicyOfClaim(id));
-    for (const name of ['invoiceLines', 'timelineEvents'] as const) {
-      changes[name].forEach((_record, id) => addPolicyOfClaim(collections[name][id]?.claimId));
-    }
-  }
-  return policyIds;
 }

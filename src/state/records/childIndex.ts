@@ -1,29 +1,24 @@
+import { findFirstIndex } from '../../domain/reconciliation/causes/findFirstIndex';
 import type { RecordTypes } from '../../domain/records/collections';
+import { sortInPlace } from '../../domain/sortInPlace';
 import { type ChildCollectionName, RELATIONS } from './relations';
 
 /** A collection's records by parent id, each list in the order of its relation. */
 export type ChildIndex<Name extends ChildCollectionName> = Map<string, RecordTypes[Name][]>;
 
-/** Launch runs this over every record, so it sorts only the lists that are out of order. */
 export function createChildIndex<Name extends ChildCollectionName>(
   name: Name,
   recordsById: Record<string, RecordTypes[Name]>,
 ): ChildIndex<Name> {
   const { getParentId, compare } = RELATIONS[name];
   const index: ChildIndex<Name> = new Map();
-  const unsortedLists = new Set<RecordTypes[Name][]>();
   Object.values(recordsById).forEach((record) => {
     const parentId = getParentId(record);
     const siblings = index.get(parentId);
-    if (siblings === undefined) {
-      index.set(parentId, [record]);
-      return;
-    }
-    const lastSibling = siblings[siblings.length - 1];
-    if (lastSibling !== undefined && compare(lastSibling, record) > 0) unsortedLists.add(siblings);
-    siblings.push(record);
+    if (siblings === undefined) index.set(parentId, [record]);
+    else siblings.push(record);
   });
-  unsortedLists.forEach((siblings) => siblings.sort(compare));
+  index.forEach((children) => sortInPlace(children, compare));
   return index;
 }
 
@@ -36,14 +31,13 @@ export function mergeChildren<Name extends ChildCollectionName>(
 ): RecordTypes[Name][] {
   if (changes.size === 0) return children;
   const { getParentId, compare } = RELATIONS[name];
-  // A changed record keeps its position in the Map, so the order of equal records is stable.
-  const childrenById = new Map<string, RecordTypes[Name]>();
-  children.forEach((child) => childrenById.set(child.id, child));
-  changes.forEach((record, id) => {
-    if (record !== undefined && getParentId(record) === parentId) childrenById.set(id, record);
-    else childrenById.delete(id);
+  const merged = children.filter((child) => !changes.has(child.id));
+  changes.forEach((record) => {
+    if (record === undefined || getParentId(record) !== parentId) return;
+    const isAfterRecord = (index: number): boolean => compare(merged[index] ?? record, record) > 0;
+    merged.splice(findFirstIndex(merged.length, isAfterRecord), 0, record);
   });
-  return Array.from(childrenById.values()).sort(compare);
+  return merged;
 }
 
 /** Groups `changes` by parent id. A record that changes its parent appears under both parents. */

@@ -1,7 +1,8 @@
+import { type ClaimTotals, sumClaim } from '../../domain/reconciliation/claimTotals';
 import type { Reconciliation } from '../../domain/reconciliation/reconciliation';
-import { reconcileClaims } from '../../domain/reconciliation/reconcileClaims';
+import { reconcileTotals } from '../../domain/reconciliation/reconcileClaims';
+import type { Claim } from '../../domain/records/claim';
 import type { Collections, RecordTypes } from '../../domain/records/collections';
-import type { Policy } from '../../domain/records/policy';
 import type { PolicyRecords } from '../../domain/records/policyRecords';
 import { type ChildIndex, createChildIndex } from './childIndex';
 import { CHILD_COLLECTION_NAMES, type ChildCollectionName, RELATIONS } from './relations';
@@ -9,17 +10,17 @@ import { CHILD_COLLECTION_NAMES, type ChildCollectionName, RELATIONS } from './r
 export type ChildIndexes = { [Name in ChildCollectionName]: ChildIndex<Name> };
 
 /**
- * The records with their indexes. A dataset is immutable, and its successor shares every map, list
- * and `PolicyRecords` that a transaction did not touch, so identity shows what changed.
+ * The records with their indexes and figures. A dataset is immutable, and its successor shares every
+ * map, list and reconciliation that a transaction did not affect, so identity shows what changed.
  */
 export type Dataset = {
   collections: Collections;
   indexes: ChildIndexes;
-  policyRecordsById: Map<string, PolicyRecords>;
+  /** By policy id, and then by claim id in calculation order. */
+  reconciliations: Map<string, Map<string, Reconciliation>>;
 };
 
 const NO_CHILDREN: never[] = [];
-const reconciliationCache = new WeakMap<PolicyRecords, Map<string, Reconciliation>>();
 
 /** Throws when a record references a parent that `collections` lacks. */
 export function createDataset(collections: Collections): Dataset {
@@ -34,11 +35,18 @@ export function createDataset(collections: Collections): Dataset {
   for (const name of CHILD_COLLECTION_NAMES) {
     indexes[name].forEach((_children, parentId) => assertParentExists(collections, name, parentId));
   }
-  const policyRecordsById = new Map<string, PolicyRecords>();
+  const dataset: Dataset = { collections, indexes, reconciliations: new Map() };
   for (const policy of Object.values(collections.policies)) {
-    policyRecordsById.set(policy.id, collectPolicyRecords(indexes, policy));
+    const totals = listChildren(dataset, 'claims', policy.id).map((claim) =>
+      sumStoredClaim(dataset, claim),
+    );
+    dataset.reconciliations.set(policy.id, reconcileTotals(policy, totals));
   }
-  return { collections, indexes, policyRecordsById };
+  return dataset;
+}
+
+export function sumStoredClaim({ indexes }: Dataset, claim: Claim): ClaimTotals {
+  return sumClaim(claim, indexes.invoiceLines.get(claim.id), indexes.timelineEvents.get(claim.id));
 }
 
 export function assertParentExists(
@@ -52,16 +60,13 @@ export function assertParentExists(
   }
 }
 
-export function collectPolicyRecords(indexes: ChildIndexes, policy: Policy): PolicyRecords {
-  const claims = indexes.claims.get(policy.id) ?? NO_CHILDREN;
-  const lines = concatLists(claims.map(({ id }) => indexes.invoiceLines.get(id) ?? NO_CHILDREN));
-  const events = concatLists(claims.map(({ id }) => indexes.timelineEvents.get(id) ?? NO_CHILDREN));
+export function getPolicyRecords(dataset: Dataset, policyId: string): PolicyRecords | undefined {
+  const policy = dataset.collections.policies[policyId];
+  if (policy === undefined) return undefined;
+  const claims = listChildren(dataset, 'claims', policyId);
+  const lines = claims.flatMap(({ id }) => listChildren(dataset, 'invoiceLines', id));
+  const events = claims.flatMap(({ id }) => listChildren(dataset, 'timelineEvents', id));
   return { policy, claims, lines, events };
-}
-
-/** On Hermes, `concat` is several times faster than `flat` or a loop. */
-function concatLists<Item>(lists: Item[][]): Item[] {
-  return new Array<Item>().concat(...lists);
 }
 
 /** Returns the shared list of the children of `parentId`, which the caller must not mutate. */
@@ -73,19 +78,11 @@ export function listChildren<Name extends ChildCollectionName>(
   return dataset.indexes[name].get(parentId) ?? NO_CHILDREN;
 }
 
-/** Returns the reconciliations by claim id, calculated once for each version of a policy's records. */
 export function getPolicyReconciliations(
   dataset: Dataset,
   policyId: string,
 ): Map<string, Reconciliation> | undefined {
-  const policyRecords = dataset.policyRecordsById.get(policyId);
-  if (policyRecords === undefined) return undefined;
-  let reconciliations = reconciliationCache.get(policyRecords);
-  if (reconciliations === undefined) {
-    reconciliations = reconcileClaims(policyRecords);
-    reconciliationCache.set(policyRecords, reconciliations);
-  }
-  return reconciliations;
+  return dataset.reconciliations.get(policyId);
 }
 
 export function getReconciliation(dataset: Dataset, claimId: string): Reconciliation | undefined {

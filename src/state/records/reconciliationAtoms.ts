@@ -5,9 +5,8 @@ import type { Pet } from '../../domain/records/pet';
 import type { Policy } from '../../domain/records/policy';
 import type { TimelineEvent } from '../../domain/records/timelineEvent';
 import { createAtomFamily } from './createAtomFamily';
-import { getPolicyReconciliations, getReconciliation } from './dataset';
+import { type Dataset, getPolicyReconciliations, getReconciliation, listChildren } from './dataset';
 import { datasetAtom } from './datasetAtom';
-import { claimAtom, claimEventsAtom, claimLinesAtom, petAtom, policyAtom } from './recordAtoms';
 
 /** A claim with the records and figures that its screens show. */
 export type ClaimBundle = {
@@ -19,10 +18,6 @@ export type ClaimBundle = {
   reconciliation: Reconciliation;
 };
 
-export const policyRecordsAtom = createAtomFamily((get, policyId) =>
-  get(datasetAtom).policyRecordsById.get(policyId),
-);
-
 export const policyReconciliationsAtom = createAtomFamily((get, policyId) =>
   getPolicyReconciliations(get(datasetAtom), policyId),
 );
@@ -31,13 +26,25 @@ export const reconciliationAtom = createAtomFamily((get, claimId) =>
   getReconciliation(get(datasetAtom), claimId),
 );
 
-export const claimBundleAtom = createAtomFamily((get, claimId): ClaimBundle | undefined => {
-  const claim = get(claimAtom(claimId));
-  const policy = claim && get(policyAtom(claim.policyId));
-  const pet = policy && get(petAtom(policy.petId));
-  const reconciliation = get(reconciliationAtom(claimId));
-  if (!claim || !policy || !pet || !reconciliation) return undefined;
-  const lines = get(claimLinesAtom(claimId));
-  const events = get(claimEventsAtom(claimId));
-  return { claim, policy, pet, lines, events, reconciliation };
-});
+// A reconciliation keeps its identity only while its claim, lines and events are unchanged.
+const bundleCache = new WeakMap<Reconciliation, ClaimBundle>();
+
+function getClaimBundle(dataset: Dataset, claimId: string): ClaimBundle | undefined {
+  const reconciliation = getReconciliation(dataset, claimId);
+  const policy = reconciliation && dataset.collections.policies[reconciliation.claim.policyId];
+  const pet = policy && dataset.collections.pets[policy.petId];
+  if (!reconciliation || !policy || !pet) return undefined;
+
+  const cachedBundle = bundleCache.get(reconciliation);
+  if (cachedBundle?.policy === policy && cachedBundle.pet === pet) return cachedBundle;
+  const lines = listChildren(dataset, 'invoiceLines', claimId);
+  const events = listChildren(dataset, 'timelineEvents', claimId);
+  const bundle = { claim: reconciliation.claim, policy, pet, lines, events, reconciliation };
+  bundleCache.set(reconciliation, bundle);
+  return bundle;
+}
+
+/** Every list row reads this. A commit visits each mounted atom, so it depends on no other per-id atom. */
+export const claimBundleAtom = createAtomFamily((get, claimId) =>
+  getClaimBundle(get(datasetAtom), claimId),
+);

@@ -2,6 +2,7 @@ import { type Atom, atom } from 'jotai/vanilla';
 
 import { compareClaims } from '../../domain/reconciliation/compareClaims';
 import type { CollectionName, RecordTypes } from '../../domain/records/collections';
+import { sortInPlace } from '../../domain/sortInPlace';
 import { createAtomFamily } from './createAtomFamily';
 import { listChildren } from './dataset';
 import { committedStateAtom, datasetAtom } from './datasetAtom';
@@ -20,6 +21,10 @@ export const collectionAtoms = {
   evidenceItems: atom((get) => get(collectionsAtom).evidenceItems),
   discrepancies: atom((get) => get(collectionsAtom).discrepancies),
 };
+
+/** For an atom that reads the events or history rows of many claims. */
+export const eventIndexAtom = atom((get) => get(datasetAtom).indexes.timelineEvents);
+export const discrepancyIndexAtom = atom((get) => get(datasetAtom).indexes.discrepancies);
 
 /** Oldest first. */
 export const petsAtom = atom((get) =>
@@ -50,12 +55,10 @@ export const claimEvidenceAtom = createChildrenAtomFamily('evidenceItems');
 export const claimDiscrepanciesAtom = createChildrenAtomFamily('discrepancies');
 
 /** The claims on all of a pet's policies, latest treatment first. */
-export const petClaimsAtom = createAtomFamily((get, petId) =>
-  get(petPoliciesAtom(petId))
-    .flatMap((policy) => get(policyClaimsAtom(policy.id)))
-    .sort(compareClaims)
-    .reverse(),
-);
+export const petClaimsAtom = createAtomFamily((get, petId) => {
+  const claims = get(petPoliciesAtom(petId)).flatMap((policy) => get(policyClaimsAtom(policy.id)));
+  return sortInPlace(claims, compareClaims).reverse();
+});
 
 function createRecordAtomFamily<Name extends CollectionName>(
   name: Name,

@@ -7,7 +7,7 @@ export type ChildCollectionName = Exclude<CollectionName, 'pets'>;
 type Relation<Child> = {
   parentName: CollectionName;
   getParentId: (child: Child) => string;
-  /** The order of one parent's children. */
+  /** The order of one parent's children. Ids break ties, so the order of stored keys has no effect. */
   compare: (first: Child, second: Child) => number;
 };
 
@@ -20,7 +20,8 @@ export const RELATIONS: { [Name in ChildCollectionName]: Relation<RecordTypes[Na
   policies: {
     parentName: 'pets',
     getParentId: (policy) => policy.petId,
-    compare: (first, second) => compareText(second.startDate, first.startDate),
+    compare: (first, second) =>
+      compareText(second.startDate, first.startDate) || compareText(first.id, second.id),
   },
   claims: {
     parentName: 'policies',
@@ -30,22 +31,26 @@ export const RELATIONS: { [Name in ChildCollectionName]: Relation<RecordTypes[Na
   invoiceLines: {
     parentName: 'claims',
     getParentId: (line) => line.claimId,
-    compare: (first, second) => first.sortIndex - second.sortIndex,
+    compare: (first, second) =>
+      first.sortIndex - second.sortIndex || compareText(first.id, second.id),
   },
   timelineEvents: {
     parentName: 'claims',
     getParentId: (event) => event.claimId,
-    compare: (first, second) => compareText(first.at, second.at),
+    compare: (first, second) =>
+      compareText(first.at, second.at) || compareText(first.id, second.id),
   },
   evidenceItems: {
     parentName: 'claims',
     getParentId: (item) => item.claimId,
-    compare: (first, second) => first.sortIndex - second.sortIndex,
+    compare: (first, second) =>
+      first.sortIndex - second.sortIndex || compareText(first.id, second.id),
   },
   discrepancies: {
     parentName: 'claims',
     getParentId: (discrepancy) => discrepancy.claimId,
-    compare: (first, second) => compareText(first.recordedAt, second.recordedAt),
+    compare: (first, second) =>
+      compareText(first.recordedAt, second.recordedAt) || compareText(first.id, second.id),
   },
 };
 

@@ -25,9 +25,9 @@ function getSearchEntry(claim: Claim, petName: string, lines: InvoiceLine[]): Se
 export const searchEntriesAtom = atom((get) => {
   const dataset = get(datasetAtom);
   const entries: SearchEntry[] = [];
-  dataset.policyRecordsById.forEach(({ policy, claims }) => {
+  Object.values(dataset.collections.policies).forEach((policy) => {
     const petName = dataset.collections.pets[policy.petId]?.name ?? '';
-    claims.forEach((claim) => {
+    listChildren(dataset, 'claims', policy.id).forEach((claim) => {
       entries.push(getSearchEntry(claim, petName, listChildren(dataset, 'invoiceLines', claim.id)));
     });
   });

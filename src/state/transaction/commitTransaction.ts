@@ -2,13 +2,13 @@ import type { AppMeta } from '../../domain/records/appMeta';
 import { createRecordChanges, hasRecordChanges } from '../../storage/recordChanges';
 import { getNewestSnapshotRevision } from '../../storage/snapshots/snapshotFiles';
 import { writeAllData, writeChangedData } from '../../storage/writeStoredData';
+import { deleteDroppedAttachments } from '../attachments/deleteDroppedAttachments';
 import type { CommandContext } from '../commandContext';
 import { listDiscrepancyUpdates } from '../discrepancies/listDiscrepancyUpdates';
 import { applyChanges } from '../records/applyChanges';
 import type { Dataset } from '../records/dataset';
 import { type CommittedState, committedStateAtom } from '../records/datasetAtom';
 import { getStagedDataset, type Staging } from './createTransaction';
-import { deleteDroppedAttachments } from './deleteUnusedAttachments';
 import type { Transaction } from './transaction';
 import { tryRollBack, tryWrite } from './tryWrite';
 
@@ -81,8 +81,8 @@ function stageDiscrepancyUpdates(transaction: Transaction, staging: Staging): Da
   const previous = staging.baseDataset;
   const next = getStagedDataset(staging);
   const rowChanges = createRecordChanges();
-  next.policyRecordsById.forEach((policyRecords, policyId) => {
-    if (policyRecords === previous.policyRecordsById.get(policyId)) return;
+  next.reconciliations.forEach((reconciliations, policyId) => {
+    if (reconciliations === previous.reconciliations.get(policyId)) return;
     for (const row of listDiscrepancyUpdates(transaction, policyId, previous, next)) {
       rowChanges.discrepancies.set(row.id, row);
       staging.changes.discrepancies.set(row.id, row);

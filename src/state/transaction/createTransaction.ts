@@ -10,7 +10,13 @@ import type { CommandFailure } from '../commandResult';
 import { isProAtom } from '../entitlement/entitlementAtom';
 import { applyChanges } from '../records/applyChanges';
 import { mergeChildren } from '../records/childIndex';
-import { createDataset, type Dataset, getReconciliation, listChildren } from '../records/dataset';
+import {
+  createDataset,
+  type Dataset,
+  getPolicyRecords,
+  getReconciliation,
+  listChildren,
+} from '../records/dataset';
 import { committedStateAtom } from '../records/datasetAtom';
 import { findDescendantIds } from '../records/findDescendantIds';
 import { isSameRecord, parseRecord } from './parseRecord';
@@ -54,7 +60,7 @@ export function createTransaction({ store, services }: CommandContext): {
       const children = listChildren(staging.baseDataset, name, parentId);
       return mergeChildren(name, parentId, children, staging.changes[name]);
     },
-    getPolicyRecords: (policyId) => getStagedDataset(staging).policyRecordsById.get(policyId),
+    getPolicyRecords: (policyId) => getPolicyRecords(getStagedDataset(staging), policyId),
     getReconciliation: (claimId) => getReconciliation(getStagedDataset(staging), claimId),
 
     putRecord: (name, record) => {

@@ -1,12 +1,16 @@
 import type { Policy } from '../../records/policy';
+import { calculatePayout, type Payout } from '../calculatePayout';
+import type { ClaimTotals } from '../claimTotals';
 import { compareClaims } from '../compareClaims';
-import { isSameDeductibleScope } from '../deductibleScope';
+import { isEarlierDeductibleUse, isSameDeductibleScope } from '../deductibleScope';
+import { getConditionKey } from '../getConditionKey';
 import { getAnniversary, getPolicyYearIndex } from '../policyYearRange';
-import { type ClaimTotals, reconcileTotals } from '../reconcileClaims';
+import { reconcileTotals } from '../reconcileClaims';
 import type { Reconciliation } from '../reconciliation';
-import type { Assumption, Scenario } from './differenceCause';
+import type { Scenario } from './differenceCause';
 import { setCalculationOrder, setRate } from './policyEdits';
-import { listOtherRates } from './termScenarios';
+
+const COMMON_RATES_PCT = [50, 55, 60, 65, 70, 75, 80, 85, 90, 95, 100];
 
 /** Returns the earlier claims that can change the remainders of `target`, in calculation order. */
 export function listPrecedingClaims(
@@ -14,27 +18,32 @@ export function listPrecedingClaims(
   reconciliations: readonly Reconciliation[],
   target: Reconciliation,
 ): Reconciliation[] {
+  const allTerms = [policy, ...policy.termChanges];
   const hasLifetimeScope =
     policy.deductibleBasis === 'perConditionLifetime' ||
-    [policy, ...policy.termChanges].some(
-      (terms) => terms.conditionLimit?.basis === 'perConditionLifetime',
-    );
+    allTerms.some((terms) => terms.conditionLimit?.basis === 'perConditionLifetime');
+  const hasSharedScope =
+    policy.deductibleBasis === 'policyYear' ||
+    allTerms.some((terms) => terms.annualLimitCents !== undefined);
   const yearIndex = getPolicyYearIndex(policy.startDate, target.claim.treatmentDate);
   const firstDate = hasLifetimeScope ? '' : getAnniversary(policy.startDate, yearIndex);
+  const conditionKey = getConditionKey(target.claim.condition);
   return reconciliations.filter(
-    ({ claim }) => claim.treatmentDate >= firstDate && compareClaims(claim, target.claim) < 0,
+    ({ claim }) =>
+      claim.treatmentDate >= firstDate &&
+      (hasSharedScope || getConditionKey(claim.condition) === conditionKey) &&
+      compareClaims(claim, target.claim) < 0,
   );
 }
 
 function rerunPolicy(
-  assumption: Assumption,
   policy: Policy,
   precedingClaims: readonly ClaimTotals[],
   target: Reconciliation,
-): Scenario {
+): Payout {
   const payout = reconcileTotals(policy, [...precedingClaims, target]).get(target.claim.id);
   if (payout === undefined) throw new Error(`claim ${target.claim.id} was not reconciled`);
-  return { assumption, payout };
+  return payout;
 }
 
 export function assumeOtherOrder(
@@ -44,12 +53,10 @@ export function assumeOtherOrder(
 ): Scenario {
   const calculationOrder =
     target.terms.calculationOrder === 'deductibleFirst' ? 'rateFirst' : 'deductibleFirst';
-  return rerunPolicy(
-    { kind: 'calculationOrder', calculationOrder },
-    setCalculationOrder(policy, calculationOrder),
-    precedingClaims,
-    target,
-  );
+  return {
+    assumption: { kind: 'calculationOrder', calculationOrder },
+    payout: rerunPolicy(setCalculationOrder(policy, calculationOrder), precedingClaims, target),
+  };
 }
 
 export function assumeDraftsTookNoDeductible(
@@ -70,28 +77,45 @@ export function assumeDraftsTookNoDeductible(
       : totals,
   );
   const draftClaims = [...drafts].map(({ claim }) => claim);
-  return [rerunPolicy({ kind: 'draftClaim', draftClaims }, policy, changedClaims, target)];
+  const payout = rerunPolicy(policy, changedClaims, target);
+  return [{ assumption: { kind: 'draftClaim', draftClaims }, payout }];
+}
+
+/** The nearest rate comes first, because a limit can make several rates give the same amount. */
+function listOtherRates(currentRatePct: number): number[] {
+  const getDistance = (ratePct: number): number => Math.abs(ratePct - currentRatePct);
+  return COMMON_RATES_PCT.filter((ratePct) => ratePct !== currentRatePct).sort(
+    (first, second) => getDistance(first) - getDistance(second),
+  );
 }
 
 /**
- * With the rate first, another rate also changes how much of an unmet deductible the earlier claims
- * used, so they are rerun. `assumeOtherRates` changes the rate of the one claim only.
+ * Looks for a rate that gives the payment, on `target` alone or on the earlier claims too, where it
+ * changes how much of the deductible and the limits they used. Rerunning all `precedingClaims` for
+ * each rate is slow, so a rate must first match with only those that used the deductible.
  */
-export function assumeOtherPolicyRates(
+export function findOtherRate(
   policy: Policy,
   precedingClaims: readonly Reconciliation[],
   target: Reconciliation,
 ): Scenario[] {
-  const { terms, deductibleRemainingCents } = target;
-  const isPartlyMet =
-    deductibleRemainingCents > 0 && deductibleRemainingCents < terms.deductibleCents;
-  if (terms.calculationOrder !== 'rateFirst' || !isPartlyMet) return [];
-  return listOtherRates(terms.ratePct).map((ratePct) =>
-    rerunPolicy(
-      { kind: 'differentRate', ratePct },
-      setRate(policy, target.claim, ratePct),
-      precedingClaims,
-      target,
-    ),
+  const isMatch = (payout: Payout): boolean => payout.expectedCents === target.paidCents;
+  const deductibleUses = precedingClaims.filter((other) =>
+    isEarlierDeductibleUse(policy, other, target.claim),
   );
+
+  for (const ratePct of listOtherRates(target.terms.ratePct)) {
+    const changedPolicy = setRate(policy, target.claim, ratePct);
+    const claimPayout = calculatePayout({ ...target, terms: { ...target.terms, ratePct } });
+    if (!isMatch(claimPayout) && !isMatch(rerunPolicy(changedPolicy, deductibleUses, target))) {
+      continue;
+    }
+    const policyPayout = rerunPolicy(changedPolicy, precedingClaims, target);
+    const isPolicyWide = isMatch(policyPayout);
+    const payout = isPolicyWide ? policyPayout : claimPayout;
+    if (isMatch(payout)) {
+      return [{ assumption: { kind: 'differentRate', ratePct, isPolicyWide }, payout }];
+    }
+  }
+  return [];
 }
