@@ -71,7 +71,7 @@ export function defineScenarios(app: AppDriver): void {
 
     await app.pressText('Math');
 
-    await expectMathStep(app, 'deductible', ['$0.00', 'The $250.00 was already met']);
+    await expectMathStep(app, 'deductible', ['$0.00', 'None of the $250.00 was left']);
     await expectMathStep(app, 'expected', ['$400.00']);
   });
 
@@ -81,7 +81,8 @@ export function defineScenarios(app: AppDriver): void {
 
     await recordPayment(app, '550.00');
 
-    await app.pressText('Open difference');
+    await app.expectText('less than expected');
+    await app.pressText('History');
     for (const text of ['Open', '$600.00', '$550.00', '−$50.00']) await app.expectText(text);
     await app.navigateBack();
 
@@ -94,7 +95,7 @@ export function defineScenarios(app: AppDriver): void {
     await app.expectText('The payment matches your figures');
     await expectMathStep(app, 'expected', ['$550.00']);
     await expectMathStep(app, 'difference', ['$0.00']);
-    await app.expectNoText('Open difference');
+    await app.expectNoText('less than expected');
     await app.pressText('History');
     await app.expectText('Cleared');
   });

@@ -1,6 +1,6 @@
 import { expect } from '@jest/globals';
 
-import type { MathStep } from '../../src/domain/reconciliation/describeMathSteps';
+import type { MathStep } from '../../src/domain/reconciliation/mathStep';
 import type { AppDriver } from './appDriver';
 
 export async function expectEmptyHome(app: AppDriver): Promise<void> {

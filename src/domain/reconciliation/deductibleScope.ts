@@ -23,17 +23,27 @@ export function isSameDeductibleScope(
   );
 }
 
-/** Returns the claims before `claim` that used or overrode its deductible, in calculation order. */
+/** Whether `other` comes before `claim` and used or overrode its deductible. */
+export function isEarlierDeductibleUse(
+  policy: Policy,
+  other: Reconciliation,
+  claim: Claim,
+): boolean {
+  return (
+    (other.deductibleAppliedCents > 0 ||
+      other.claim.deductibleRemainingOverrideCents !== undefined) &&
+    compareClaims(other.claim, claim) < 0 &&
+    isSameDeductibleScope(policy, other.claim, claim)
+  );
+}
+
+/** The result is in calculation order. */
 export function listEarlierDeductibleUses(
   policy: Policy,
   reconciliations: ReadonlyMap<string, Reconciliation>,
   claim: Claim,
 ): Reconciliation[] {
-  return [...reconciliations.values()].filter(
-    (other) =>
-      (other.deductibleAppliedCents > 0 ||
-        other.claim.deductibleRemainingOverrideCents !== undefined) &&
-      compareClaims(other.claim, claim) < 0 &&
-      isSameDeductibleScope(policy, other.claim, claim),
+  return [...reconciliations.values()].filter((other) =>
+    isEarlierDeductibleUse(policy, other, claim),
   );
 }

@@ -1,32 +1,13 @@
 import { toCalendarDate } from '../dates/calendarDate';
 import { formatCount } from '../format/formatCount';
 import type { TimelineEvent } from '../records/timelineEvent';
+import { describeLimitSteps } from './describeLimitSteps';
+import { estimatePendingCovered } from './estimates';
 import type { FigureFormat } from './figureFormat';
 import { formatRateStep } from './formatPayoutFormula';
 import { splitUnallowedCents } from './getBillBreakdown';
-import type { OverrideKind } from './overrideKind';
+import { type MathStep, OVERRIDE_SUFFIX } from './mathStep';
 import { isDecidedStatus, type Reconciliation } from './reconciliation';
-
-export type MathStep = {
-  kind:
-    | 'billed'
-    | 'allowed'
-    | 'deductible'
-    | 'rate'
-    | 'annualLimit'
-    | 'conditionLimit'
-    | 'expected'
-    | 'paid'
-    | 'difference';
-  label: string;
-  formula: string;
-  /** Negative for the deductible. Undefined for a difference that cannot be stated yet. */
-  amountCents: number | undefined;
-  /** The override that can replace this step's input. */
-  overrideKind?: OverrideKind;
-};
-
-const OVERRIDE_SUFFIX = ', as entered';
 
 function describeBilled(reconciliation: Reconciliation, { formatCents }: FigureFormat): MathStep {
   const { lineCount, chargeCents, discountCents } = reconciliation.lineTotals;
@@ -37,7 +18,7 @@ function describeBilled(reconciliation: Reconciliation, { formatCents }: FigureF
 }
 
 function formatAllowed(reconciliation: Reconciliation, { formatCents }: FigureFormat): string {
-  const { claim, billedCents, allowedCents } = reconciliation;
+  const { claim, lineTotals, billedCents, allowedCents } = reconciliation;
   const overrideCents = claim.allowedTotalOverrideCents;
   if (overrideCents !== undefined) {
     return overrideCents > allowedCents
@@ -45,64 +26,60 @@ function formatAllowed(reconciliation: Reconciliation, { formatCents }: FigureFo
       : `The insurer’s total${OVERRIDE_SUFFIX}`;
   }
   if (billedCents < 0) return 'The discounts exceed the charges';
+  if (allowedCents === billedCents) return `All of the ${formatCents(billedCents)} billed`;
+  // The parts that are not allowed share a discount, so their amounts would match no line.
+  if (lineTotals.discountCents > 0 && allowedCents > 0) {
+    const { allowedChargeCents } = lineTotals;
+    const discount = formatCents(allowedChargeCents - allowedCents);
+    return `${formatCents(allowedChargeCents)} of the charges − ${discount} of the discount`;
+  }
   const { notAllowedCents, pendingCents } = splitUnallowedCents(reconciliation);
-  const terms = [formatCents(billedCents)];
-  if (notAllowedCents > 0) terms.push(`${formatCents(notAllowedCents)} not allowed`);
-  if (pendingCents > 0) terms.push(`${formatCents(pendingCents)} pending`);
-  return terms.length > 1 ? terms.join(' − ') : `All of the ${formatCents(billedCents)} billed`;
+  const operands = [formatCents(billedCents)];
+  if (notAllowedCents > 0) operands.push(`${formatCents(notAllowedCents)} not allowed`);
+  if (pendingCents > 0) operands.push(`${formatCents(pendingCents)} pending`);
+  return operands.join(' − ');
 }
 
-function formatDeductible(reconciliation: Reconciliation, { formatCents }: FigureFormat): string {
-  const { claim, terms, deductibleRemainingCents, deductibleAppliedCents } = reconciliation;
-  if (reconciliation.isDeductibleWaived) return 'Waived for this claim';
+function formatDeductibleRemainder(
+  { claim, terms, deductibleRemainingCents }: Reconciliation,
+  { formatCents }: FigureFormat,
+): string {
   const suffix = claim.deductibleRemainingOverrideCents === undefined ? '' : OVERRIDE_SUFFIX;
-  if (deductibleRemainingCents === 0) {
-    return terms.deductibleCents === 0
-      ? 'This policy has no deductible'
-      : `The ${formatCents(terms.deductibleCents)} was already met${suffix}`;
-  }
   const remaining = formatCents(deductibleRemainingCents);
+  if (deductibleRemainingCents >= terms.deductibleCents) return `${remaining} was left${suffix}`;
+  const part = deductibleRemainingCents === 0 ? 'None' : remaining;
+  return `${part} of the ${formatCents(terms.deductibleCents)} was left${suffix}`;
+}
+
+function formatDeductible(reconciliation: Reconciliation, format: FigureFormat): string {
+  const { terms, deductibleRemainingCents, deductibleAppliedCents } = reconciliation;
+  if (reconciliation.isDeductibleWaived) return 'Waived for this claim';
+  if (terms.deductibleCents === 0 && deductibleRemainingCents === 0) {
+    return 'This policy has no deductible';
+  }
+  const remainder = formatDeductibleRemainder(reconciliation, format);
+  if (deductibleAppliedCents === 0) return remainder;
+
+  const isRateFirst = terms.calculationOrder === 'rateFirst';
   if (deductibleAppliedCents < deductibleRemainingCents) {
-    return `${formatCents(deductibleAppliedCents)} of the ${remaining} left${suffix}`;
+    const applied = format.formatCents(deductibleAppliedCents);
+    return `${remainder}, more than the ${applied} ${isRateFirst ? 'after the rate' : 'allowed'}`;
   }
-  return terms.calculationOrder === 'rateFirst'
-    ? `${remaining} was left${suffix}, taken from ${formatCents(reconciliation.amountAfterRateCents)}`
-    : `${remaining} was left${suffix}`;
+  return isRateFirst
+    ? `${remainder}, taken from ${format.formatCents(reconciliation.amountAfterRateCents)}`
+    : remainder;
 }
 
-function describeLimits(reconciliation: Reconciliation, { formatCents }: FigureFormat): MathStep[] {
-  const { claim, reimbursableCents, expectedCents } = reconciliation;
-  const { annualLimitRemainingCents, conditionLimitRemainingCents } = reconciliation;
-  const formatLimit = (amountCents: number, remainingCents: number): string =>
-    amountCents > remainingCents
-      ? `${formatCents(amountCents)} capped at the ${formatCents(remainingCents)} left`
-      : `Within the ${formatCents(remainingCents)} left`;
-
-  const afterAnnualLimitCents = Math.min(reimbursableCents, annualLimitRemainingCents ?? Infinity);
-  const annualStep: MathStep = {
-    kind: 'annualLimit',
-    label: 'Annual limit',
-    formula: 'This policy has no annual limit',
-    amountCents: afterAnnualLimitCents,
-  };
-  if (annualLimitRemainingCents !== undefined) {
-    const suffix = claim.annualLimitRemainingOverrideCents === undefined ? '' : OVERRIDE_SUFFIX;
-    annualStep.formula = `${formatLimit(reimbursableCents, annualLimitRemainingCents)}${suffix}`;
-    annualStep.overrideKind = 'annualLimit';
-  }
-  if (conditionLimitRemainingCents === undefined) return [annualStep];
-
-  const formula = formatLimit(afterAnnualLimitCents, conditionLimitRemainingCents);
-  return [
-    annualStep,
-    { kind: 'conditionLimit', label: 'Condition limit', formula, amountCents: expectedCents },
-  ];
-}
-
-function formatExpected({ claim, lineTotals }: Reconciliation): string {
-  return lineTotals.pendingLineCount > 0 && claim.allowedTotalOverrideCents === undefined
-    ? `So far, without ${formatCount(lineTotals.pendingLineCount, 'pending line')}`
-    : 'From the figures entered';
+function describeExpected(reconciliation: Reconciliation): MathStep {
+  const pendingLineCount = estimatePendingCovered(reconciliation)?.lineCount;
+  const wording =
+    pendingLineCount === undefined
+      ? { label: 'Expected', formula: 'From the figures entered' }
+      : {
+          label: 'Expected so far',
+          formula: `Without ${formatCount(pendingLineCount, 'pending line')}`,
+        };
+  return { kind: 'expected', ...wording, amountCents: reconciliation.expectedCents };
 }
 
 function formatPaid(
@@ -142,7 +119,7 @@ export function describeMathSteps(
   format: FigureFormat,
   events: readonly TimelineEvent[] = [],
 ): MathStep[] {
-  const { terms, allowedCents, deductibleAppliedCents, expectedCents, paidCents } = reconciliation;
+  const { terms, allowedCents, deductibleAppliedCents, paidCents } = reconciliation;
   const deductibleStep: MathStep = {
     kind: 'deductible',
     label: 'Deductible applied',
@@ -170,13 +147,8 @@ export function describeMathSteps(
     ...(terms.calculationOrder === 'deductibleFirst'
       ? [deductibleStep, rateStep]
       : [rateStep, deductibleStep]),
-    ...describeLimits(reconciliation, format),
-    {
-      kind: 'expected',
-      label: 'Expected',
-      formula: formatExpected(reconciliation),
-      amountCents: expectedCents,
-    },
+    ...describeLimitSteps(reconciliation, format),
+    describeExpected(reconciliation),
     {
       kind: 'paid',
       label: 'Paid',

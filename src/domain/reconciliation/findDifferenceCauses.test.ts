@@ -65,7 +65,7 @@ describe('each kind', () => {
     ['an override', [{ deductibleRemainingOverrideCents: 15_100, paidCents: 60_000 }]],
   ])('finds the full deductible taken although %s met some of it', (_source, claims) => {
     expect(explainLast({}, ...claims)).toMatchObject([
-      { kind: 'deductibleAppliedAgain', detail: 'By your entries, $99.00 of it was already met.' },
+      { kind: 'deductibleAppliedAgain', detail: 'By your entries, $151.00 of it was left.' },
     ]);
   });
 
@@ -78,6 +78,12 @@ describe('each kind', () => {
   test('finds two deductibles', () => {
     expect(explainLast({}, { paidCents: 40_000 })).toMatchObject([
       { kind: 'secondDeductible', formula: '($1,000.00 − $500.00) × 80% = $400.00' },
+    ]);
+  });
+
+  test('names the two amounts of a partly met and a second deductible', () => {
+    expect(explainLast({}, { lines: [9900] }, { paidCents: 47_920 })).toMatchObject([
+      { detail: 'Together: $151.00 + $250.00 = $401.00.' },
     ]);
   });
 
@@ -95,6 +101,16 @@ describe('each kind', () => {
     );
 
     expect(causes).toMatchObject([{ formula: '$1,000.00 × 70% − $180.00 = $520.00' }]);
+  });
+
+  test('finds another rate at which the earlier claims no longer meet the deductible', () => {
+    const causes = explainLast(
+      { calculationOrder: 'rateFirst' },
+      { lines: [32_000] },
+      { paidCents: 67_400 },
+    );
+
+    expect(causes).toMatchObject([{ formula: '$1,000.00 × 70% − $26.00 = $674.00' }]);
   });
 
   test('names the allowed line that was left out', () => {

@@ -1,5 +1,6 @@
 import { describeEstimates } from '../../domain/reconciliation/describeEstimates';
-import { describeMathSteps, type MathStep } from '../../domain/reconciliation/describeMathSteps';
+import { describeMathSteps } from '../../domain/reconciliation/describeMathSteps';
+import type { MathStep } from '../../domain/reconciliation/mathStep';
 import { createFigureFormat, type FigureFormat } from '../../domain/reconciliation/figureFormat';
 import {
   getPolicyYearIndex,

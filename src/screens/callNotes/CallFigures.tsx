@@ -7,7 +7,8 @@ import { describeCause } from '../../domain/reconciliation/causes/describeCause'
 import { describeNoMatch } from '../../domain/reconciliation/causes/describeNoMatch';
 import type { DifferenceCause } from '../../domain/reconciliation/causes/differenceCause';
 import { describeEstimates } from '../../domain/reconciliation/describeEstimates';
-import { describeMathSteps, type MathStep } from '../../domain/reconciliation/describeMathSteps';
+import { describeMathSteps } from '../../domain/reconciliation/describeMathSteps';
+import type { MathStep } from '../../domain/reconciliation/mathStep';
 import type { FigureFormat } from '../../domain/reconciliation/figureFormat';
 import { formatPayoutFormula } from '../../domain/reconciliation/formatPayoutFormula';
 import type { Reconciliation } from '../../domain/reconciliation/reconciliation';

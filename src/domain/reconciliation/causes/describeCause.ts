@@ -31,7 +31,7 @@ function describeLineChoice(lines: InvoiceLine[], predicate: string, reasonQuery
 
 function describeAssumption(
   assumption: Assumption,
-  { diffCents }: Reconciliation,
+  { terms, deductibleRemainingCents, diffCents }: Reconciliation,
   { formatCents, formatRate, formatDate }: FigureFormat,
 ): Wording {
   switch (assumption.kind) {
@@ -58,22 +58,28 @@ function describeAssumption(
         question: `Was this claim settled together with my claim from ${date}?`,
       };
     }
-    case 'deductibleAppliedAgain':
+    case 'deductibleAppliedAgain': {
+      const part = deductibleRemainingCents === 0 ? 'none' : formatCents(deductibleRemainingCents);
       return {
         clause: `the full ${formatCents(assumption.deductibleCents)} deductible being taken`,
-        detail: `By your entries, ${formatCents(assumption.metCents)} of it was already met.`,
+        detail: `By your entries, ${part} of it was left.`,
         question: 'Which earlier claims counted toward my deductible?',
       };
+    }
     case 'deductibleAlreadyMet':
       return {
         clause: 'no deductible being taken',
         question: 'Was my deductible already met before this claim?',
       };
-    case 'secondDeductible':
+    case 'secondDeductible': {
+      const { firstDeductibleCents } = assumption;
+      const sum = formatCents(firstDeductibleCents + terms.deductibleCents);
       return {
         clause: 'two deductibles being taken',
+        detail: `Together: ${formatCents(firstDeductibleCents)} + ${formatCents(terms.deductibleCents)} = ${sum}.`,
         question: 'Was this claim split into two conditions or two policy years?',
       };
+    }
     case 'differentRate':
       return {
         clause: `a rate of ${formatRate(assumption.ratePct)}`,

@@ -42,3 +42,15 @@ test('says so when no amount produces the payment', () => {
     figures: [],
   });
 });
+
+test('says that pending lines add nothing to the expected amount', () => {
+  expect(describeClaim({ lines: [{ decision: 'pending' }], paidCents: 55_000 }).detail).toBe(
+    'The expected amount leaves out 1 pending line. This would give $550.00:',
+  );
+});
+
+test('points to the missing decisions of a claim that was paid before any', () => {
+  expect(describeClaim({ lines: [{ decision: 'pending' }], paidCents: 55_000 }).title).toBe(
+    'No line has a decision yet',
+  );
+});

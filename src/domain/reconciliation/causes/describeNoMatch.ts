@@ -1,3 +1,6 @@
+import { formatCount } from '../../format/formatCount';
+import { getClaimOutcome } from '../../headline/claimOutcome';
+import { estimatePendingCovered } from '../estimates';
 import type { FigureFormat } from '../figureFormat';
 import { formatPayoutFormula } from '../formatPayoutFormula';
 import type { Reconciliation } from '../reconciliation';
@@ -11,11 +14,10 @@ export type NoMatchDescription = {
   question: string;
 };
 
-/** Describes a flagged claim for which `findDifferenceCauses` found nothing. */
-export function describeNoMatch(
+function listImpliedFigures(
   reconciliation: Reconciliation,
   format: FigureFormat,
-): NoMatchDescription {
+): NoMatchDescription['figures'] {
   const { formatCents } = format;
   const { paidCents } = reconciliation;
   const { withOtherAllowed, withOtherDeductible } = findImpliedPayouts(reconciliation);
@@ -35,18 +37,37 @@ export function describeNoMatch(
       formula: formatPayoutFormula(withOtherDeductible, format),
     });
   }
+  return figures;
+}
 
-  const paid = formatCents(paidCents);
-  const subject = figures.length === 1 ? 'This' : 'Either of these';
-  const isDeniedInFull = reconciliation.claim.status === 'denied' && paidCents === 0;
+function describePendingLines(reconciliation: Reconciliation): string[] {
+  const estimate = estimatePendingCovered(reconciliation);
+  if (estimate === undefined) return [];
+  return [`The expected amount leaves out ${formatCount(estimate.lineCount, 'pending line')}.`];
+}
+
+function getTitle(reconciliation: Reconciliation, { formatCents }: FigureFormat): string {
+  const { claim, allowedCents, paidCents } = reconciliation;
+  if (getClaimOutcome(reconciliation) === 'paidBeforeLines') return 'No line has a decision yet';
+  return claim.status === 'denied' && paidCents === 0
+    ? `The claim is denied, but ${formatCents(allowedCents)} is entered as allowed`
+    : 'No usual cause matches this payment';
+}
+
+/** Describes a flagged claim for which `findDifferenceCauses` found nothing. */
+export function describeNoMatch(
+  reconciliation: Reconciliation,
+  format: FigureFormat,
+): NoMatchDescription {
+  const figures = listImpliedFigures(reconciliation, format);
+  const paid = format.formatCents(reconciliation.paidCents);
+  const figuresCaption =
+    figures.length === 0
+      ? `No allowed amount or deductible gives ${paid} on this bill.`
+      : `${figures.length === 1 ? 'This' : 'Either of these'} would give ${paid}:`;
   return {
-    title: isDeniedInFull
-      ? `The claim is denied, but ${formatCents(reconciliation.allowedCents)} is entered as allowed`
-      : 'No usual cause matches this payment',
-    detail:
-      figures.length === 0
-        ? `No allowed amount or deductible gives ${paid} on this bill.`
-        : `${subject} would give ${paid}:`,
+    title: getTitle(reconciliation, format),
+    detail: [...describePendingLines(reconciliation), figuresCaption].join(' '),
     figures,
     question: `Which allowed amount, deductible and rate led to ${paid}? Can I have that in writing?`,
   };

@@ -8,10 +8,11 @@ export type Assumption =
   | { kind: 'calculationOrder'; calculationOrder: CalculationOrder }
   | { kind: 'draftClaim'; draftClaims: Claim[] }
   | { kind: 'offsetByOtherClaim'; otherClaim: Claim }
-  | { kind: 'deductibleAppliedAgain'; deductibleCents: number; metCents: number }
+  | { kind: 'deductibleAppliedAgain'; deductibleCents: number }
   | { kind: 'deductibleAlreadyMet' }
-  | { kind: 'secondDeductible' }
-  | { kind: 'differentRate'; ratePct: number }
+  | { kind: 'secondDeductible'; firstDeductibleCents: number }
+  /** `isPolicyWide`: the payment also results when the earlier claims use `ratePct`. */
+  | { kind: 'differentRate'; ratePct: number; isPolicyWide: boolean }
   /** Leaving out any one of `lines` gives the payment. */
   | { kind: 'linesExcluded'; lines: InvoiceLine[] }
   /** Covering all pending `lines`, or any one of the denied `lines`, gives the payment. */

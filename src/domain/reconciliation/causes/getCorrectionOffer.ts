@@ -28,6 +28,8 @@ function getAssumptionOffer(
     case 'deductibleAlreadyMet':
       return { label: 'It was already met', correction: { deductibleRemainingCents: 0 } };
     case 'differentRate':
+      // The correction changes the rate of the earlier claims too, so it must match with them.
+      if (!assumption.isPolicyWide) return undefined;
       return {
         label: `My rate is ${format.formatRate(assumption.ratePct)}`,
         correction: { ratePct: assumption.ratePct },
@@ -58,8 +60,9 @@ export function getCorrectionOffer(
 ): CorrectionOffer | undefined {
   // A waiver would overstate the drafts while some of the deductible is still to be taken.
   const { deductibleAppliedCents, deductibleRemainingCents } = cause.payout;
-  if (cause.kind === 'draftClaim' && deductibleAppliedCents < deductibleRemainingCents)
+  if (cause.kind === 'draftClaim' && deductibleAppliedCents < deductibleRemainingCents) {
     return undefined;
+  }
 
   const offers = listAssumptions(cause).map((assumption) => getAssumptionOffer(assumption, format));
   const [first, second] = offers;

@@ -119,7 +119,7 @@ describe('Adjust', () => {
   test.each([
     ['Allowed', 'Allowed total', '$520.00'],
     ['Deductible applied', DEDUCTIBLE_LABEL, '$80.00'],
-    ['Annual limit', 'Annual limit left before this claim', '$600.00'],
+    ['After the annual limit', 'Annual limit left before this claim', '$600.00'],
   ])('on the %s step recalculates the claim', async (stepLabel, fieldLabel, expectedText) => {
     await renderMathTab([{}], { annualLimitCents: 55_000 });
     await pressControl(stepLabel);
