@@ -65,8 +65,11 @@ export function createNativePurchaseService(): PurchaseService {
     try {
       await restorePurchases();
     } catch (error) {
-      // A dismissed sign-in prompt is not a store failure: the device's own purchases still count.
-      if (getErrorCode(error) !== ErrorCode.UserCancelled) throw error;
+      // iOS gives a dismissed sign-in and a network failure the same code, ERR_UNEXPECTED. After
+      // either, a purchase on the device still counts, but its absence proves nothing.
+      const ownership = await fetchOwnership();
+      if (ownership.status === 'notOwned') throw error;
+      return ownership;
     }
     return fetchOwnership();
   }
