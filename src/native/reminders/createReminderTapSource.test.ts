@@ -12,6 +12,7 @@ jest.mock('react-native-notify-kit', () => ({
   },
 }));
 
+const HANDLER_NAMES = ['onForegroundEvent', 'onBackgroundEvent'];
 const notification = { id: 'reminder-1', data: { claimId: 'claim-1' } };
 const logger = { logError: jest.fn() };
 
@@ -28,7 +29,7 @@ async function addListener(source = createReminderTapSource(logger)) {
 
 beforeEach(() => notifee.getInitialNotification.mockResolvedValue(null));
 
-test.each(['onForegroundEvent', 'onBackgroundEvent'])('reports a tap from %s', async (name) => {
+test.each(HANDLER_NAMES)('reports a tap from %s', async (name) => {
   const { listener } = await addListener();
 
   await emitEvent(notifee[name]);
@@ -52,9 +53,9 @@ test('reports the tap that launched the app', async () => {
   expect(listener.mock.calls).toEqual([['claim-1']]);
 });
 
-test('reports a tap that arrived before the listener', async () => {
+test.each(HANDLER_NAMES)('reports a tap from %s that arrived before the listener', async (name) => {
   const source = createReminderTapSource(logger);
-  await emitEvent(notifee.onBackgroundEvent);
+  await emitEvent(notifee[name]);
 
   const { listener } = await addListener(source);
 

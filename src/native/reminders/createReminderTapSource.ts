@@ -27,12 +27,13 @@ export function createReminderTapSource(logger: Logger): Pick<ReminderScheduler,
     if (type === EventType.PRESS) reportTap(detail.notification);
   }
 
+  // iOS replays the tap that launched the app as an event, which can precede the first render.
+  notifee.onForegroundEvent(handleEvent);
   notifee.onBackgroundEvent((event) => Promise.resolve(handleEvent(event)));
 
   return {
     addTapListener: (listener) => {
       listeners.add(listener);
-      const removeForegroundListener = notifee.onForegroundEvent(handleEvent);
       if (unreportedClaimId !== undefined) listener(unreportedClaimId);
       unreportedClaimId = undefined;
       notifee
@@ -41,7 +42,6 @@ export function createReminderTapSource(logger: Logger): Pick<ReminderScheduler,
         .catch((error) => logger.logError('reminders.initialTapFailed', error));
       return () => {
         listeners.delete(listener);
-        removeForegroundListener();
       };
     },
   };
