@@ -2,7 +2,6 @@ import type { CalendarDate } from '../domain/dates/calendarDate';
 import type { ReviewedLine, ReviewRow } from '../domain/invoice/reviewRows';
 import type { ProFeature } from '../domain/pro/proFeature';
 import type { ClaimStatus } from '../domain/records/claim';
-import type { UserEventType } from '../domain/records/timelineEvent';
 
 export type ClaimTab = 'lines' | 'math' | 'timeline' | 'evidence' | 'packet';
 
@@ -18,7 +17,8 @@ export type RouteParameters = {
   policyEditor: { petId: string; policyId?: string };
   /** Edits the terms that are in effect on `termsDate`. */
   termsEditor: { policyId: string; termsDate: CalendarDate };
-  policyYear: { policyId: string };
+  /** Opens on the year that contains `date`, by default the current one. */
+  policyYear: { policyId: string; date?: CalendarDate };
   claimEditor: { petId?: string; claimId?: string };
   claimDetail: { claimId: string; initialTab?: ClaimTab };
   claimMenu: { claimId: string };
@@ -32,7 +32,7 @@ export type RouteParameters = {
   callLog: { claimId: string };
   statusPicker: { claimId: string };
   statusChange: { claimId: string; nextStatus: ClaimStatus };
-  eventEditor: { claimId: string; eventId?: string; initialType?: UserEventType };
+  eventEditor: { claimId: string; eventId?: string };
   discrepancyHistory: { petId?: string; claimId?: string };
   discrepancyResolution: { discrepancyId: string };
   evidenceEditor: { claimId: string; evidenceItemId?: string };

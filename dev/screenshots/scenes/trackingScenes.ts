@@ -5,6 +5,7 @@ const HOUSEHOLD = 'sample=household&pro';
 const LONG_TEXT = 'sample=longText&pro';
 const DRAFT_CLAIM = { claimTitle: /^Limping/ };
 const PENDING_CLAIM = { claimTitle: /^Skin allergy/ };
+const APPEALED_CLAIM = { petName: 'Juniper', claimTitle: /^Tooth/ };
 const LONG_CLAIM = { petName: 'Sir', claimTitle: /^Bilateral/ };
 
 type ClaimOptions = Parameters<PreviewPage['openClaim']>[0];
@@ -28,7 +29,7 @@ async function addPayment(app: PreviewPage, amountText: string): Promise<void> {
 }
 
 async function resolveDifference(app: PreviewPage): Promise<void> {
-  await app.pressControl('Open difference');
+  await app.pressControl('History');
   await app.pressControl('Resolve');
   await app.typeText('Note', 'They confirmed the rate comes before the deductible.');
   await app.pressControl('Mark as resolved');
@@ -46,7 +47,7 @@ export const scenes: Scene[] = [
   {
     name: 'timeline-appealed',
     query: HOUSEHOLD,
-    prepare: createSteps({ petName: 'Juniper', claimTitle: /^Tooth/ }),
+    prepare: createSteps(APPEALED_CLAIM),
   },
   {
     name: 'timeline-denied',
@@ -57,6 +58,34 @@ export const scenes: Scene[] = [
     name: 'timeline-deductible',
     query: HOUSEHOLD,
     prepare: createSteps({ petName: 'Juniper', claimTitle: /^Eye/ }),
+  },
+  {
+    name: 'timeline-resolved',
+    query: HOUSEHOLD,
+    prepare: async (app) => {
+      await app.openClaim({ tab: 'Timeline' });
+      await resolveDifference(app);
+      await app.pressControl('Back');
+    },
+  },
+  {
+    name: 'timeline-paid-before-lines',
+    query: HOUSEHOLD,
+    prepare: async (app) => {
+      await app.openClaim({ ...PENDING_CLAIM, tab: 'Timeline' });
+      await addPayment(app, '140');
+      await app.pressControl('Mark as paid');
+    },
+  },
+  {
+    name: 'timeline-appeal-paid',
+    query: HOUSEHOLD,
+    prepare: async (app) => {
+      await createSteps(APPEALED_CLAIM, 'Record the outcome', 'Paid')(app);
+      await app.typeText('Amount paid', '715.50');
+      await app.pressControl(/questioned lines covered/);
+      await app.pressControl('Mark as paid');
+    },
   },
   { name: 'timeline-undo', query: HOUSEHOLD, prepare: createSteps({}, 'Call', 'Delete event') },
   { name: 'timeline-long-text', query: LONG_TEXT, prepare: createSteps(LONG_CLAIM) },
@@ -83,6 +112,16 @@ export const scenes: Scene[] = [
     prepare: createSteps({}, /^Status:/, 'Appealed'),
   },
   {
+    name: 'statusChange-appeal-outcome',
+    query: HOUSEHOLD,
+    prepare: createSteps(APPEALED_CLAIM, 'Record the outcome', 'Paid'),
+  },
+  {
+    name: 'statusPicker-undo-question',
+    query: HOUSEHOLD,
+    prepare: createSteps({ claimTitle: /^Ear infection/ }, /^Status:/, /^Undo:/),
+  },
+  {
     name: 'statusChange-payment-offer',
     query: HOUSEHOLD,
     prepare: async (app) => {
@@ -105,7 +144,10 @@ export const scenes: Scene[] = [
   {
     name: 'discrepancyHistory-locked',
     query: 'sample=free',
-    prepare: createSteps({}, 'Open difference'),
+    prepare: async (app) => {
+      await app.openPet('Biscuit');
+      await app.pressControl('Discrepancy history');
+    },
   },
   {
     name: 'discrepancyHistory-filled',
@@ -113,7 +155,7 @@ export const scenes: Scene[] = [
     prepare: async (app) => {
       await app.openClaim({ tab: 'Timeline' });
       await addPayment(app, '20');
-      await app.pressControl('Open difference');
+      await app.pressControl('History');
     },
   },
   {
@@ -127,7 +169,7 @@ export const scenes: Scene[] = [
   {
     name: 'discrepancyHistory-long-text',
     query: LONG_TEXT,
-    prepare: createSteps(LONG_CLAIM, 'Open difference'),
+    prepare: createSteps(LONG_CLAIM, 'History'),
   },
   {
     name: 'discrepancyHistory-empty',
@@ -145,7 +187,7 @@ export const scenes: Scene[] = [
   {
     name: 'discrepancyResolution-empty',
     query: HOUSEHOLD,
-    prepare: createSteps({}, 'Open difference', 'Resolve'),
+    prepare: createSteps({}, 'History', 'Resolve'),
   },
   {
     name: 'discrepancyHistory-cleared',

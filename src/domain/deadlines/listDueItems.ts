@@ -18,7 +18,7 @@ export type DueItem = {
 };
 
 /** A missed deadline cannot be ticked off, so it leaves the list after this many days. */
-const MISSED_DEADLINE_RETENTION_DAYS = 30;
+export const MISSED_DEADLINE_RETENTION_DAYS = 30;
 
 function isOnOrAfter(date: CalendarDate | undefined, minDate: CalendarDate | undefined): boolean {
   return date !== undefined && minDate !== undefined && date >= minDate;

@@ -58,7 +58,11 @@ describe('getClaimHeadline', () => {
 
   test('shows a resolved shortfall in the neutral tone', () => {
     const input = { ...createInput('paid', { paidCents: 55_000 }), hasOpenDifference: false };
-    expect(getClaimHeadline(input)).toMatchObject({ amountCents: 5000, tone: 'neutral' });
+    expect(getClaimHeadline(input)).toMatchObject({
+      amountCents: 5000,
+      label: 'less than expected, resolved',
+      tone: 'neutral',
+    });
   });
 
   test('prefers the difference to the disputed amount', () => {

@@ -54,17 +54,23 @@ function getUndecidedFigure(reconciliation: Reconciliation): HeadlineFigure {
   return { amountCents: expectedCents, label: 'expected', tone: 'neutral' };
 }
 
+function getDifferenceFigure(diffCents: number, isOpen: boolean): HeadlineFigure {
+  const label = diffCents < 0 ? 'less than expected' : 'more than expected';
+  return {
+    amountCents: Math.abs(diffCents),
+    label: isOpen ? label : `${label}, resolved`,
+    tone: isOpen && diffCents < 0 ? 'danger' : 'neutral',
+  };
+}
+
 function getFigure({ reconciliation, hasOpenDifference }: ClaimSummaryInput): HeadlineFigure {
   const { billedCents, paidCents, diffCents, deductibleAppliedCents } = reconciliation;
   switch (getClaimOutcome(reconciliation)) {
     case 'undecided':
       return getUndecidedFigure(reconciliation);
-    case 'underpaid': {
-      const tone = hasOpenDifference ? 'danger' : 'neutral';
-      return { amountCents: -diffCents, label: 'less than expected', tone };
-    }
+    case 'underpaid':
     case 'overpaid':
-      return { amountCents: diffCents, label: 'more than expected', tone: 'neutral' };
+      return getDifferenceFigure(diffCents, hasOpenDifference);
     case 'disputed':
       return getDisputedFigure(reconciliation);
     case 'appealed':

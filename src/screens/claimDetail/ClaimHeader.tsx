@@ -16,11 +16,12 @@ import { getClaimHeadline } from '../../domain/headline/getClaimHeadline';
 import { useNavigation } from '../../navigation/useNavigation';
 import { hasOpenDifferenceAtom } from '../../state/discrepancies/hasOpenDifferenceAtom';
 import { claimBundleAtom } from '../../state/records/reconciliationAtoms';
+import { claimDiscrepanciesAtom } from '../../state/records/recordAtoms';
 import { todayAtom } from '../../state/today/todayAtom';
 import { SPACING } from '../../theme/metrics';
 import { TONE_COLORS } from '../../theme/tones';
-import { DeadlineRow } from './header/DeadlineRow';
-import { DifferenceFlag } from './header/DifferenceFlag';
+import { DeadlineText } from './header/DeadlineText';
+import { HistoryLink } from './header/HistoryLink';
 import { NextActionButton } from './header/NextActionButton';
 
 export function ClaimHeader({ claimId }: { claimId: string }): ReactElement | null {
@@ -30,6 +31,7 @@ export function ClaimHeader({ claimId }: { claimId: string }): ReactElement | nu
   const today = useAtomValue(todayAtom);
   const bundle = useAtomValue(claimBundleAtom(claimId));
   const hasOpenDifference = useAtomValue(hasOpenDifferenceAtom(claimId));
+  const hasHistory = useAtomValue(claimDiscrepanciesAtom(claimId)).length > 0;
   if (bundle === undefined) return null;
 
   const { claim, pet, reconciliation } = bundle;
@@ -72,13 +74,14 @@ export function ClaimHeader({ claimId }: { claimId: string }): ReactElement | nu
           </Text>
         </View>
       )}
-      <Text variant="secondary" color="secondaryText" style={styles.details}>
-        {headline.details}
-      </Text>
-      <DeadlineRow claimId={claimId} />
-      <View style={styles.actions}>
+      <SplitRow trailing={hasHistory && <HistoryLink claimId={claimId} />}>
+        <Text variant="secondary" color="secondaryText">
+          {headline.details}
+        </Text>
+      </SplitRow>
+      <View style={styles.actionRow}>
         <NextActionButton bundle={bundle} hasOpenDifference={hasOpenDifference} />
-        <DifferenceFlag reconciliation={reconciliation} isOpen={hasOpenDifference} />
+        <DeadlineText claimId={claimId} />
       </View>
     </View>
   );
@@ -91,15 +94,15 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'baseline',
     columnGap: SPACING.sm,
+    marginBottom: 2,
   },
   figureLabel: { maxWidth: '100%' },
-  details: { marginTop: SPACING.xs },
-  actions: {
+  actionRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.md,
+    columnGap: SPACING.lg,
+    rowGap: SPACING.sm,
     marginTop: SPACING.md,
   },
 });

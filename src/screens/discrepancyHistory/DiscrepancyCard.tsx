@@ -11,8 +11,8 @@ import { useFormatter } from '../../components/hooks/useFormatter';
 import { Notice } from '../../components/Notice';
 import { SplitRow } from '../../components/SplitRow';
 import { Text } from '../../components/Text';
-import { toCalendarDate } from '../../domain/dates/calendarDate';
 import type { DiscrepancyState } from '../../domain/discrepancies/getDiscrepancyState';
+import { formatInstant } from '../../domain/format/formatInstant';
 import { getClaimTitle } from '../../domain/format/labels';
 import { useNavigation } from '../../navigation/useNavigation';
 import type { DiscrepancyEntry } from '../../state/discrepancies/discrepancyHistoryAtom';
@@ -30,7 +30,7 @@ type DiscrepancyCardProps = { entry: DiscrepancyEntry; hasClaimLink: boolean };
 export function DiscrepancyCard({ entry, hasClaimLink }: DiscrepancyCardProps): ReactElement {
   const { row, state, claim } = entry;
   const navigation = useNavigation();
-  const { formatDate, formatTime } = useFormatter();
+  const formatter = useFormatter();
   const isOpenOverpayment = state === 'open' && row.diffCents > 0;
   const badge = STATE_BADGES[state];
   const isEditable = state === 'open' || state === 'resolvedByUser';
@@ -46,10 +46,15 @@ export function DiscrepancyCard({ entry, hasClaimLink }: DiscrepancyCardProps): 
           {getClaimTitle(claim)}
         </Text>
         <Text variant="secondary" color="secondaryText">
-          {`${formatDate(toCalendarDate(new Date(row.recordedAt)))}, ${formatTime(row.recordedAt)}`}
+          {formatInstant(row.recordedAt, formatter)}
         </Text>
       </SplitRow>
       <DiscrepancyAmounts entry={entry} />
+      {state === 'cleared' && (
+        <Text variant="secondary" color="secondaryText">
+          The claim no longer has this difference.
+        </Text>
+      )}
       {row.note ? <Notice title="Your note" message={row.note} /> : null}
       {(isEditable || isClaimLinkShown) && (
         <ButtonRow>

@@ -5,16 +5,16 @@ import { createClaimSeed } from '../../../test/createClaimContext';
 import { renderApp } from '../../../test/renderApp';
 import { openClaim, pressControl, typeText } from '../../../test/userActions';
 
+const PAID_CLAIM = { status: 'paid', decisionDate: '2026-10-28' } as const;
+
 async function openHistory(isPro = true) {
   const records = {
     timelineEvents: [createPayment(55_000)],
     discrepancies: [createDiscrepancy({ previousPaidCents: 40_000 })],
   };
-  await renderApp(
-    createClaimSeed({ status: 'paid', decisionDate: '2026-10-28' }, { isPro, records }),
-  );
+  await renderApp(createClaimSeed(PAID_CLAIM, { isPro, records }));
   await openClaim();
-  await pressControl('Open difference');
+  await pressControl('History');
 }
 
 async function resolveWithNote(note: string) {
@@ -54,4 +54,18 @@ test('reopens a resolved row', async () => {
   await pressControl('Reopen and remove the note');
 
   expect(screen.getByText('Open')).toBeOnTheScreen();
+});
+
+test('does not offer to reopen a resolved row after the rest is paid', async () => {
+  const records = {
+    timelineEvents: [createPayment(60_000)],
+    discrepancies: [createDiscrepancy({ resolved: true, note: 'They will pay the rest' })],
+  };
+  await renderApp(createClaimSeed(PAID_CLAIM, { isPro: true, records }));
+  await openClaim();
+  await pressControl('History');
+
+  await pressControl('Edit');
+
+  expect(screen.queryByText('Reopen and remove the note')).toBeNull();
 });

@@ -16,10 +16,14 @@ import {
   reopenDiscrepancy,
   resolveDiscrepancy,
 } from '../../state/discrepancies/resolveDiscrepancy';
+import { reconciliationAtom } from '../../state/records/reconciliationAtoms';
 import { useCommandContext } from '../common/useCommandContext';
 import { useCommandFeedback } from '../common/useCommandFeedback';
 import { useEditorForm } from '../common/useEditorForm';
 import { DiscrepancyAmounts } from '../discrepancyHistory/DiscrepancyAmounts';
+
+const RESOLUTION_HINT =
+  'Resolving clears the flag until the amounts change. The appeal deadline then shows only if the claim is denied or has a line you question.';
 
 const resolutionSchema = z.object({ note: optionalNoteSchema });
 
@@ -35,6 +39,7 @@ export function DiscrepancyResolutionScreen({
   const form = useEditorForm(resolutionSchema, { note: entry?.row.note ?? '' });
   if (entry === undefined) return null;
   const isOpen = entry.state === 'open';
+  const isFlagged = context.store.get(reconciliationAtom(entry.claim.id))?.isFlagged === true;
 
   function handleResult(result: CommandResult, successTitle: string): void {
     if (!result.ok) return feedback.reportFormFailure(result, form);
@@ -65,10 +70,10 @@ export function DiscrepancyResolutionScreen({
         name="note"
         label="Note"
         placeholder="How it was explained or settled"
-        hint="Resolving clears the flag until the amounts change. The appeal deadline then shows only if the claim is denied or has a line you question."
+        hint={isOpen ? RESOLUTION_HINT : undefined}
         multiline
       />
-      {!isOpen && entry.isLatest && (
+      {!isOpen && entry.isLatest && isFlagged && (
         <Button
           variant="plain"
           label="Reopen and remove the note"

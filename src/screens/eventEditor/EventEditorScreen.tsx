@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { Button } from '../../components/Button';
 import { FormScreen } from '../../components/form/FormScreen';
 import { EVENT_TYPE_LABELS } from '../../domain/format/labels';
-import type { TimelineEvent, UserEventType } from '../../domain/records/timelineEvent';
+import type { TimelineEvent } from '../../domain/records/timelineEvent';
 import { canChangeStatus } from '../../domain/status/statusTransitions';
 import type { RouteParameters } from '../../navigation/routes';
 import { useNavigation } from '../../navigation/useNavigation';
@@ -21,19 +21,18 @@ import { createEventSchema, toEventValues } from './eventForm';
 export function EventEditorScreen({
   claimId,
   eventId,
-  initialType = 'call',
 }: RouteParameters['eventEditor']): ReactElement | null {
   const { store } = useCommandContext();
   const [bundle] = useState(() => store.get(claimBundleAtom(claimId)));
   if (bundle === undefined) return null;
   const event = bundle.events.find(({ id }) => id === eventId);
-  return <EventEditor bundle={bundle} event={event} initialType={initialType} />;
+  return <EventEditor bundle={bundle} event={event} />;
 }
 
 /** `bundle` and `event` are as they were when the editor opened. */
-type EventEditorProps = { bundle: ClaimBundle; event?: TimelineEvent; initialType: UserEventType };
+type EventEditorProps = { bundle: ClaimBundle; event?: TimelineEvent };
 
-function EventEditor({ bundle, event, initialType }: EventEditorProps): ReactElement {
+function EventEditor({ bundle, event }: EventEditorProps): ReactElement {
   const context = useCommandContext();
   const feedback = useCommandFeedback();
   const navigation = useNavigation();
@@ -42,7 +41,7 @@ function EventEditor({ bundle, event, initialType }: EventEditorProps): ReactEle
   const [initialAt] = useState(() => (event === undefined ? clock.getNow() : new Date(event.at)));
   const form = useEditorForm(
     createEventSchema(initialAt, locale.decimalSeparator),
-    toEventValues(event, initialType, initialAt, locale.decimalSeparator),
+    toEventValues(event, initialAt, locale.decimalSeparator),
   );
 
   const submitForm = form.handleSubmit((values) => {

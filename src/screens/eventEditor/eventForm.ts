@@ -66,12 +66,11 @@ export function createEventSchema(
 
 export function toEventValues(
   event: TimelineEvent | undefined,
-  initialType: UserEventType,
   initialAt: Date,
   decimalSeparator: DecimalSeparator,
 ): EventValues {
   return {
-    type: event === undefined || event.type === 'statusChange' ? initialType : event.type,
+    type: event === undefined || event.type === 'statusChange' ? 'call' : event.type,
     date: toCalendarDate(initialAt),
     time: toTimeOfDay(initialAt),
     summary: event?.summary ?? '',

@@ -1,5 +1,4 @@
-import { useAtomValue } from 'jotai/react';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { Button } from '../../components/Button';
 import { ChoiceField } from '../../components/form/ChoiceField';
@@ -45,7 +44,7 @@ export function EvidenceEditorScreen({
   const feedback = useCommandFeedback();
   const navigation = useNavigation();
   const id = useRecordId(evidenceItemId);
-  const item = useAtomValue(evidenceItemAtom(id));
+  const [item] = useState(() => context.store.get(evidenceItemAtom(id)));
   const form = useEditorForm(evidenceFormSchema, toEvidenceFormValues(item));
   const attachmentImport = useAttachmentImport({
     maxImageCount: MAX_IMAGES_PER_PICK,
@@ -99,7 +98,13 @@ export function EvidenceEditorScreen({
         layout="segments"
         options={OWNER_OPTIONS}
       />
-      <DateField form={form} name="dueDate" label="Due date" isClearable />
+      <DateField
+        form={form}
+        name="dueDate"
+        label="Due date"
+        hint="Optional. It shows under Up next until it is done."
+        isClearable
+      />
       <SwitchField form={form} name="done" label="Done" />
       <EvidenceAttachments form={form} attachmentImport={attachmentImport} />
       <TextField

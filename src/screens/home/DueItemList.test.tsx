@@ -38,6 +38,12 @@ test.each([
   expect(screen.getByRole('tab', { name: tabName })).toBeSelected();
 });
 
+test('names the pet and the claim of an item', async () => {
+  await renderHome({ timelineEvents: [FOLLOW_UP] });
+
+  expect(screen.getByText('Today · Biscuit · Upset stomach')).toBeOnTheScreen();
+});
+
 test('shows four items at first', async () => {
   await renderHome({ evidenceItems: SIX_EVIDENCE_ITEMS });
 

@@ -49,7 +49,7 @@ export function DueItemRow({ item }: { item: DueItem }): ReactElement | null {
           >
             {describeDueDate(dueDate, today)}
           </Text>
-          {` · ${joinDetails(bundle.pet.name, item.recordId === claimId ? getClaimTitle(bundle.claim) : undefined)}`}
+          {` · ${joinDetails(bundle.pet.name, getClaimTitle(bundle.claim))}`}
         </>
       }
       onPress={() => navigation.openRoute({ name: 'claimDetail', claimId, initialTab: tab })}

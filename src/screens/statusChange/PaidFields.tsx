@@ -25,12 +25,23 @@ export function PaidFields({ form, bundle }: PaidFieldsProps): ReactElement {
         ? `a payment of ${paidText}`
         : `${paymentCount} payments, ${paidText} in all`;
     return (
-      <Notice
-        tone="accent"
-        icon={Banknote}
-        title="Mark this claim as paid?"
-        message={`The timeline has ${payments}. Once the claim is paid, that is compared with what you expected.`}
-      />
+      <>
+        <Notice
+          tone="accent"
+          icon={Banknote}
+          title="Mark this claim as paid?"
+          message={`The timeline has ${payments}. Once the claim is paid, that is compared with what you expected.`}
+        />
+        {bundle.claim.status === 'appealed' && (
+          <AmountField
+            form={form}
+            name="paidCents"
+            label="Another payment"
+            hint="Optional. Only if the appeal brought a payment that is not on the timeline yet."
+            currency={currency}
+          />
+        )}
+      </>
     );
   }
   const isFirstPayment = paymentCount === 0;
@@ -43,7 +54,7 @@ export function PaidFields({ form, bundle }: PaidFieldsProps): ReactElement {
         hint={
           isFirstPayment
             ? 'Enter 0 if it all went toward your deductible.'
-            : `On top of the ${paidText} paid before the appeal.`
+            : `On top of the ${paidText} paid before the appeal. Leave it empty if there is none.`
         }
         currency={currency}
         isProminent

@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { DateField } from '../../components/form/DateField';
 import { FormScreen } from '../../components/form/FormScreen';
+import type { CalendarDate } from '../../domain/dates/calendarDate';
 import { CLAIM_STATUS_LABELS } from '../../domain/format/labels';
 import type { ClaimStatus } from '../../domain/records/claim';
 import { findCurrentPayment, findLatestAppeal } from '../../domain/status/statusHistory';
@@ -23,8 +24,8 @@ import { CoverLinesField } from './CoverLinesField';
 import { DenialFields } from './DenialFields';
 import { PaidFields } from './PaidFields';
 import { createStatusChangeSchema, toStatusChangeValues } from './statusChangeForm';
+import { type DateShortcut, StatusDateField } from './StatusDateField';
 import { StatusTransitionRow } from './StatusTransitionRow';
-import { SubmittedDateField } from './SubmittedDateField';
 
 export function StatusChangeScreen({
   claimId,
@@ -38,6 +39,12 @@ export function StatusChangeScreen({
   );
 }
 
+function listSubmissionShortcuts(treatmentDate: CalendarDate, today: CalendarDate): DateShortcut[] {
+  const shortcuts = [{ label: 'Sent today', date: today }];
+  if (treatmentDate < today) shortcuts.push({ label: 'On the treatment day', date: treatmentDate });
+  return shortcuts;
+}
+
 type StatusChangeEditorProps = { bundle: ClaimBundle; nextStatus: ClaimStatus };
 
 function StatusChangeEditor({ bundle, nextStatus }: StatusChangeEditorProps): ReactElement {
@@ -45,9 +52,10 @@ function StatusChangeEditor({ bundle, nextStatus }: StatusChangeEditorProps): Re
   const context = useCommandContext();
   const feedback = useCommandFeedback();
   const navigation = useNavigation();
+  const today = useAtomValue(todayAtom);
   const form = useEditorForm(
     createStatusChangeSchema(nextStatus, context.services.locale.decimalSeparator),
-    toStatusChangeValues(bundle, useAtomValue(todayAtom)),
+    toStatusChangeValues(bundle, nextStatus, today),
   );
   const statusWord = CLAIM_STATUS_LABELS[nextStatus].toLowerCase();
   const isPaymentOffer = nextStatus === 'paid' && findCurrentPayment(events) !== undefined;
@@ -77,10 +85,20 @@ function StatusChangeEditor({ bundle, nextStatus }: StatusChangeEditorProps): Re
       <StatusTransitionRow status={claim.status} nextStatus={nextStatus} />
       {nextStatus === 'paid' && <PaidFields form={form} bundle={bundle} />}
       {claim.status === 'draft' && (
-        <SubmittedDateField form={form} treatmentDate={claim.treatmentDate} />
+        <StatusDateField
+          form={form}
+          name="submittedDate"
+          label="Submitted date"
+          shortcuts={listSubmissionShortcuts(claim.treatmentDate, today)}
+        />
       )}
       {isPaidOrDenied(nextStatus) && (
-        <DateField form={form} name="decisionDate" label="Decision date" />
+        <StatusDateField
+          form={form}
+          name="decisionDate"
+          label="Decision date"
+          shortcuts={[{ label: 'Decided today', date: today }]}
+        />
       )}
       {nextStatus === 'appealed' && (
         <DateField

@@ -52,15 +52,27 @@ export function createStatusChangeSchema(
     }));
 }
 
+/** A draft can be an old claim, for which `today` would give a wrong date and appeal deadline. */
+function getInitialDecisionDate(
+  { claim, events }: ClaimBundle,
+  nextStatus: ClaimStatus,
+  today: CalendarDate,
+): string {
+  const payment = findCurrentPayment(events);
+  if (nextStatus === 'paid' && payment !== undefined) return getEventDate(payment);
+  return claim.status === 'draft' ? '' : today;
+}
+
 export function toStatusChangeValues(
-  { claim, events, reconciliation }: ClaimBundle,
+  bundle: ClaimBundle,
+  nextStatus: ClaimStatus,
   today: CalendarDate,
 ): StatusChangeValues {
-  const payment = findCurrentPayment(events);
+  const { claim, reconciliation } = bundle;
   const { pendingLineCount, allowedChargeCents } = reconciliation.lineTotals;
   return {
     submittedDate: claim.submittedDate ?? '',
-    decisionDate: payment === undefined ? today : getEventDate(payment),
+    decisionDate: getInitialDecisionDate(bundle, nextStatus, today),
     appealDueDate: '',
     appealDate: today,
     paidCents: '',

@@ -23,7 +23,7 @@ const ACTION_BUTTONS: Record<NextAction, { label: string; icon: LucideIcon }> = 
   recordAppealOutcome: { label: 'Record the outcome', icon: Scale },
   addLines: { label: 'Add the invoice', icon: ClipboardPaste },
   decideLines: { label: 'Decide pending lines', icon: ListChecks },
-  prepareCall: { label: 'Open call notes', icon: Phone },
+  prepareCall: { label: 'Call notes', icon: Phone },
   viewPolicyYear: { label: 'See the policy year', icon: ChartColumn },
 };
 
@@ -46,7 +46,7 @@ function getActionRoute(action: NextAction, { claim, lines }: ClaimBundle): Rout
     case 'prepareCall':
       return { name: 'callNotes', claimId };
     case 'viewPolicyYear':
-      return { name: 'policyYear', policyId: claim.policyId };
+      return { name: 'policyYear', policyId: claim.policyId, date: claim.treatmentDate };
   }
 }
 

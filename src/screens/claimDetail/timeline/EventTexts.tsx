@@ -14,7 +14,7 @@ import { todayAtom } from '../../../state/today/todayAtom';
 import { SPACING } from '../../../theme/metrics';
 
 /** The editor shows the whole text of a longer event. */
-const MAX_LINE_COUNTS = { title: 4, body: 8 };
+const MAX_LINE_COUNTS = { title: 4, body: 12 };
 
 export function EventTexts({
   event,

@@ -75,7 +75,7 @@ test('flags the difference when the offer after a payment is accepted', async ()
   await addPayment('550');
   await pressControl('Mark as paid');
 
-  expect(screen.getByText('Open difference')).toBeOnTheScreen();
+  expect(screen.getByText('less than expected')).toBeOnTheScreen();
 });
 
 test('keeps the payment and the status when the offer is declined', async () => {
