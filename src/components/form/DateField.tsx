@@ -24,6 +24,7 @@ export function DateField<Values extends FieldValues, Output>({
     <DateTimeBox
       mode="date"
       placeholder={fallbackDate === undefined ? 'Choose a date' : formatDate(fallbackDate)}
+      hasFallback={fallbackDate !== undefined}
       formatValue={formatDate}
       toPickerDate={(value) =>
         toLocalDate(value || (fallbackDate ?? toCalendarDate(clock.getNow())))

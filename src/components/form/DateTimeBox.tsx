@@ -2,7 +2,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import { type ReactElement, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 
 import { useServices } from '../../services/ServicesContext';
 import { PickerBox } from './PickerBox';
@@ -12,6 +12,8 @@ type DateTimeBoxProps<Values extends FieldValues, Output> = FieldProps<Values, O
   mode: 'date' | 'time';
   placeholder: string;
   isClearable?: boolean;
+  /** The picker's initial value already applies while the field is empty. */
+  hasFallback?: boolean;
   formatValue: (value: string) => string;
   /** Receives an empty string while the field has no value. */
   toPickerDate: (value: string) => Date;
@@ -31,6 +33,10 @@ export function DateTimeBox<Values extends FieldValues, Output>(
   function togglePicker(): void {
     Keyboard.dismiss();
     setIsOpen(!isOpen);
+    // The iOS picker reports no tap on its initial value, so an empty field takes that value at once.
+    if (Platform.OS === 'ios' && !isOpen && value === '' && !props.hasFallback) {
+      setValue(fromPickerDate(toPickerDate(value)));
+    }
   }
 
   function clearValue(): void {
