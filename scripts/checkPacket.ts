@@ -103,7 +103,8 @@ test('the first page holds the identifiers and the amounts in question', () => {
   assertIncludes(joinText(oneLinePages.slice(0, 1)), [
     'HP-204-881',
     'C-88204',
-    'Paid less than expected $50.00',
+    'Paid less than expected',
+    '$50.00',
     '$1,000.00 $1,000.00 $600.00 $550.00',
   ]);
 });

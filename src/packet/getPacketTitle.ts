@@ -1,6 +1,6 @@
-import type { PacketRequest } from './packetContent';
+import type { PacketRecords } from './packetContent';
 
-type PacketSubject = Pick<PacketRequest, 'pet' | 'claim'>;
+type PacketSubject = Pick<PacketRecords, 'pet' | 'claim'>;
 
 const MAX_FILE_NAME_PART_LENGTH = 40;
 

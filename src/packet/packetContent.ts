@@ -10,8 +10,8 @@ import type { Policy } from '../domain/records/policy';
 import type { TimelineEvent } from '../domain/records/timelineEvent';
 import type { PageLayout } from '../services/pdfPrinter';
 
-/** One claim's records, each list in display order, and how to present them. */
-export type PacketRequest = {
+/** One claim's records, each list in display order. */
+export type PacketRecords = {
   pet: Pet;
   policy: Policy;
   claim: Claim;
@@ -21,6 +21,10 @@ export type PacketRequest = {
   reconciliation: Reconciliation;
   /** The earlier claims that used some of this claim's deductible. */
   earlierDeductibleUses: readonly Reconciliation[];
+};
+
+/** The records and how to present them. */
+export type PacketRequest = PacketRecords & {
   options: PacketOptions;
   today: CalendarDate;
   formatter: Formatter;

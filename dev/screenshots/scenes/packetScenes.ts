@@ -60,7 +60,7 @@ export const scenes: Scene[] = [
       await app.page.evaluate(() => {
         window.preview.services.pdfPrinter.printHtml = () => new Promise(() => undefined);
       });
-      await generatePacket(app, 'Laying out the pages…');
+      await generatePacket(app, /^\d\d%$/);
     },
   },
   {
@@ -81,6 +81,6 @@ export const scenes: Scene[] = [
   {
     name: 'packet-error',
     query: `${HOUSEHOLD}&fail=pdf`,
-    prepare: (app) => generatePacket(app, /couldn’t be made/),
+    prepare: (app) => generatePacket(app, /wasn’t made/),
   },
 ];

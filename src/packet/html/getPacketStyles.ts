@@ -49,7 +49,7 @@ thead th { font-size: 8.5pt; font-weight: 600; color: #56625d; }
 b { font-weight: 600; }
 
 .highlight { padding: 3pt 12pt; border-radius: 6pt; background: #f6f4ef; font-weight: 600; }
-.highlight td { padding-top: 6pt; padding-bottom: 6pt; }
+.highlight td { padding-top: 6pt; padding-bottom: 6pt; vertical-align: middle; }
 .highlight tbody:last-child { border-bottom: 0; }
 .highlight tbody:last-child .amount { font-size: 16pt; font-weight: 700; color: #0d5f51; }
 `;

@@ -44,7 +44,7 @@ function describeDisputedLines(
       : `stays at ${formatCents(expectedCents)}`;
   return {
     label: `The decision on ${formatCount(estimate.lineCount, 'invoice line')}${formatDisputedLineNames(content)}`,
-    detail: `Covered in full, the allowed amount goes from ${formatCents(allowedCents)} to ${formatCents(estimate.allowedCents)}, and the expected amount ${expectedChange}.`,
+    detail: `If covered in full, the allowed amount goes from ${formatCents(allowedCents)} to ${formatCents(estimate.allowedCents)}, and the expected amount ${expectedChange}.`,
     amountCents: estimate.additionalCents,
   };
 }

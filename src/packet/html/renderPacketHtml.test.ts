@@ -111,7 +111,7 @@ describe('the summary', () => {
     const claim = createClaim({ status: 'denied' });
     const lines = [{ ...DISPUTED_LINE, billedCents: 100_000 }];
     expect(renderText({ claim, lines, events: [] })).toContain(
-      'Amounts in question The decision on 1 invoice line: Exam (no. 1) Covered in full, the allowed amount goes from $0.00 to $1,000.00, and the expected amount from $0.00 to $600.00. $600.00',
+      'Amounts in question The decision on 1 invoice line: Exam (no. 1) If covered in full, the allowed amount goes from $0.00 to $1,000.00, and the expected amount from $0.00 to $600.00. $600.00',
     );
   });
 

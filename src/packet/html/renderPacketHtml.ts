@@ -38,8 +38,7 @@ export function renderPacketHtml(content: PacketContent): string {
         ${renderCoverNote(content)} ${hasSection('lines') && renderLines(content)}
         ${hasSection('math') && renderMath(content)}
         ${hasSection('timeline') && renderTimeline(content)}
-        ${hasSection('evidence') && renderEvidence(content)}
-        ${hasSection('images') && renderExhibitIndex(content)}
+        ${hasSection('evidence') && renderEvidence(content)} ${renderExhibitIndex(content)}
       </body>
     </html>`.markup;
 }

@@ -1,11 +1,19 @@
 import { degrees, PDFDocument, type PDFPage } from '@cantoo/pdf-lib';
 
+import type { AttachmentFailureReason } from '../../domain/packet/exhibit';
 import type { PageLayout } from '../../services/pdfPrinter';
 import { fitExhibitPage } from './fitExhibitPage';
 import { flattenAnnotations } from './flattenAnnotations';
+import { hasHiddenLayer, removeMetadata } from './hiddenContent';
 
-export class EncryptedPdfError extends Error {
-  override name = 'EncryptedPdfError';
+export class UnusablePdfError extends Error {
+  override name = 'UnusablePdfError';
+  readonly reason: AttachmentFailureReason;
+
+  constructor(reason: AttachmentFailureReason, options?: ErrorOptions) {
+    super(`pdfBytes cannot be appended: ${reason}`, options);
+    this.reason = reason;
+  }
 }
 
 async function loadPdf(pdfBytes: Uint8Array): Promise<PDFDocument> {
@@ -18,9 +26,7 @@ async function loadPdf(pdfBytes: Uint8Array): Promise<PDFDocument> {
     // Many statements are encrypted with an empty user password, so every viewer opens them.
     return await PDFDocument.load(pdfBytes, { password: '', updateMetadata: false });
   } catch (error) {
-    throw new EncryptedPdfError('pdfBytes cannot be decrypted without a password', {
-      cause: error,
-    });
+    throw new UnusablePdfError('encrypted', { cause: error });
   }
 }
 
@@ -65,7 +71,7 @@ async function appendFittedPage(sourcePage: PDFPage, layout: PageLayout): Promis
 }
 
 /**
- * Returns a page for `packet` for each page of the PDF. Rejects when the PDF cannot be read.
+ * Returns a page for `packet` for each page of the PDF. Rejects when the PDF is unusable.
  * The pages are built in the source document first, so a failure leaves nothing in `packet`.
  */
 export async function createPdfPages(
@@ -76,6 +82,8 @@ export async function createPdfPages(
   const source = await loadPdf(pdfBytes);
   const sourcePages = [...source.getPages()];
   if (sourcePages.length === 0) throw new Error('pdfBytes holds no pages');
+  if (hasHiddenLayer(source)) throw new UnusablePdfError('hiddenLayer');
+  removeMetadata(source);
   if (source.catalog.AcroForm() !== undefined) source.getForm().updateFieldAppearances();
   for (const sourcePage of sourcePages) await appendFittedPage(sourcePage, layout);
   return packet.copyPages(source, source.getPageIndices().slice(sourcePages.length));

@@ -61,9 +61,10 @@ export function CoverNoteField({ claimId, initialText, ref }: CoverNoteFieldProp
   return (
     <TextBox
       label="Cover note"
-      placeholder="What you are asking for, your name and how to reach you"
-      hint="Optional. Kept with this claim for next time."
+      placeholder="Optional"
+      hint="What you are asking for, your name and how to reach you. Kept with this claim."
       multiline
+      minRowCount={3}
       value={text}
       error={error}
       onChangeText={changeText}

@@ -8,10 +8,8 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { CardList } from '../../components/CardList';
 import { EmptyState } from '../../components/EmptyState';
-import { FieldMessage } from '../../components/form/FieldMessage';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
 import { APP_DISCLAIMER } from '../../domain/format/disclaimers';
 import { formatCount } from '../../domain/format/formatCount';
 import { formatFileSize } from '../../domain/format/formatFileSize';
@@ -19,10 +17,12 @@ import { joinDetails } from '../../domain/format/joinDetails';
 import { ATTACHMENT_FAILURE_LABELS } from '../../domain/packet/exhibit';
 import { useServices } from '../../services/ServicesContext';
 import type { GeneratedPacket } from '../../state/packet/generatePacket';
+import { TaskScreen } from '../fileTask/TaskScreen';
+import type { FileTask } from '../fileTask/useFileTask';
 
 type PacketResultViewProps = {
   packet: GeneratedPacket;
-  error: string | undefined;
+  task: FileTask;
   onPreview: () => unknown;
   onShare: () => unknown;
   onEdit: () => void;
@@ -30,7 +30,7 @@ type PacketResultViewProps = {
 
 export function PacketResultView({
   packet,
-  error,
+  task,
   onPreview,
   onShare,
   onEdit,
@@ -48,14 +48,7 @@ export function PacketResultView({
   );
 
   return (
-    <Screen
-      footer={
-        <>
-          <FieldMessage error={error} />
-          <Button icon={Share} label="Share" onPress={onShare} />
-        </>
-      }
-    >
+    <TaskScreen task={task} footer={<Button icon={Share} label="Share" onPress={onShare} />}>
       <EmptyState icon={Check} title="Your packet is ready" message={details} />
       {failureLines.length > 0 && (
         <Notice
@@ -63,7 +56,7 @@ export function PacketResultView({
           tone="warning"
           icon={TriangleAlert}
           title={`${formatCount(failureLines.length, 'attachment')} could not be added`}
-          message={failureLines.join('\n')}
+          message={[...failureLines, 'A photo or screenshot under Evidence works too.'].join('\n')}
         />
       )}
       <CardList>
@@ -81,6 +74,6 @@ export function PacketResultView({
         />
       </CardList>
       <Notice message={APP_DISCLAIMER} />
-    </Screen>
+    </TaskScreen>
   );
 }

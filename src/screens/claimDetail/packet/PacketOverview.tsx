@@ -1,4 +1,3 @@
-import { useAtomValue } from 'jotai/react';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import FileText from 'lucide-react-native/icons/file-text';
 import Paperclip from 'lucide-react-native/icons/paperclip';
@@ -16,18 +15,17 @@ import { formatCount } from '../../../domain/format/formatCount';
 import { joinDetails } from '../../../domain/format/joinDetails';
 import { getPacketOptions, listIncludedAttachments } from '../../../domain/packet/packetOptions';
 import type { PacketSection } from '../../../domain/records/claim';
-import type { ClaimBundle } from '../../../state/records/reconciliationAtoms';
-import { claimEvidenceAtom } from '../../../state/records/recordAtoms';
+import type { PacketRecords } from '../../../state/packet/packetRecordsAtom';
 import { SPACING } from '../../../theme/metrics';
+
+type PacketOverviewProps = { records: PacketRecords; onOpen: () => void };
 
 /** What the packet holds with the claim's saved options. */
 export function PacketOverview({
-  bundle: { claim, events, reconciliation },
-}: {
-  bundle: ClaimBundle;
-}): ReactElement {
+  records: { claim, events, evidenceItems, reconciliation },
+  onOpen,
+}: PacketOverviewProps): ReactElement {
   const isStacked = useIsStackedLayout();
-  const evidenceItems = useAtomValue(claimEvidenceAtom(claim.id));
   const options = getPacketOptions(claim);
   const { lineCount, disputedLineCount } = reconciliation.lineTotals;
   const eventCount = events.filter(({ id }) => !options.excludedEventIds.includes(id)).length;
@@ -60,11 +58,13 @@ export function PacketOverview({
           tone="appeal"
           title="Cover note"
           subtitle={options.coverNote.trim() === '' ? 'Not written yet' : 'Written'}
+          onPress={onOpen}
         />
         <ListRow
           icon={ReceiptText}
           title="Invoice lines"
           subtitle={describeSection('lines', linesText)}
+          onPress={onOpen}
         />
         <ListRow
           icon={CalendarDays}
@@ -74,6 +74,7 @@ export function PacketOverview({
             'timeline',
             eventCount > 0 ? formatCount(eventCount, 'event') : 'No events',
           )}
+          onPress={onOpen}
         />
         <ListRow
           icon={Paperclip}
@@ -81,10 +82,9 @@ export function PacketOverview({
           title="Exhibits"
           subtitle={describeSection(
             'images',
-            exhibitCount > 0
-              ? formatCount(exhibitCount, 'attachment')
-              : 'Attach photos and PDFs under Evidence',
+            exhibitCount > 0 ? formatCount(exhibitCount, 'attachment') : 'No attachments',
           )}
+          onPress={onOpen}
         />
       </CardList>
     </>

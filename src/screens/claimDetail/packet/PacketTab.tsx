@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { useNavigation } from '../../../navigation/useNavigation';
 import { isProAtom } from '../../../state/entitlement/entitlementAtom';
-import { claimBundleAtom } from '../../../state/records/reconciliationAtoms';
+import { packetRecordsAtom } from '../../../state/packet/packetRecordsAtom';
 import { UnlockProButton } from '../../common/ProLockedState';
 import { PacketLockedState } from '../../packet/PacketLockedState';
 import { PacketNoLinesState } from '../../packet/PacketNoLinesState';
@@ -14,9 +14,9 @@ import { PacketOverview } from './PacketOverview';
 export function PacketTab({ claimId }: { claimId: string }): ReactElement | null {
   const navigation = useNavigation();
   const isPro = useAtomValue(isProAtom);
-  const bundle = useAtomValue(claimBundleAtom(claimId));
+  const records = useAtomValue(packetRecordsAtom(claimId));
 
-  if (bundle === undefined) return null;
+  if (records === undefined) return null;
   if (!isPro) {
     return (
       <ClaimTabLayout footer={<UnlockProButton proFeature="appealPacket" />}>
@@ -24,23 +24,17 @@ export function PacketTab({ claimId }: { claimId: string }): ReactElement | null
       </ClaimTabLayout>
     );
   }
-  if (bundle.lines.length === 0) {
+  if (records.lines.length === 0) {
     return (
       <ClaimTabLayout>
         <PacketNoLinesState claimId={claimId} />
       </ClaimTabLayout>
     );
   }
+  const openPacket = (): void => navigation.openRoute({ name: 'packet', claimId });
   return (
-    <ClaimTabLayout
-      footer={
-        <Button
-          label="Prepare packet"
-          onPress={() => navigation.openRoute({ name: 'packet', claimId })}
-        />
-      }
-    >
-      <PacketOverview bundle={bundle} />
+    <ClaimTabLayout footer={<Button label="Prepare packet" onPress={openPacket} />}>
+      <PacketOverview records={records} onOpen={openPacket} />
     </ClaimTabLayout>
   );
 }
