@@ -77,6 +77,7 @@ export function ContactScreen(): ReactElement {
         label="Message"
         placeholder="A question, a problem or an idea"
         multiline
+        minRowCount={5}
       />
       <Notice
         icon={Lock}

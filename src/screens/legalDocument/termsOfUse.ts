@@ -28,7 +28,7 @@ export const TERMS_OF_USE: LegalDocument = {
       paragraphs: [
         'The free version holds one pet, one policy and one sent claim, with any number of drafts. Pro removes those limits and adds attachments, the policy year, discrepancy history and the appeal packet.',
         'Pro is a single payment, with no subscription. It belongs to the store account that bought it. You can restore it on any device that uses that account, but it does not move to a different app store.',
-        'The store handles payments and refunds under its own terms. After a refund, you can still read, edit and export your records.',
+        'The store handles payments and refunds under its own terms. After a refund, you can still read, edit and export your pets, policies and claims.',
       ],
     },
     {

@@ -24,6 +24,12 @@ test('names the limit that opened it', async () => {
   expect(screen.getByText('The free version holds one pet.')).toBeOnTheScreen();
 });
 
+test('says that the purchase belongs to its store', async () => {
+  await openUpgrade();
+
+  expect(screen.getByText(/A purchase belongs to the app store/)).toBeOnTheScreen();
+});
+
 test('closes after a purchase and lifts the limit', async () => {
   const { toaster } = await openUpgrade();
 

@@ -1,4 +1,4 @@
-import { useAtomValue } from 'jotai';
+import { useAtomValue } from 'jotai/react';
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -23,6 +23,7 @@ export function UpgradeScreen({ proFeature }: RouteParameters['upgrade']): React
   const { isLoading, localizedPrice, reloadPrice } = useProPrice();
   const { runningActionName, lastStatus, runAction, clearStatus } = usePurchaseAction();
   const isStoreUnavailable = !isLoading && localizedPrice === undefined;
+  const status = lastStatus ?? (isStoreUnavailable ? 'storeUnavailable' : undefined);
 
   // Watching the entitlement also covers a pending purchase that completes while this is open.
   useEffect(() => {
@@ -36,9 +37,13 @@ export function UpgradeScreen({ proFeature }: RouteParameters['upgrade']): React
 
   const actions = (
     <>
-      <PurchaseNotice
-        status={lastStatus ?? (isStoreUnavailable ? 'storeUnavailable' : undefined)}
-      />
+      {status === undefined ? (
+        <Text variant="secondaryStrong" align="center">
+          Pay once and keep it for life
+        </Text>
+      ) : (
+        <PurchaseNotice status={status} />
+      )}
       {isStoreUnavailable ? (
         <Button variant="secondary" label="Try again" onPress={retryStore} />
       ) : (
@@ -68,7 +73,7 @@ export function UpgradeScreen({ proFeature }: RouteParameters['upgrade']): React
       <ProBenefitList />
       <View>
         <Text variant="caption" color="secondaryText" align="center">
-          Pay once and keep it for life. A purchase belongs to the app store where you make it.
+          A purchase belongs to the app store where you make it.
         </Text>
         <View style={styles.links}>
           <Button
