@@ -72,16 +72,15 @@ export const RECORD_COMMAND_CASES: CommandCases = {
     }),
   removeTermChange: (context) => () => removeTermChange(context, 'policy-1', '2027-09-01'),
   deletePolicy: (context) => () => deletePolicy(context, 'policy-1'),
-  'saveClaim as paid': (context) => () =>
+  'saveClaim as denied': (context) => () =>
     saveClaim(
       context,
       createClaim({
         id: 'claim-3',
-        status: 'paid',
+        status: 'denied',
         treatmentDate: '2026-09-10',
         decisionDate: '2026-10-01',
       }),
-      { paidCents: 1000 },
     ),
   repeatClaim: (context) => () => repeatClaim(context, 'claim-1', 'claim-3'),
   deleteClaim: (context) => () => deleteClaim(context, 'claim-1'),

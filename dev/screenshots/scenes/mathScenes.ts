@@ -48,6 +48,17 @@ export const scenes: Scene[] = [
     query: HOUSEHOLD,
     prepare: (app) => openMath(app, 'Eye infection', 'Juniper'),
   },
+  {
+    name: 'math-paid-before-decisions',
+    query: HOUSEHOLD,
+    prepare: async (app) => {
+      await openMath(app, 'Skin allergy');
+      await app.pressControl(/^Status:/);
+      await app.pressControl('Paid');
+      await app.typeText('Amount paid', '131.20');
+      await app.pressControl('Mark as paid');
+    },
+  },
   { name: 'math-long-text', query: 'sample=longText&pro', prepare: openLongTextMath },
   {
     name: 'math-corrected',

@@ -24,22 +24,6 @@ function createSettingsScene(name: string, query: string, ...controlNames: strin
   return { name, query, prepare: (app) => pressControls(app, 'Settings', ...controlNames) };
 }
 
-function createPolicyYearScene(
-  state: string,
-  query: string,
-  petName: string,
-  ...controlNames: string[]
-): Scene {
-  return {
-    name: `policyYear-${state}`,
-    query,
-    prepare: async (app) => {
-      await app.openPet(petName);
-      await pressControls(app, /^Policy year/, ...controlNames);
-    },
-  };
-}
-
 async function submitContactForm(app: PreviewPage): Promise<void> {
   await pressControls(app, 'Settings', 'Contact us');
   await app.typeText('Your email', 'owner@example.com');
@@ -59,13 +43,6 @@ export const scenes: Scene[] = [
   createUpgradeScene('cancelled', `${FREE}&fail=purchaseCancelled`, /^Buy Pro/),
   createUpgradeScene('error', `${FREE}&fail=purchase`, /^Buy Pro/),
   createUpgradeScene('success', FREE, /^Buy Pro/),
-
-  createPolicyYearScene('filled', PRO, 'Biscuit'),
-  createPolicyYearScene('amounts', PRO, 'Biscuit', 'Show amounts'),
-  createPolicyYearScene('conditions', PRO, 'Juniper'),
-  createPolicyYearScene('previous', PRO, 'Juniper', 'Previous policy year'),
-  createPolicyYearScene('long', 'sample=longText&pro', 'Sir Bartholomew'),
-  createPolicyYearScene('locked', FREE, 'Biscuit'),
 
   createSettingsScene('settings-free', FREE),
   createSettingsScene('settings-pro', PRO),

@@ -3,7 +3,7 @@ import type { Reconciliation } from '../reconciliation/reconciliation';
 
 /** The progress of one deductible or limit. */
 export type Balance = {
-  /** The amount in the policy's terms. */
+  /** The amount in the policy's terms. For a met deductible, in those of the claim that met it. */
   amountCents: number;
   usedCents: number;
   /** Can exceed `amountCents` after an override. */
@@ -23,21 +23,28 @@ export function createBalance(
   return { amountCents, usedCents, remainingCents, isAdjusted };
 }
 
-/** `scopeReconciliations` are the claims that share the deductible, in claim order. */
+/**
+ * `scopeReconciliations` are the claims that share the deductible, in claim order. Returns undefined
+ * for a deductible of 0 that no override changed.
+ */
 export function createDeductibleBalance(
   amountCents: number,
   remainingCents: number,
   scopeReconciliations: readonly Reconciliation[],
-): Balance {
-  let isAdjusted = false;
-  let metDate: CalendarDate | undefined;
-  scopeReconciliations.forEach(({ claim, deductibleAppliedCents, deductibleRemainingCents }) => {
-    if (claim.deductibleRemainingOverrideCents !== undefined) isAdjusted = true;
-    if (deductibleRemainingCents === 0) return;
-    metDate = deductibleAppliedCents === deductibleRemainingCents ? claim.treatmentDate : undefined;
-  });
+): Balance | undefined {
+  const isAdjusted = scopeReconciliations.some(
+    ({ claim }) => claim.deductibleRemainingOverrideCents !== undefined,
+  );
+  if (amountCents === 0 && !isAdjusted) return undefined;
 
-  const balance = createBalance(amountCents, remainingCents, isAdjusted);
-  if (remainingCents === 0) balance.metDate = metDate;
-  return balance;
+  const lastUse = scopeReconciliations.filter((use) => use.deductibleRemainingCents > 0).pop();
+  const isMetByLastUse =
+    remainingCents === 0 &&
+    lastUse !== undefined &&
+    lastUse.deductibleAppliedCents === lastUse.deductibleRemainingCents;
+  if (!isMetByLastUse) return createBalance(amountCents, remainingCents, isAdjusted);
+  return {
+    ...createBalance(lastUse.terms.deductibleCents, 0, isAdjusted),
+    metDate: lastUse.claim.treatmentDate,
+  };
 }

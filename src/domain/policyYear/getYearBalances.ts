@@ -9,7 +9,7 @@ import { type Balance, createBalance, createDeductibleBalance } from './balance'
 export type ConditionBalances = { condition: string; deductible?: Balance; limit?: Balance };
 
 export type YearBalances = {
-  /** Absent when the deductible is per condition. */
+  /** Absent when the deductible is per condition or 0. */
   deductible?: Balance;
   annualLimit?: Balance;
   /** The deductible in the terms, whatever its basis. */
@@ -94,7 +94,9 @@ export function getYearBalances(input: BalanceInput): YearBalances {
         false,
       );
     }
-    balances.conditions.push(conditionBalances);
+    if (conditionBalances.deductible || conditionBalances.limit) {
+      balances.conditions.push(conditionBalances);
+    }
   });
   return balances;
 }

@@ -3,10 +3,10 @@ import { getPolicyYearIndex } from '../reconciliation/policyYearRange';
 import type { Claim } from '../records/claim';
 import type { Policy } from '../records/policy';
 
-/** Returns the index of the year that contains `today`, or of the policy's nearest year. */
-export function getCurrentYearIndex(policy: Policy, today: CalendarDate): number {
-  const date = policy.endDate !== undefined && policy.endDate < today ? policy.endDate : today;
-  return Math.max(0, getPolicyYearIndex(policy.startDate, date));
+/** Returns the index of the year that contains `date`, or of the policy's nearest year. */
+export function getNearestYearIndex({ startDate, endDate }: Policy, date: CalendarDate): number {
+  const clampedDate = endDate !== undefined && endDate < date ? endDate : date;
+  return Math.max(0, getPolicyYearIndex(startDate, clampedDate));
 }
 
 /** Returns the index of the current year, or of a later year that has one of `claims`. */
@@ -19,5 +19,5 @@ export function getLastYearIndex(
   claims.forEach((claim) => {
     if (claim.treatmentDate > latestDate) latestDate = claim.treatmentDate;
   });
-  return getCurrentYearIndex(policy, latestDate);
+  return getNearestYearIndex(policy, latestDate);
 }

@@ -9,7 +9,7 @@ import { type MonthlyPayment, sumMonthlyPayments } from './sumMonthlyPayments';
 export type PolicyYearSummary = {
   range: PolicyYearRange;
   claimCount: number;
-  claimCountsByStatus: Record<ClaimStatus, number>;
+  claimCountsByStatus: Partial<Record<ClaimStatus, number>>;
   /** The claims that `billedCents` and `paidCents` cover: all but the drafts with no payment. */
   sentClaimCount: number;
   billedCents: number;
@@ -41,14 +41,7 @@ export function summarizePolicyYear(
 ): PolicyYearSummary {
   const range = getPolicyYearRange(policy, yearIndex);
   const yearReconciliations: Reconciliation[] = [];
-  const claimCountsByStatus = {
-    draft: 0,
-    submitted: 0,
-    pending: 0,
-    paid: 0,
-    denied: 0,
-    appealed: 0,
-  };
+  const claimCountsByStatus: PolicyYearSummary['claimCountsByStatus'] = {};
   let sentClaimCount = 0;
   let billedCents = 0;
   let paidCents = 0;
@@ -58,7 +51,7 @@ export function summarizePolicyYear(
     const { treatmentDate, status } = reconciliation.claim;
     if (treatmentDate < range.startDate || treatmentDate > range.endDate) return;
     yearReconciliations.push(reconciliation);
-    claimCountsByStatus[status] += 1;
+    claimCountsByStatus[status] = (claimCountsByStatus[status] ?? 0) + 1;
     if (status === 'draft') {
       hasDraftUsage ||= reconciliation.deductibleAppliedCents + reconciliation.expectedCents > 0;
       if (reconciliation.paymentCount === 0) return;

@@ -1,7 +1,9 @@
 import type { Claim } from '../records/claim';
 
+type ClaimSortKey = Pick<Claim, 'treatmentDate' | 'createdAt' | 'id'>;
+
 /** Orders claims as the calculation runs them: by `treatmentDate`, `createdAt`, then `id`. */
-export function compareClaims(first: Claim, second: Claim): number {
+export function compareClaims(first: ClaimSortKey, second: ClaimSortKey): number {
   if (first.treatmentDate !== second.treatmentDate) {
     return first.treatmentDate < second.treatmentDate ? -1 : 1;
   }

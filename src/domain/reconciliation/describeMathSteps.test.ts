@@ -80,6 +80,15 @@ test('states no difference before a decision', () => {
   expect(describeLast({}, {}).at(-1)).toMatchObject({ kind: 'difference', amountCents: undefined });
 });
 
+test('states no difference for a payment while every line is pending', () => {
+  const steps = describeLast({}, { lines: [{ decision: 'pending' }], paidCents: 55_000 });
+
+  expect(steps.at(-1)).toMatchObject({
+    formula: 'Known once the lines are decided',
+    amountCents: undefined,
+  });
+});
+
 test('states no amount for an annual limit that the policy does not have', () => {
   const step = describeLast({}, {}).find(({ kind }) => kind === 'annualLimit');
 

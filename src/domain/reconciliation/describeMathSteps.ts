@@ -1,5 +1,6 @@
 import { toCalendarDate } from '../dates/calendarDate';
 import { formatCount } from '../format/formatCount';
+import { getClaimOutcome } from '../headline/claimOutcome';
 import type { TimelineEvent } from '../records/timelineEvent';
 import { describeLimitSteps } from './describeLimitSteps';
 import { estimatePendingCovered } from './estimates';
@@ -7,7 +8,7 @@ import type { FigureFormat } from './figureFormat';
 import { formatRateStep } from './formatPayoutFormula';
 import { splitUnallowedCents } from './getBillBreakdown';
 import { type MathStep, OVERRIDE_SUFFIX } from './mathStep';
-import { isDecidedStatus, type Reconciliation } from './reconciliation';
+import type { Reconciliation } from './reconciliation';
 
 function describeBilled(reconciliation: Reconciliation, { formatCents }: FigureFormat): MathStep {
   const { lineCount, chargeCents, discountCents } = reconciliation.lineTotals;
@@ -97,17 +98,19 @@ function formatPaid(
     : payments.map((payment) => format.formatCents(payment.amountCents ?? 0)).join(' + ');
 }
 
-function describeDifference(reconciliation: Reconciliation, format: FigureFormat): MathStep {
-  const { claim, paidCents, expectedCents, diffCents } = reconciliation;
-  const isDecided = isDecidedStatus(claim.status);
-  return {
-    kind: 'difference',
-    label: 'Difference',
-    formula: isDecided
-      ? `${format.formatCents(paidCents)} − ${format.formatCents(expectedCents)}`
-      : 'Known once the claim is decided',
-    amountCents: isDecided ? diffCents : undefined,
-  };
+function describeDifference(
+  reconciliation: Reconciliation,
+  { formatCents }: FigureFormat,
+): MathStep {
+  const { paidCents, expectedCents, diffCents } = reconciliation;
+  const step = { kind: 'difference', label: 'Difference' } as const;
+  const outcome = getClaimOutcome(reconciliation);
+  if (outcome === 'undecided' || outcome === 'paidBeforeLines') {
+    const subject = outcome === 'undecided' ? 'the claim is' : 'the lines are';
+    return { ...step, formula: `Known once ${subject} decided`, amountCents: undefined };
+  }
+  const formula = `${formatCents(paidCents)} − ${formatCents(expectedCents)}`;
+  return { ...step, formula, amountCents: diffCents };
 }
 
 /**

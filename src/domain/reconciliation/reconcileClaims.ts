@@ -21,7 +21,18 @@ function reconcileClaim(
     conditionLimitRemainingCents: remainders.conditionLimitRemainingCents,
   });
   const diffCents = paidCents - payout.expectedCents;
-  return Object.assign(payout, {
+  // The properties are listed because a spread or `Object.assign` per claim is slow on Hermes.
+  return {
+    terms: payout.terms,
+    allowedCents: payout.allowedCents,
+    isDeductibleWaived: payout.isDeductibleWaived,
+    deductibleRemainingCents: payout.deductibleRemainingCents,
+    annualLimitRemainingCents: payout.annualLimitRemainingCents,
+    conditionLimitRemainingCents: payout.conditionLimitRemainingCents,
+    deductibleAppliedCents: payout.deductibleAppliedCents,
+    amountAfterRateCents: payout.amountAfterRateCents,
+    reimbursableCents: payout.reimbursableCents,
+    expectedCents: payout.expectedCents,
     claim,
     lineTotals,
     billedCents: getBilledCents(lineTotals),
@@ -29,7 +40,7 @@ function reconcileClaim(
     paymentCount,
     diffCents,
     isFlagged: diffCents !== 0 && isDecidedStatus(claim.status),
-  });
+  };
 }
 
 function hasSameInputs(

@@ -1,4 +1,4 @@
-import { useAtomValue } from 'jotai';
+import { useAtomValue } from 'jotai/react';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -31,9 +31,7 @@ export function BalanceRow({
   const { formatMoney, formatShortDate } = useFormatter();
   const today = useAtomValue(todayAtom);
   const { amountCents, usedCents, remainingCents, isAdjusted, metDate } = balance;
-  const usageText = `${formatMoney(usedCents, currency)} of ${formatMoney(amountCents, currency)}`;
-  // After an override, the used amount is no longer the sum of this year's expected amounts.
-  const isSumOfExpected = kind === 'limit' && !isAdjusted && remainingCents > 0;
+  const usageText = `${formatMoney(usedCents, currency)} of ${formatMoney(amountCents, currency)} used`;
 
   const remainder =
     kind === 'deductible' && remainingCents === 0 ? (
@@ -59,10 +57,7 @@ export function BalanceRow({
         fraction={remainingCents === 0 ? 1 : usedCents / (usedCents + remainingCents)}
       />
       <Text variant="secondary" color="secondaryText">
-        {joinDetails(
-          isSumOfExpected ? `${usageText} expected so far` : usageText,
-          isAdjusted ? 'adjusted by you' : undefined,
-        )}
+        {joinDetails(usageText, isAdjusted ? 'adjusted by you' : undefined)}
       </Text>
     </View>
   );

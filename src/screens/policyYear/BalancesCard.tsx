@@ -22,10 +22,13 @@ export function BalancesCard({ summary, policy }: BalancesCardProps): ReactEleme
   const { formatMoney } = useFormatter();
   const { currency } = policy;
   const { deductible, deductibleCents, annualLimit, conditionLimit } = summary.balances;
+  const notes: string[] = [];
+  if (annualLimit || conditionLimit) notes.push('Limits count what is expected, not what is paid.');
+  if (summary.hasDraftUsage) notes.push('Drafts count toward deductibles and limits.');
 
   return (
     <Card style={styles.card}>
-      {deductible && (deductibleCents > 0 || deductible.isAdjusted) ? (
+      {deductible ? (
         <BalanceRow title="Deductible" kind="deductible" balance={deductible} currency={currency} />
       ) : (
         <TermRow
@@ -46,9 +49,9 @@ export function BalancesCard({ summary, policy }: BalancesCardProps): ReactEleme
           basis={conditionLimit.basis}
         />
       )}
-      {summary.hasDraftUsage && (
+      {notes.length > 0 && (
         <Text variant="caption" color="secondaryText">
-          Drafts count toward deductibles and limits.
+          {notes.join(' ')}
         </Text>
       )}
     </Card>

@@ -1,4 +1,4 @@
-import { useAtomValue } from 'jotai';
+import { useAtomValue } from 'jotai/react';
 import type { ReactElement } from 'react';
 
 import { Chip } from '../../components/Chip';

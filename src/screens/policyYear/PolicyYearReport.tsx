@@ -1,13 +1,15 @@
-import { useAtomValue } from 'jotai';
+import { useAtomValue } from 'jotai/react';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 
 import { Card } from '../../components/Card';
 import { ClaimStatusCounts } from '../../components/ClaimStatusCounts';
 import { ListScreen } from '../../components/ListScreen';
 import { Text } from '../../components/Text';
+import type { CalendarDate } from '../../domain/dates/calendarDate';
 import { FIGURES_DISCLAIMER } from '../../domain/format/disclaimers';
-import { getCurrentYearIndex, getLastYearIndex } from '../../domain/policyYear/policyYearIndexes';
+import { getNearestYearIndex, getLastYearIndex } from '../../domain/policyYear/policyYearIndexes';
 import { summarizePolicyYear } from '../../domain/policyYear/summarizePolicyYear';
+import { getAnniversary } from '../../domain/reconciliation/policyYearRange';
 import type { Reconciliation } from '../../domain/reconciliation/reconciliation';
 import type { Policy } from '../../domain/records/policy';
 import { policyClaimsAtom } from '../../state/records/recordAtoms';
@@ -21,21 +23,21 @@ type PolicyYearReportProps = {
   policy: Policy;
   reconciliations: ReadonlyMap<string, Reconciliation>;
   policyPicker: ReactNode;
-  /** Undefined selects the current year. */
-  selectedYearIndex: number | undefined;
-  onChangeYear: (yearIndex: number) => void;
+  /** A day of the year to show. Undefined selects the current year. */
+  selectedDate: CalendarDate | undefined;
+  onChangeDate: (date: CalendarDate) => void;
 };
 
 export function PolicyYearReport({
   policy,
   reconciliations,
   policyPicker,
-  selectedYearIndex,
-  onChangeYear,
+  selectedDate,
+  onChangeDate,
 }: PolicyYearReportProps): ReactElement {
   const today = useAtomValue(todayAtom);
   const claims = useAtomValue(policyClaimsAtom(policy.id));
-  const yearIndex = selectedYearIndex ?? getCurrentYearIndex(policy, today);
+  const yearIndex = getNearestYearIndex(policy, selectedDate ?? today);
   const summary = useMemo(
     () => summarizePolicyYear(policy, reconciliations, yearIndex, today),
     [policy, reconciliations, yearIndex, today],
@@ -50,7 +52,7 @@ export function PolicyYearReport({
             range={summary.range}
             yearIndex={yearIndex}
             lastYearIndex={getLastYearIndex(policy, claims, today)}
-            onChange={onChangeYear}
+            onChange={(index) => onChangeDate(getAnniversary(policy.startDate, index))}
           />
           <ReimbursementCard summary={summary} currency={policy.currency} />
           <BalancesCard summary={summary} policy={policy} />

@@ -7,8 +7,12 @@ import {
   createPet,
   createPolicy,
 } from '../../../test/builders';
+import {
+  createPolicyRecords,
+  toSeedOptions,
+} from '../../../test/reconciliation/createPolicyRecords';
 import { renderApp } from '../../../test/renderApp';
-import { pressControl } from '../../../test/userActions';
+import { openClaim, pressControl } from '../../../test/userActions';
 
 async function openPolicyYear({ isPro = true, policy = {}, records = {} } = {}) {
   await renderApp({
@@ -71,6 +75,17 @@ test('goes back as far as the first year', async () => {
 
   expect(screen.getByText('No sent claims in this policy year')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Previous policy year' })).toBeDisabled();
+});
+
+test('opens on the year of the claim that leads to it', async () => {
+  const claim = { treatmentDate: '2025-10-14', paidCents: 60_000 };
+  const records = createPolicyRecords({ startDate: '2025-09-01' }, [claim]);
+  await renderApp({ ...toSeedOptions(records), isPro: true });
+  await openClaim();
+
+  await pressControl('See the policy year');
+
+  expect(screen.getByText('Sep 1, 2025 – Aug 31, 2026')).toBeOnTheScreen();
 });
 
 test('switches to another policy and its currency', async () => {

@@ -1,4 +1,4 @@
-import { useAtomValue } from 'jotai';
+import { useAtomValue } from 'jotai/react';
 import { type ReactElement, useState } from 'react';
 
 import type { RouteParameters } from '../../navigation/routes';
@@ -9,11 +9,12 @@ import { LockedPolicyYear } from './LockedPolicyYear';
 import { PolicyPicker } from './PolicyPicker';
 import { PolicyYearReport } from './PolicyYearReport';
 
-type Selection = { policyId: string; yearIndex?: number };
+/** The screen shows the year that contains `date`, or the current year without one. */
+type Selection = RouteParameters['policyYear'];
 
-export function PolicyYearScreen({ policyId }: RouteParameters['policyYear']): ReactElement | null {
+export function PolicyYearScreen(initialSelection: Selection): ReactElement | null {
   const isPro = useAtomValue(isProAtom);
-  const [selection, setSelection] = useState<Selection>({ policyId });
+  const [selection, setSelection] = useState(initialSelection);
   const policy = useAtomValue(policyAtom(selection.policyId));
   const reconciliations = useAtomValue(policyReconciliationsAtom(selection.policyId));
 
@@ -26,13 +27,13 @@ export function PolicyYearScreen({ policyId }: RouteParameters['policyYear']): R
       reconciliations={reconciliations}
       policyPicker={
         <PolicyPicker
-          initialPolicyId={policyId}
+          initialPolicyId={initialSelection.policyId}
           selectedPolicy={policy}
           onChange={(nextPolicyId) => setSelection({ policyId: nextPolicyId })}
         />
       }
-      selectedYearIndex={selection.yearIndex}
-      onChangeYear={(yearIndex) => setSelection({ policyId: policy.id, yearIndex })}
+      selectedDate={selection.date}
+      onChangeDate={(date) => setSelection({ policyId: policy.id, date })}
     />
   );
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
+import { useAnnouncement } from '../../components/hooks/useAnnouncement';
 import { useFormatter } from '../../components/hooks/useFormatter';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
@@ -24,6 +25,8 @@ export function YearPicker({
   onChange,
 }: YearPickerProps): ReactElement {
   const { formatDate } = useFormatter();
+  const rangeText = `${formatDate(range.startDate)} – ${formatDate(range.endDate)}`;
+  useAnnouncement(rangeText);
   return (
     <Card style={styles.card}>
       <IconButton
@@ -33,8 +36,8 @@ export function YearPicker({
         isDisabled={yearIndex === 0}
         onPress={() => onChange(yearIndex - 1)}
       />
-      <Text variant="secondaryStrong" align="center" aria-live="polite" style={styles.range}>
-        {`${formatDate(range.startDate)} – ${formatDate(range.endDate)}`}
+      <Text variant="secondaryStrong" align="center" style={styles.range}>
+        {rangeText}
       </Text>
       <IconButton
         icon={ChevronRight}

@@ -3,7 +3,6 @@ import { createFormatter, type Formatter } from '../../domain/format/formatter';
 import { isDecidedStatus } from '../../domain/reconciliation/reconciliation';
 import type { Claim, ClaimStatus } from '../../domain/records/claim';
 import type { Policy } from '../../domain/records/policy';
-import type { StatusChangeInput } from '../../domain/status/statusChangeInput';
 import { trimToUndefined } from '../../domain/text/trimToUndefined';
 import type { CommandContext } from '../commandContext';
 import type { CommandFailure, CommandResult } from '../commandResult';
@@ -17,29 +16,16 @@ import type { Transaction } from '../transaction/transaction';
 /** An omitted key keeps the stored value, and a key set to undefined clears it. */
 export type ClaimInput = Omit<Claim, 'createdAt' | 'updatedAt' | 'packetOptions'>;
 
-/** What a change of status can ask for beyond the claim's own fields. */
-export type StatusChangeDetails = Omit<
-  StatusChangeInput,
-  'nextStatus' | 'submittedDate' | 'decisionDate' | 'appealDueDate'
->;
-
 /** Creates or updates the claim with `input.id`. A new claim starts as a draft and then changes status. */
-export function saveClaim(
-  context: CommandContext,
-  input: ClaimInput,
-  statusChangeDetails?: StatusChangeDetails,
-): CommandResult {
+export function saveClaim(context: CommandContext, input: ClaimInput): CommandResult {
   const formatter = createFormatter(context.services.locale);
-  return runTransaction(context, (transaction) =>
-    stageClaim(transaction, formatter, input, statusChangeDetails),
-  );
+  return runTransaction(context, (transaction) => stageClaim(transaction, formatter, input));
 }
 
 export function stageClaim(
   transaction: Transaction,
   formatter: Formatter,
   input: ClaimInput,
-  statusChangeDetails?: StatusChangeDetails,
 ): CommandResult {
   const policy = transaction.getRecord('policies', input.policyId);
   if (policy === undefined) return RECORD_NOT_FOUND;
@@ -60,10 +46,7 @@ export function stageClaim(
 
   const { status: nextStatus, submittedDate, decisionDate, appealDueDate } = claim;
   const statusInput = { nextStatus, submittedDate, decisionDate, appealDueDate };
-  return stageStatusChange(transaction, formatter, claim.id, {
-    ...statusChangeDetails,
-    ...statusInput,
-  });
+  return stageStatusChange(transaction, formatter, claim.id, statusInput);
 }
 
 function applyInput(storedClaim: Claim | undefined, input: ClaimInput, now: string): Claim {

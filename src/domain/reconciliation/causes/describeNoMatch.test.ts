@@ -45,7 +45,7 @@ test('says so when no amount produces the payment', () => {
 
 test('says that pending lines add nothing to the expected amount', () => {
   expect(describeClaim({ lines: [{ decision: 'pending' }], paidCents: 55_000 }).detail).toBe(
-    'The expected amount leaves out 1 pending line. This would give $550.00:',
+    'The expected amount leaves out 1 pending line. The amount below would give $550.00.',
   );
 });
 

@@ -64,7 +64,7 @@ export function describeNoMatch(
   const figuresCaption =
     figures.length === 0
       ? `No allowed amount or deductible gives ${paid} on this bill.`
-      : `${figures.length === 1 ? 'This' : 'Either of these'} would give ${paid}:`;
+      : `${figures.length === 1 ? 'The amount' : 'Either amount'} below would give ${paid}.`;
   return {
     title: getTitle(reconciliation, format),
     detail: [...describePendingLines(reconciliation), figuresCaption].join(' '),

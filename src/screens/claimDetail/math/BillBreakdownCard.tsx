@@ -35,7 +35,7 @@ export function BillBreakdownCard({ reconciliation, currency }: FigureProps): Re
       </View>
       {overpaymentCents > 0 && (
         <Text variant="secondary" color="secondaryText">
-          {`A further ${format.formatCents(overpaymentCents)} was paid, beyond the expected amount.`}
+          {`${format.formatCents(reconciliation.paidCents)} was paid in all, ${format.formatCents(overpaymentCents)} more than expected.`}
         </Text>
       )}
     </Card>

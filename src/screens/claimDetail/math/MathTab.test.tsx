@@ -44,11 +44,23 @@ describe('the figures', () => {
     expect(screen.queryByText(SUCCESS_TITLE)).toBeNull();
   });
 
+  test('calls no payment more than expected while every line is pending', async () => {
+    await renderMathTab([{ lines: [{ decision: 'pending' }], paidCents: 55_000 }]);
+
+    expect(screen.queryByText(/was paid in all/)).toBeNull();
+  });
+
+  test('names the payment of a claim without lines', async () => {
+    await renderMathTab([{ lines: [], paidCents: 55_000 }]);
+
+    expect(screen.getByText(/from the bill to the \$550\.00 payment/)).toBeOnTheScreen();
+  });
+
   test('states an overpayment under the bar', async () => {
     await renderMathTab([{ paidCents: 61_234 }]);
 
     expect(
-      screen.getByText('A further $12.34 was paid, beyond the expected amount.'),
+      screen.getByText('$612.34 was paid in all, $12.34 more than expected.'),
     ).toBeOnTheScreen();
   });
 });

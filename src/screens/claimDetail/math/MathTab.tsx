@@ -5,6 +5,8 @@ import type { ReactElement } from 'react';
 
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { useFormatter } from '../../../components/hooks/useFormatter';
+import { getClaimOutcome } from '../../../domain/headline/claimOutcome';
 import { useNavigation } from '../../../navigation/useNavigation';
 import { claimBundleAtom } from '../../../state/records/reconciliationAtoms';
 import { ClaimTabLayout } from '../ClaimTabLayout';
@@ -18,6 +20,7 @@ import { PinnedDisclaimer } from './PinnedDisclaimer';
 
 export function MathTab({ claimId }: { claimId: string }): ReactElement | null {
   const bundle = useAtomValue(claimBundleAtom(claimId));
+  const { formatMoney } = useFormatter();
   const navigation = useNavigation();
   if (bundle === undefined) return null;
 
@@ -25,12 +28,16 @@ export function MathTab({ claimId }: { claimId: string }): ReactElement | null {
   const figures = { reconciliation, currency: policy.currency };
 
   if (lines.length === 0) {
+    const payment =
+      reconciliation.paidCents > 0
+        ? `${formatMoney(reconciliation.paidCents, policy.currency)} payment`
+        : 'payment';
     return (
       <ClaimTabLayout footer={<PinnedDisclaimer />}>
         <EmptyState
           icon={Calculator}
           title="Nothing to calculate yet"
-          message="Add the invoice lines to see every step from the bill to the payment."
+          message={`Add the invoice lines to see every step from the bill to the ${payment}.`}
         >
           <Button
             label="Add line"
@@ -44,7 +51,7 @@ export function MathTab({ claimId }: { claimId: string }): ReactElement | null {
 
   return (
     <ClaimTabLayout footer={<PinnedDisclaimer />}>
-      <BillBreakdownCard {...figures} />
+      {getClaimOutcome(reconciliation) !== 'paidBeforeLines' && <BillBreakdownCard {...figures} />}
       {reconciliation.isFlagged ? (
         <DifferenceExplanation {...figures} />
       ) : (
