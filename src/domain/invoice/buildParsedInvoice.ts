@@ -1,11 +1,11 @@
-import type { EntryKind, InvoiceEntry } from './createEntries';
 import { findPrintedTotal } from './findPrintedTotal';
+import { type EntryKind, type InvoiceEntry, sumEntries } from './invoiceEntry';
 import type { ParsedInvoice, SkipReason } from './parsedInvoice';
-import { selectLines, sumEntries } from './selectLines';
+import { selectLines } from './selectLines';
 
 const SKIP_REASONS: Record<EntryKind, SkipReason> = {
-  item: 'information',
-  fee: 'information',
+  item: 'outsideTotal',
+  fee: 'outsideTotal',
   note: 'information',
   tax: 'alreadyIncluded',
   taxSummary: 'alreadyIncluded',

@@ -37,7 +37,7 @@ export type LabelKind =
   | 'metadata'
   | 'note';
 
-const SUMMARY_VOCABULARY = [
+const SUMMARY_WORD_SETS = [
   TOTAL_WORDS,
   SUBTOTAL_WORDS,
   PARTIAL_TOTAL_WORDS,
@@ -47,15 +47,17 @@ const SUMMARY_VOCABULARY = [
   AMBIGUOUS_PAYMENT_WORDS,
   NEUTRAL_WORDS,
 ];
+const SUMMARY_WORDS = new Set(SUMMARY_WORD_SETS.flatMap((wordSet) => [...wordSet]));
 const PREVIOUS_BALANCE =
-  /\b(?:(?:previous|prior|old|opening|beginning|starting|past|last) (?:\w+ )?(?:balance|due)|(?:carried|brought|balance) (?:forward|fwd|over)|balance [bc] f|overdue|ubertrag)\b/;
+  /\b(?:(?:previous|prev|prior|old|opening|beginning|starting|past|last) (?:\w+ )?(?:balance|due)|(?:carried|brought|balance) (?:forward|fwd|over)|balance [bc] f|overdue|ubertrag)\b/;
+const SPOKEN_TOTAL = /\b(?:comes|came|adds up) to$|^all (?:in|together)$/;
 const BALANCE_AGES = /\b30\b.{0,16}\b60\b.{0,16}\b90\b/;
 const PRESCRIPTION_OR_VITALS = /^(?:give|lot|batch|refills)\b|\b(?:weight|expires|expiry)$/;
 const WAIVED_AMOUNT = /\b(?:courtesy (?:adjustment|credit)|write off|goodwill)\b/;
 const MASKED_CARD_NUMBER = /[x*•]{4} ?\d{4}|ending (?:in )?\d{4}/i;
 const LABORATORY_TOTAL = /\b(?:t[34]|thyroxine|protein|bilirubin|calcium|solids|ige)\b/;
 const INCLUDED_TAX =
-  /\b(?:includes|included|which|davon|enthaltene?|varav|hera[fv]|dont|waarvan)\b/;
+  /\b(?:includes|included|which|davon|enthaltene?|varav|hera[fv]|dont|waarvan|sis)\b/;
 const TAX_QUALIFIER =
   /\b(?:in[ck]l?|including|inclusive|ex[ck]?l?|ekskl|excluding|before|pre|after|with|plus|no)\b/;
 const DISCOUNTED_PRICE = /\b(?:after|with|incl?|includes|including) (?:\w+ )?discount\b/;
@@ -67,11 +69,12 @@ export function classifyLabel(label: string): LabelKind {
   const has = (wordSet: ReadonlySet<string>): boolean => words.some((word) => wordSet.has(word));
 
   if (PREVIOUS_BALANCE.test(phrase) || BALANCE_AGES.test(label)) return 'previousBalance';
+  if (SPOKEN_TOTAL.test(phrase)) return 'total';
   if (has(ROUNDING_WORDS)) return 'fee';
   if (isMetadata(label, words) || PRESCRIPTION_OR_VITALS.test(phrase)) return 'metadata';
 
   const hasPaymentWord = has(PAYMENT_WORDS) || MASKED_CARD_NUMBER.test(label);
-  const isSummary = words.every((word) => SUMMARY_VOCABULARY.some((set) => set.has(word)));
+  const isSummary = words.every((word) => SUMMARY_WORDS.has(word));
   if (isSummary && !hasPaymentWord) return classifySummary(words);
   if (has(FEE_WORDS) && !has(TOTAL_WORDS) && !has(NOTE_WORDS)) {
     return hasPaymentWord || /\b(?:card|surcharge)\b/.test(phrase) ? 'fee' : 'item';
@@ -93,7 +96,7 @@ export function classifyLabel(label: string): LabelKind {
 function classifySummary(words: string[]): LabelKind {
   const phrase = words.join(' ');
   const has = (wordSet: ReadonlySet<string>): boolean => words.some((word) => wordSet.has(word));
-  const isTotal = has(TOTAL_WORDS) || has(SUBTOTAL_WORDS) || phrase === 'i alt';
+  const isTotal = has(TOTAL_WORDS) || has(SUBTOTAL_WORDS) || phrase.startsWith('i alt');
   const isQualified = TAX_QUALIFIER.test(phrase);
 
   if (has(TAX_WORDS)) {
@@ -106,7 +109,7 @@ function classifySummary(words: string[]): LabelKind {
   }
   if (has(DUE_WORDS)) return 'due';
   if (has(AMBIGUOUS_PAYMENT_WORDS)) return 'payment';
-  if (has(SUBTOTAL_WORDS) || has(PARTIAL_TOTAL_WORDS)) return 'subtotal';
+  if (has(SUBTOTAL_WORDS) || has(PARTIAL_TOTAL_WORDS) || phrase === 'charges') return 'subtotal';
   if (isTotal || /\b(?:amount|value|gross|(?:current|new|today) charges)\b/.test(phrase))
     return 'total';
   if (/\bcredit\b/.test(phrase)) return 'payment';

@@ -9,33 +9,51 @@ export type ColumnLayout = {
   hasLeadingName: boolean;
   /** The last column is a running balance or a tax amount, not the line's amount. */
   hasColumnAfterAmount: boolean;
+  /** The amount's index among the numbers, when a quantity or an insurer's figures follow it. */
+  amountPosition?: 'first' | 'second';
   /** The only amount column is a unit price. */
   hasUnitPriceOnly: boolean;
 };
 
 const DESCRIPTION = createWordSet(`description descriptions item items service services product
-  products details particulars procedure treatment beschreibung bezeichnung leistung beskrivning
-  benamning beskrivelse omschrijving designation libelle descripcion concepto descrizione descricao`);
+  products what expense details particulars procedure treatment beschreibung bezeichnung leistung beskrivning
+  benamning beskrivelse omschrijving designation libelle descripcion concepto descrizione descricao
+  tekst text artikel vare varenavn produkt tuote tuotenimi nimike kuvaus`);
 const QUANTITY = createWordSet(`qty quantity quant units menge anzahl antal antall aantal qte
-  quantite cantidad cant quantita qtd`);
+  quantite cantidad cant quantita qtd anz maara`);
 const CODE = createWordSet('code sku ref pos nr no artnr');
 const AMOUNT = createWordSet(`amount total charge charges ext extended subtotal gross net debit high
-  betrag gesamt summe belopp summa belop bedrag totaal montant importe importo valor`);
+  betrag gesamt summe belopp summa belop bedrag totaal montant importe importo valor billed
+  charged claimed submitted belob yhteensa gesamtpreis netto brutto`);
 const PRICE = createWordSet(
-  'price cost fee rate each preis einzelpreis pris prijs prix pu precio prezzo',
+  'price cost fee rate each preis einzelpreis pris prijs prix pu precio prezzo hinta',
 );
-const AFTER_AMOUNT = createWordSet('balance tax vat gst hst mwst moms btw tva iva');
-const NAME = createWordSet('patient pet animal for provider staff doctor dr vet');
-const OTHER = createWordSet(`date name unit line
+const AFTER_AMOUNT = createWordSet('balance tax vat gst hst mwst moms btw tva iva mva alv ust');
+const SETTLEMENT = createWordSet(`allowed approved covered eligible ineligible excluded denied
+  deductible excess paid reimbursed reimbursement refund refunded insurance insurer share
+  erstattet erstattung ersattning erstatning korvaus`);
+const NAME = createWordSet('patient pet animal for provider staff doctor dr vet clinic');
+const OTHER = createWordSet(`date name unit line member my not note notes
   per discount disc payments credit credits low inc incl ex excl of and by performed a datum ht ttc
   fecha usd gbp eur cad aud nzd`);
-const HEADINGS = [DESCRIPTION, QUANTITY, CODE, AMOUNT, PRICE, AFTER_AMOUNT, NAME, OTHER];
+const HEADING_SETS = [
+  DESCRIPTION,
+  QUANTITY,
+  CODE,
+  AMOUNT,
+  PRICE,
+  AFTER_AMOUNT,
+  SETTLEMENT,
+  NAME,
+  OTHER,
+];
+const HEADINGS = new Set(HEADING_SETS.flatMap((headingSet) => [...headingSet]));
 
 /** Whether `text` consists of column headings alone, such as `Qty` or `Date Item Amount`. */
 export function isHeaderText(text: string): boolean {
   if (/\d/.test(text)) return false;
   const words = getLabelWords(text);
-  const headingCount = words.filter((word) => HEADINGS.some((set) => set.has(word))).length;
+  const headingCount = words.filter((word) => HEADINGS.has(word)).length;
   // A full header row may have a heading that is not listed here.
   const toleratedCount = headingCount >= 3 ? 1 : 0;
   return headingCount > 0 && words.length - headingCount <= toleratedCount;
@@ -57,10 +75,26 @@ export function detectColumnLayout(rows: string[]): ColumnLayout {
     hasLeadingCode: leadingHeadings.some((word) => CODE.has(word)),
     hasLeadingName: leadingHeadings.some((word) => NAME.has(word)),
     hasColumnAfterAmount: AFTER_AMOUNT.has(lastHeading) && !/^(inc|ex)/.test(previousHeading),
+    amountPosition: findAmountPosition(headings, descriptionIndex, quantityIndex),
     hasUnitPriceOnly:
       headings.some((word) => word === 'unit' || word === 'each') &&
       !headings.some((word) => AMOUNT.has(word)),
   };
+}
+
+function findAmountPosition(
+  headings: string[],
+  descriptionIndex: number,
+  quantityIndex: number,
+): ColumnLayout['amountPosition'] {
+  const amountIndex = headings.findIndex(isAmountHeading);
+  const trailingHeadings = headings.slice(amountIndex + 1);
+  if (trailingHeadings.some((word) => SETTLEMENT.has(word))) {
+    return quantityIndex > descriptionIndex && quantityIndex < amountIndex ? 'second' : 'first';
+  }
+  return quantityIndex > amountIndex && !trailingHeadings.some(isAmountHeading)
+    ? 'first'
+    : undefined;
 }
 
 function findHeadings(rows: string[]): string[] {
@@ -80,6 +114,10 @@ function findHeadings(rows: string[]): string[] {
 function isTableHeader(headings: string[]): boolean {
   return (
     headings.some((word) => DESCRIPTION.has(word) || QUANTITY.has(word)) &&
-    headings.some((word) => AMOUNT.has(word) || PRICE.has(word))
+    headings.some(isAmountHeading)
   );
+}
+
+function isAmountHeading(word: string): boolean {
+  return AMOUNT.has(word) || PRICE.has(word);
 }

@@ -18,6 +18,7 @@ export type Token = AmountWord & {
 const MAX_NUMBER_LENGTH = 32;
 const CURRENCY = new RegExp(`${CURRENCY_PATTERN}|^-?R(?= ?\\d[\\d ,]*[.,]\\d\\d$)`, 'gi');
 const NUMBER = /^[-+( ]*[.,]?\d[\d.,' ]*[-:) ]*(?:cr)?$/i;
+const PLAIN_DIGITS = /^[\d., ]+$/;
 const DECIMALS = /[.,]\d\d(?!\d)|\d[.,:]-/;
 /** Footnote marks, sentence punctuation and the `T` of a taxable item. */
 const AMOUNT_SUFFIX = /([\d)])(?:[*†^]+|[.,;])$|([.,]\d\d)[a-e,t]$/i;
@@ -28,7 +29,7 @@ const GARBLED_MONEY = /^(?:[$£€]\w[\w,.]*|[\dBIlOS][\dBIlOS,]*[.,][\dBIlOS][\
 const DATE =
   /^(?:\d{1,4}([./-])(?:\d{1,2}|[a-z]{3})\1\d{2,4}|\d{1,2}:\d\d(?::\d\d)?(?:[ap]m)?|.*\u00a0.*)[,:]?$/i;
 const FILLER =
-  /^(?:[-:=@×*†]+|[a-fnstxyz]|\(?-?\d{1,3}(?:[.,]\d{1,3})?%\)?|%|[x×]\d{1,4}|\d{1,4}[x×]|qty:?|ea\.?|each|pcs?|stk?\.?|units?|tx|gst|vat|yes|no)$/i;
+  /^(?:[-:=@×*†]+|[a-fhnpstvxyz]|\(?-?\d{1,3}(?:[.,]\d{1,3})?%\)?|%|[x×]\d{1,4}|\d{1,4}[x×]|qty:?|ea\.?|each|pcs?|stk?\.?|kpl|units?|tx|gst|vat|yes|no)$/i;
 
 export function createToken(word: AmountWord, decimalSeparator: DecimalSeparator): Token {
   const { text, isCellStart, isAmbiguous } = word;
@@ -39,7 +40,8 @@ export function createToken(word: AmountWord, decimalSeparator: DecimalSeparator
   if (DATE.test(text)) return { ...token, kind: 'date' };
 
   const amountText = text.replace(AMOUNT_SUFFIX, '$1$2');
-  const numberText = amountText.replace(CURRENCY, '');
+  // Most cells are plain digits, and `CURRENCY` is slow.
+  const numberText = PLAIN_DIGITS.test(amountText) ? amountText : amountText.replace(CURRENCY, '');
   const hasCurrency = numberText !== amountText;
   if (!NUMBER.test(numberText)) {
     return GARBLED_MONEY.test(amountText) ? { ...token, kind: 'money', hasCurrency } : token;

@@ -17,6 +17,8 @@ const CURRENCY_WORD = new RegExp(`^(?!fr$|pounds?$)[-(]?(?:${CURRENCY_PATTERN}|R
 const FIRST_DIGIT_GROUP = /^[-(]?[$£€R]?[1-9]\d{0,2}(?: \d{3})?$/;
 const NEXT_DIGIT_GROUP = /^\d{3}(?:[.,]\d\d(?!\d)|[.,:]-|$)/;
 const BARE_NUMBER = /^[-(]?\d[\d.,' ]*[-:)]{0,2}$/;
+/** A quantity, a price or a tax rate. */
+const NUMBER_CELL = /^(?:[-(]?\d[\d.,' ]*[-:)%]{0,2}|%|stk?\.?|kpl)$/i;
 const ENDS_WITH_NUMBER = /\d[-)]?$/;
 
 /** Joins the words that form one amount: digit groups, the currency and a `CR` suffix. */
@@ -42,7 +44,7 @@ function joinDigitGroups(words: Word[], spaceGrouping: SpaceGrouping): AmountWor
     const isCertain =
       firstGroup.isCellStart ||
       CURRENCY_WORD.test(precedingText) ||
-      (spaceGrouping !== 'inCell' && BARE_NUMBER.test(precedingText));
+      (spaceGrouping !== 'inCell' && NUMBER_CELL.test(precedingText));
     if (isCertain || spaceGrouping === 'always') {
       joinedWords[joinedWords.length - 1] = {
         ...joinWords(firstGroup, word),

@@ -4,18 +4,18 @@ import { createWordSet } from './labelWords';
 // currencies. They are written as `getLabelWords` returns them.
 
 export const TOTAL_WORDS = createWordSet(`total totals sum gesamt gesamtbetrag gesamtsumme summe
-  endbetrag rechnungsbetrag brutto totalt summa totalbelopp ialt totaal totaalbedrag totale yhteensa
-  razem suma celkem`);
+  endbetrag endsumme rechnungssumme rechnungsbetrag brutto totalt summa totalbelopp ialt totaal totaalbedrag totale yhteensa
+  razem suma celkem altogether`);
 
 export const SUBTOTAL_WORDS = createWordSet(`subtotal subtotals zwischensumme nettobetrag delsumma
-  subtotaal subtotale imponible imponibile`);
+  subtotaal subtotale imponible imponibile veroton nettosumme`);
 
 /** Beside a total word, these make it the total of a part of the invoice. */
 export const PARTIAL_TOTAL_WORDS = createWordSet(`sub sous patient pet animal page net netto ex excl
   exkl ekskl excluding before pre ht`);
 
 export const DUE_WORDS = createWordSet(`due balance outstanding owing payable pay betala betale
-  betalen zahlen zahlbetrag payer pagar saldo solde`);
+  betalen zahlen zahlbetrag offener restbetrag betaling maksettava payer pagar saldo solde`);
 
 export const TAX_WORDS = createWordSet(`tax taxes vat gst hst pst qst tps tvq mwst ust
   umsatzsteuer mehrwertsteuer moms mva btw tva iva dph alv`);
@@ -30,12 +30,13 @@ export const ROUNDING_WORDS = createWordSet(
 /** These mark a payment wherever they stand in a label. */
 export const PAYMENT_WORDS = createWordSet(`payment payments pmt pymt paid prepaid prepayment
   tendered visa mastercard amex maestro eftpos interac carecredit scratchpay paypal venmo zelle bacs
-  debit refund refunded contactless bezahlt zahlung kartenzahlung anzahlung betalt betalning swish
-  vipps mobilepay betaald paye reglement acompte pagado pagato pago`);
+  debit refund refunded contactless bezahlt gezahlt zahlung kartenzahlung anzahlung betalt betalning swish
+  vipps mobilepay betaald paye reglement acompte pagado pagato pago dankort pankkikortti maksettu direktreglering direkteoppgjor`);
 
 /** These also occur in treatments, such as `Bandage change` and `Post-op check`. */
 export const AMBIGUOUS_PAYMENT_WORDS = createWordSet(`cash check cheque card change deposit discover
-  mc eft transfer received insurance insurer excess deductible copay express bar karte kort pin carte cb tarjeta efectivo`);
+  mc eft transfer received insurance insurer excess deductible copay coinsurance reimbursement sjalvrisk egenandel selvrisiko
+  express bar karte kort pin carte cb tarjeta efectivo`);
 
 export const FEE_WORDS = createWordSet('surcharge fee fees');
 
@@ -46,7 +47,7 @@ export const NEUTRAL_WORDS =
   client customer current new grand final gross amount amt charge charges charged cost price value items
   item services products goods sale sales inc incl inkl including includes included inclusive which
   state county city local rate standard taxable applied remaining credit bank american ending no thank
-  you please low high direct claim surgery usd gbp eur cad aud nzd chf sek nok dkk kr r att zu te i
+  you please low high direct claim surgery usd gbp eur cad aud nzd chf sek nok dkk kr r att kvar noch sis til zu te i
   alt ttc zzgl davon enthalten enthaltene varav heraf herav dont waarvan montant importe base betrag
   belopp bedrag de da do`);
 

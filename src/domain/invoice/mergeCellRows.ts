@@ -64,8 +64,13 @@ function groupRows(rows: InvoiceRow[]): RowGroup[] {
 /** Matches the `Qty` or `Amount` above a column of numbers, but not the `Total` beside one. */
 function isColumnHeading(row: InvoiceRow, group: RowGroup, isBeforeNumbers: boolean): boolean {
   if (!row.isHeader || !isBeforeNumbers || group.labelRows.length < 2) return false;
+  const followsQuantities =
+    group.numberRows[0]?.isHeader === true && !hasMoney(group.numberRows.at(-1)?.cells ?? []);
   return (
-    row.labelKind === 'item' || row.labelKind === 'metadata' || /^amount/i.test(row.description)
+    followsQuantities ||
+    row.labelKind === 'item' ||
+    row.labelKind === 'metadata' ||
+    /^amount/i.test(row.description)
   );
 }
 

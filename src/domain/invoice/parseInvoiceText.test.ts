@@ -4,7 +4,13 @@ import { join } from 'node:path';
 import fc from 'fast-check';
 
 import invoiceCases from '../../../test/fixtures/invoices/expected.json';
-import { MAX_AMOUNT_CENTS, MAX_LABEL_LENGTH, MAX_PASTED_TEXT_LENGTH } from '../inputLimits';
+import {
+  MAX_AMOUNT_CENTS,
+  MAX_LABEL_LENGTH,
+  MAX_LINES_PER_CLAIM,
+  MAX_PASTED_TEXT_LENGTH,
+} from '../inputLimits';
+import { MAX_NUMBER_COUNT, MAX_ROW_COUNT } from './exceedsRowLimits';
 import type { ParsedInvoice } from './parsedInvoice';
 import { parseInvoiceText } from './parseInvoiceText';
 
@@ -67,6 +73,7 @@ describe('descriptions', () => {
     ['quantity-first-with-discount.txt', 'Recheck exam'],
     ['repeated-page-header.txt', 'Emergency consultation'],
     ['unit-price-and-codes.txt', 'Office visit'],
+    ['email-price-in-parentheses.txt', 'Wellness exam'],
   ])('leaves the date, name, code and quantity columns out in %s', (file, description) => {
     expect(parseInvoiceText(readFixture(file), '.').lines[0]?.description).toBe(description);
   });
@@ -92,6 +99,20 @@ describe('skipped rows', () => {
     const { skippedRows } = parseRows('Exam 60.00', 'VAT 10.00', 'Total 60.00');
 
     expect(skippedRows[0]).toMatchObject({ billedCents: 1000, reason: 'alreadyIncluded' });
+  });
+
+  it('returns a declined item as outside the total', () => {
+    const { skippedRows } = parseRows('Exam 60.00', 'Declined', 'X-rays 200.00', 'Total 60.00');
+
+    expect(skippedRows[0]).toMatchObject({ description: 'X-rays', reason: 'outsideTotal' });
+  });
+
+  it('returns a typed row whose number stands inside its text', () => {
+    const { skippedRows } = parseRows('Exam 65', 'meds 85 for two weeks');
+
+    expect(skippedRows).toMatchObject([
+      { description: 'meds 85 for two weeks', reason: 'unreadableAmount' },
+    ]);
   });
 
   it.each(['$5B.00', '10,000,000.00'])('does not take the quantity in place of %s', (amount) => {
@@ -130,6 +151,28 @@ describe('ambiguous amounts', () => {
     expect(getAmounts(parseRows('Exam $60.00', 'Fluids 2 x $21.50'))).toEqual([6000, 4300]);
   });
 
+  it('flags a round amount that equals the sum of the lines above it', () => {
+    const { lines } = parseRows('Exam 50', 'Vaccine 50', 'Bloodwork 100');
+
+    expect(lines.map((line) => line.isUncertain)).toEqual([false, false, true]);
+  });
+
+  it('flags a plain number among formatted amounts', () => {
+    const { lines } = parseRows('Heart rate 180', 'Exam $42.00', 'Urinalysis $35.80');
+
+    expect(lines.map((line) => line.isUncertain)).toEqual([true, false, false]);
+  });
+
+  it('keeps the second visit when its total equals that of the first', () => {
+    const invoice = parseRows('Exam 65.00', 'Total 65.00', 'Recheck 65.00', 'Total 65.00');
+
+    expect(getAmounts(invoice)).toEqual([6500, 6500]);
+  });
+
+  it('joins thousands that text recognition split after the comma', () => {
+    expect(getAmounts(parseRows('Exam $65.00', 'Surgery $1, 150.00'))).toEqual([6500, 115_000]);
+  });
+
   it('does not take a postal code as an amount', () => {
     const invoice = parseRows('Maple Vet', '12 Main St, Springfield 62704', 'Exam 58.00');
 
@@ -150,6 +193,25 @@ describe('other text', () => {
 
   it('refuses text over the limit', () => {
     expect(parseInvoiceText('a'.repeat(MAX_PASTED_TEXT_LENGTH + 1), '.').errorCode).toBe('tooLong');
+  });
+
+  it.each([
+    ['rows', 'Exam\n'.repeat(MAX_ROW_COUNT + 1)],
+    ['numbers', '12 '.repeat(MAX_NUMBER_COUNT + 1)],
+  ])('refuses text with too many %s', (_name, text) => {
+    expect(parseInvoiceText(text, '.').errorCode).toBe('tooManyRows');
+  });
+
+  it('reads as many lines as a claim holds from a table copied cell by cell', () => {
+    const text = '3/14/2026\nMaropitant 10 mg\n2\n$25.00\n$50.00\n'.repeat(MAX_LINES_PER_CLAIM);
+
+    expect(parseInvoiceText(text, '.').lines).toHaveLength(MAX_LINES_PER_CLAIM);
+  });
+
+  it('reads the lines that follow pages of terms', () => {
+    const terms = 'Please keep this invoice for your records, and call us with any question.\n';
+
+    expect(getAmounts(parseRows(terms.repeat(2000), 'Exam 60.00'))).toEqual([6000]);
   });
 
   it('returns only storable lines for random text and damaged invoices', () => {

@@ -4,12 +4,14 @@ import { sumBilledCents } from '../lines/sumBilledCents';
 import { buildParsedInvoice } from './buildParsedInvoice';
 import { type ColumnLayout, detectColumnLayout } from './columnHeader';
 import { type AmountRules, createEntries } from './createEntries';
+import { exceedsRowLimits } from './exceedsRowLimits';
 import type { SpaceGrouping } from './joinAmountWords';
 import type { ParsedInvoice } from './parsedInvoice';
 import { hasMoney, type InvoiceRow } from './readRow';
 import { type NumberFormat, readRows } from './readRows';
 import type { AmountColumn } from './selectAmount';
 import { splitRows } from './splitRows';
+import { splitSummaryTables } from './splitSummaryTables';
 
 const POINT_DECIMALS = /\d\.\d\d(?![\d.])/g;
 const COMMA_DECIMALS = /\d,\d\d(?![\d,])/g;
@@ -25,8 +27,9 @@ export function parseInvoiceText(text: string, decimalSeparator: DecimalSeparato
   if (text.length > MAX_PASTED_TEXT_LENGTH) {
     return { lines: [], skippedRows: [], errorCode: 'tooLong' };
   }
+  if (exceedsRowLimits(text)) return { lines: [], skippedRows: [], errorCode: 'tooManyRows' };
 
-  const rowTexts = splitRows(text);
+  const rowTexts = splitSummaryTables(splitRows(text));
   const layout = detectColumnLayout(rowTexts);
   let mostLikelyInvoice: ParsedInvoice | undefined;
 
@@ -94,9 +97,12 @@ function listAmountRules(rows: InvoiceRow[], layout: ColumnLayout): AmountRules[
   let amountColumns: AmountColumn[] = ['last', 'beforeLast', 'quantityTimesPrice'];
   if (layout.hasColumnAfterAmount) amountColumns = ['beforeLast', 'last'];
   if (layout.hasUnitPriceOnly) amountColumns = ['quantityTimesPrice', 'last'];
+  if (layout.amountPosition !== undefined) amountColumns.unshift(layout.amountPosition);
 
   // A printed invoice formats its amounts, so its plain numbers are addresses and identifiers.
-  const isPrinted = layout.hasHeader || rows.some((row) => row.labelKind === 'metadata');
+  const isSpreadsheet = rows.every((row) => row.sourceText.includes('\t'));
+  const isPrinted =
+    !isSpreadsheet && (layout.hasHeader || rows.some((row) => row.labelKind === 'metadata'));
   const hasFormattedItem = rows.some(
     (row) => row.labelKind === 'item' && !row.isAmountEmbedded && hasMoney(row.cells),
   );

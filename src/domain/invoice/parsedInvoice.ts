@@ -14,6 +14,7 @@ export type SkipReason =
   | 'payment'
   | 'balance'
   | 'alreadyIncluded'
+  | 'outsideTotal'
   | 'information'
   | 'missingDescription'
   | 'unreadableAmount';
@@ -32,6 +33,6 @@ export type ParsedInvoice = {
   lines: ParsedLine[];
   skippedRows: SkippedRow[];
   printedTotalCents?: number;
-  /** Set when the text exceeds `MAX_PASTED_TEXT_LENGTH` and was not read. */
-  errorCode?: 'tooLong';
+  /** Set when the text exceeds a limit and was not read. */
+  errorCode?: 'tooLong' | 'tooManyRows';
 };

@@ -12,6 +12,8 @@ export type InvoiceRow = {
   cells: Token[];
   /** The amount stands before or inside the description instead of after it. */
   isAmountEmbedded: boolean;
+  /** The description has a number without a unit, which may be an amount: `meds 85 for a week`. */
+  hasLooseNumber: boolean;
   isHeader: boolean;
   startsWithDate: boolean;
 };
@@ -46,6 +48,9 @@ export function readRow(sourceText: string, tokens: Token[], layout: ColumnLayou
     labelKind: description === '' ? 'item' : classifyLabel(description),
     cells,
     isAmountEmbedded: embeddedIndex !== -1,
+    hasLooseNumber: labelTokens.some(
+      (token, index) => isNumeric(token) && (index === 0 || !isMeasurement(labelTokens, index)),
+    ),
     isHeader: isHeaderText(sourceText),
     startsWithDate: tokens[0]?.kind === 'date',
   };
@@ -94,6 +99,7 @@ function isQuantity(
   if (token.kind !== 'number' || nextToken.isCellStart) return false;
   if (nextToken.kind === 'number' && index + 1 < amountIndex) return false;
   if (token.text === '1' || /^[x×@]$/i.test(nextToken.text)) return true;
+  if (layout.amountPosition === 'second') return true;
   if (followingToken?.kind !== 'money') return layout.quantityPosition === 'afterDescription';
   return multiplyTokens(token, nextToken) === followingToken.amountCents;
 }
@@ -104,10 +110,13 @@ function findEmbeddedAmountIndex(tokens: Token[], cells: Token[]): number {
     const token = tokens[index];
     if (token?.kind !== 'money') continue;
     if (token.hasCurrency) return index;
-    const isMeasurement = MEASUREMENT_UNIT.test(tokens[index + 1]?.text ?? '');
-    if (!isMeasurement && !cells.some(isNumeric)) return index;
+    if (!isMeasurement(tokens, index) && !cells.some(isNumeric)) return index;
   }
   return -1;
+}
+
+function isMeasurement(tokens: Token[], index: number): boolean {
+  return MEASUREMENT_UNIT.test(tokens[index + 1]?.text ?? '');
 }
 
 function buildDescription(tokens: Token[], layout: ColumnLayout): string {

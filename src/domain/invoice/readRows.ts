@@ -10,6 +10,9 @@ import { measureWordSpacing, splitWords } from './splitWords';
 
 export type NumberFormat = { decimalSeparator: DecimalSeparator; spaceGrouping: SpaceGrouping };
 
+/** Some systems print the vet's name between a description and its amount. */
+const PROVIDER_NAME = /^(?:(?:dr|doctor|provider|staff)\b[^\d]*|[^\d]*\b(?:dvm|vmd|mrcvs))$/i;
+
 /** Reads `rowTexts` into rows that each hold a whole description and its numbers. */
 export function readRows(
   rowTexts: string[],
@@ -17,13 +20,15 @@ export function readRows(
   numberFormat: NumberFormat,
 ): InvoiceRow[] {
   const wordSpacing = measureWordSpacing(rowTexts);
-  const rows = rowTexts.map((rowText) => {
-    const spaceGrouping = getRowSpaceGrouping(rowText, numberFormat.spaceGrouping);
-    const tokens = joinAmountWords(splitWords(rowText, wordSpacing), spaceGrouping).map((word) =>
-      createToken(word, numberFormat.decimalSeparator),
-    );
-    return readRow(rowText, tokens, layout);
-  });
+  const rows = rowTexts
+    .filter((rowText) => !PROVIDER_NAME.test(rowText))
+    .map((rowText) => {
+      const spaceGrouping = getRowSpaceGrouping(rowText, numberFormat.spaceGrouping);
+      const tokens = joinAmountWords(splitWords(rowText, wordSpacing), spaceGrouping).map((word) =>
+        createToken(word, numberFormat.decimalSeparator),
+      );
+      return readRow(rowText, tokens, layout);
+    });
   return joinWrappedDescriptions(mergeCellRows(rows));
 }
 

@@ -2,7 +2,7 @@ import { isNumeric, multiplyTokens, type Token } from './createToken';
 import type { InvoiceRow } from './readRow';
 
 /** Which of a row's cells hold the line's amount. */
-export type AmountColumn = 'last' | 'beforeLast' | 'quantityTimesPrice';
+export type AmountColumn = 'first' | 'second' | 'last' | 'beforeLast' | 'quantityTimesPrice';
 
 export type RowAmount = {
   /** Absent when the cell is not a valid amount. */
@@ -22,12 +22,17 @@ const UNIT_PRICE_SUFFIX = /^(?:ea\.?|each)$/i;
 export function selectAmount(row: InvoiceRow, amountColumn: AmountColumn): RowAmount | undefined {
   const { cells } = row;
   const amountCells = getAmountCells(cells);
-  let cell = amountCells[amountCells.length - 1];
+  let cell = amountCells.at(-1);
   if (cell === undefined) return undefined;
 
+  if (amountColumn === 'first' || amountColumn === 'second') {
+    cell = cells.filter(isNumeric)[amountColumn === 'first' ? 0 : 1] ?? cell;
+  }
   if (amountColumn === 'beforeLast') {
     // A statement prints 0.00 in the charge or payment column that a row does not use.
-    const earlierCells = amountCells.slice(0, -1).reverse();
+    const earlierCells = amountCells
+      .slice(0, endsWithTaxRateAndTax(amountCells) ? -2 : -1)
+      .reverse();
     cell = earlierCells.find(({ amountCents }) => amountCents !== 0) ?? earlierCells[0] ?? cell;
   }
 
@@ -42,8 +47,15 @@ export function selectAmount(row: InvoiceRow, amountColumn: AmountColumn): RowAm
   return {
     amountCents: isProduct ? multiplyTokens(quantityCell, cell) : cell.amountCents,
     isPlainNumber: cell.kind === 'number' || (row.isAmountEmbedded && !cell.hasCurrency),
-    isUncertain: isUnitPrice || hasOtherCandidate(row, cell),
+    isUncertain: isUnitPrice || amountColumn === 'second' || hasOtherCandidate(row, cell),
   };
+}
+
+/** Matches `280.00 20.00 56.00`, where the rate is printed without a percent sign. */
+function endsWithTaxRateAndTax(cells: Token[]): boolean {
+  const [net, rate, tax] = cells.slice(-3).map((cell) => cell.amountCents);
+  if (net === undefined || rate === undefined || !tax) return false;
+  return Math.round((net * rate) / 10_000) === tax;
 }
 
 function hasOtherCandidate(row: InvoiceRow, cell: Token): boolean {

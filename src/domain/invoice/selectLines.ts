@@ -1,7 +1,10 @@
-import type { EntryKind, InvoiceEntry } from './createEntries';
+import { listPrintedTotals } from './findPrintedTotal';
+import { type EntryKind, filterByKind, type InvoiceEntry, sumEntries } from './invoiceEntry';
+import { listItemSubsets } from './listItemSubsets';
 
 /** Tax, discount or fee rows that are either all lines or all contained in the other lines. */
 type AdjustmentGroup = { entries: InvoiceEntry[]; isLineByDefault: boolean };
+type Selection = { items: InvoiceEntry[]; groups: AdjustmentGroup[] };
 
 const ADJUSTMENT_KINDS: EntryKind[] = ['tax', 'discount', 'fee'];
 const RESTATEMENT_KINDS: EntryKind[] = ['taxSummary', 'discountSummary'];
@@ -21,24 +24,14 @@ export function selectLines(entries: InvoiceEntry[]): Set<InvoiceEntry> {
     ...RESTATEMENT_KINDS.map((kind) => createGroup(entries, kind, false)),
   ].filter((group) => group.entries.length > 0);
 
-  const printedAmounts = entries
-    .filter(({ kind, amountCents }) => (kind === 'total' || kind === 'due') && amountCents !== 0)
-    .map((entry) => entry.amountCents);
-  const selectedGroups =
-    findMatchingGroups(groups, sumEntries(items), new Set(printedAmounts)) ??
-    groups.filter((group) => group.isLineByDefault);
+  const selection = findMatchingSelection(entries, { items, groups }) ?? {
+    items,
+    groups: groups.filter((group) => group.isLineByDefault),
+  };
 
   // A tax or discount row of 0.00 is a blank field of the form, not a line.
-  const adjustments = selectedGroups.flatMap((group) => group.entries);
-  return new Set(items.concat(adjustments.filter((entry) => entry.amountCents !== 0)));
-}
-
-export function filterByKind(entries: InvoiceEntry[], kind: EntryKind): InvoiceEntry[] {
-  return entries.filter((entry) => entry.kind === kind);
-}
-
-export function sumEntries(entries: InvoiceEntry[]): number {
-  return entries.reduce((sumCents, entry) => sumCents + entry.amountCents, 0);
+  const adjustments = selection.groups.flatMap((group) => group.entries);
+  return new Set(selection.items.concat(adjustments.filter((entry) => entry.amountCents !== 0)));
 }
 
 /** The footer starts at the last total, unless that total is a summary above the items. */
@@ -56,6 +49,25 @@ function createGroup(
   isLineByDefault: boolean,
 ): AdjustmentGroup {
   return { entries: filterByKind(entries, kind), isLineByDefault };
+}
+
+/** Finds the items and groups among `candidates` that add up to a printed total. */
+function findMatchingSelection(
+  entries: InvoiceEntry[],
+  candidates: Selection,
+): Selection | undefined {
+  const totals = listPrintedTotals(entries);
+  const printedAmounts = new Set(totals.map((entry) => entry.amountCents));
+  // A total above the last item is that of one pet or visit, so it cannot rule other items out.
+  const firstTotalIndex = entries.findIndex((entry) => entry === totals[0]);
+  const lastItemIndex = entries.findIndex((entry) => entry === candidates.items.at(-1));
+  const subsets = firstTotalIndex > lastItemIndex ? listItemSubsets(candidates.items) : [];
+
+  for (const items of [candidates.items, ...subsets]) {
+    const groups = findMatchingGroups(candidates.groups, sumEntries(items), printedAmounts);
+    if (groups !== undefined) return { items, groups };
+  }
+  return undefined;
 }
 
 /** Tries every subset of the eight `groups` at most, preferring to keep the earlier ones. */

@@ -14,8 +14,11 @@ const DATE_OR_TIME_WITH_SPACES = new RegExp(
 );
 /** `exam:65`, `exam$65` and `exam-65.00`. */
 const UNSPACED_AMOUNT = /([a-z)]{3})(?:[:=](?=[$£€]?\d)|-?(?=[$£€]\d)|-(?=\d{1,7}[.,]\d\d$))/gi;
-/** Text recognition often puts a space beside the decimal point. */
+/** Text recognition often puts a space beside a separator. */
 const SPLIT_DECIMALS = /(\d)(?:\. | \.)(\d\d)$/;
+const SPLIT_THOUSANDS = /([$£€] ?\d{1,3},) (?=\d{3}\.\d\d)/g;
+/** The `(2 @ $9.00)` before a line's amount. */
+const PRICE_IN_PARENTHESES = /\((\d[\d.]* {0,3}[x×@] {0,3}[$£€]?\d[\d.,]*)\)/i;
 const NO_CHARGE = /\b(?:n\/c|no {1,3}charge)$/i;
 
 /** Returns the width of an ordinary space in `rows`: the smallest gap between two letters. */
@@ -31,6 +34,8 @@ export function splitWords(row: string, wordSpacing: number): Word[] {
     .replace(DATE_OR_TIME_WITH_SPACES, (match) => match.replace(/ +/g, '\u00a0'))
     .replace(UNSPACED_AMOUNT, '$1 ')
     .replace(SPLIT_DECIMALS, '$1.$2')
+    .replace(SPLIT_THOUSANDS, '$1')
+    .replace(PRICE_IN_PARENTHESES, '$1')
     .replace(NO_CHARGE, '0.00')
     .split(/([ \t]+)/);
   const hasTabs = row.includes('\t');

@@ -9,6 +9,7 @@ import { TextBox } from '../../components/form/TextBox';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
+import { MAX_LINES_PER_CLAIM } from '../../domain/inputLimits';
 import type { ParsedInvoice } from '../../domain/invoice/parsedInvoice';
 import { parseInvoiceText } from '../../domain/invoice/parseInvoiceText';
 import { useDismissGuard } from '../../navigation/dismissGuard';
@@ -21,7 +22,10 @@ type InvoiceTextEntryProps = {
 
 const EMPTY_CLIPBOARD_MESSAGE =
   'There is no text to paste. Copy the invoice first, and allow pasting if your phone asks.';
-const TOO_LONG_MESSAGE = 'That is more than 200 KB of text. Copy only the pages with the charges.';
+const LIMIT_MESSAGES = {
+  tooLong: 'That is more than 200 KB of text. Copy only the pages with the charges.',
+  tooManyRows: `That is too many rows for one claim, which holds up to ${MAX_LINES_PER_CLAIM} lines. Copy only the charges for this claim.`,
+};
 const NO_AMOUNTS_MESSAGE =
   'No amounts were found. Each line needs a description and its amount, like “Exam 65”.';
 
@@ -39,7 +43,7 @@ export function InvoiceTextEntry({ initialText, onParsed }: InvoiceTextEntryProp
 
   function parseText(invoiceText: string): void {
     const invoice = parseInvoiceText(invoiceText, locale.decimalSeparator);
-    if (invoice.errorCode === 'tooLong') return setErrorMessage(TOO_LONG_MESSAGE);
+    if (invoice.errorCode !== undefined) return setErrorMessage(LIMIT_MESSAGES[invoice.errorCode]);
     if (invoice.lines.length + invoice.skippedRows.length > 0)
       return onParsed(invoiceText, invoice);
     setText(invoiceText);

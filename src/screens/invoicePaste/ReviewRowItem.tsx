@@ -25,6 +25,7 @@ const SKIP_REASON_LABELS: Record<SkipReason, string> = {
   payment: 'Read as a payment',
   balance: 'Read as a balance',
   alreadyIncluded: 'Already in the other lines',
+  outsideTotal: 'Not part of the invoice total',
   information: 'Does not look like a charge',
   missingDescription: 'Tap to say what it is for',
   unreadableAmount: 'The amount could not be read',
