@@ -7,8 +7,8 @@ test.each([
   expect(toCalendarDate(new Date(2026, 2, 14, hours, minutes))).toBe('2026-03-14');
 });
 
-test('reads a calendar date as the local start of that day', () => {
-  expect(toLocalDate('2026-03-14')).toEqual(new Date(2026, 2, 14));
+test('reads a calendar date as local noon on that day', () => {
+  expect(toLocalDate('2026-03-14')).toEqual(new Date(2026, 2, 14, 12));
 });
 
 test('adds days across a leap day', () => {

@@ -1,19 +1,22 @@
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
+import { formatISO } from 'date-fns/formatISO';
 
 /** A `YYYY-MM-DD` string. Calendar dates compare correctly with `<` and never pass through UTC. */
 export type CalendarDate = string;
 
 /** Returns the local calendar date of `date`. */
 export function toCalendarDate(date: Date): CalendarDate {
-  return lightFormat(date, 'yyyy-MM-dd');
+  return formatISO(date, { representation: 'date' });
 }
 
-/** Returns the start of `calendarDate` in the local time zone. */
+/**
+ * Returns noon on `calendarDate` in the local time zone. Where daylight saving time skips midnight,
+ * Hermes resolves that midnight to the previous day.
+ */
 export function toLocalDate(calendarDate: CalendarDate): Date {
-  return parseISO(calendarDate);
+  // A date with a time and no offset is local. On Hermes this is many times faster than `parseISO`.
+  return new Date(`${calendarDate}T12:00:00`);
 }
 
 export function addCalendarDays(calendarDate: CalendarDate, dayCount: number): CalendarDate {
