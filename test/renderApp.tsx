@@ -4,6 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '../src/App';
 import { NativeStackHost } from '../src/native/NativeStackHost';
+import type { Services } from '../src/services/services';
 import { createFakeServices, type FakeServices } from './fakes/createFakeServices';
 import { FakeDateTimePicker } from './fakes/FakeDateTimePicker';
 import { type SeedOptions, seedRecords } from './seedRecords';
@@ -13,6 +14,7 @@ type RenderOptions = SeedOptions & {
   /** Pass these to configure a fake before launch, or to launch again on the same storage. */
   services?: FakeServices;
   fontScale?: number;
+  StackHost?: Services['StackHost'];
 };
 
 const PHONE_METRICS = {
@@ -30,6 +32,7 @@ Object.assign(VirtualizedList, { defaultProps: { updateCellsBatchingPeriod: MAX_
 export async function renderApp({
   services = createFakeServices(Platform.OS),
   fontScale = 1,
+  StackHost = NativeStackHost,
   ...seedOptions
 }: RenderOptions = {}) {
   seedRecords(services, seedOptions);
@@ -38,7 +41,7 @@ export async function renderApp({
     ...services,
     textScale: { useFontScale: () => fontScale },
     DateTimePicker: FakeDateTimePicker,
-    StackHost: NativeStackHost,
+    StackHost,
   };
   const { unmount } = render(
     <SafeAreaProvider initialMetrics={PHONE_METRICS}>

@@ -96,6 +96,8 @@ export function ListScreen<Item>({
         ListFooterComponentStyle={styles.growing}
         contentContainerStyle={styles.content}
         initialNumToRender={16}
+        // Three screen heights on each side. The default of ten would keep 250 rows subscribed.
+        windowSize={7}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
       />

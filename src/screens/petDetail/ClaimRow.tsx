@@ -11,7 +11,6 @@ import { Touchable } from '../../components/Touchable';
 import { getClaimTitle } from '../../domain/format/labels';
 import { getClaimSummary } from '../../domain/headline/getClaimSummary';
 import { useNavigation } from '../../navigation/useNavigation';
-import { hasOpenDifferenceAtom } from '../../state/discrepancies/hasOpenDifferenceAtom';
 import { claimBundleAtom } from '../../state/records/reconciliationAtoms';
 import { todayAtom } from '../../state/today/todayAtom';
 import { SPACING } from '../../theme/metrics';
@@ -25,10 +24,9 @@ export const ClaimRow = memo(function ClaimRow({
   const formatter = useFormatter();
   const today = useAtomValue(todayAtom);
   const bundle = useAtomValue(claimBundleAtom(claimId));
-  const hasOpenDifference = useAtomValue(hasOpenDifferenceAtom(claimId));
   if (bundle === undefined) return null;
 
-  const { claim, reconciliation, policy } = bundle;
+  const { claim, reconciliation, policy, hasOpenDifference } = bundle;
   const { currency } = policy;
   const { text, tone } = getClaimSummary({
     reconciliation,

@@ -14,13 +14,11 @@ import { ListScreen } from '../../components/ListScreen';
 import { SectionHeader } from '../../components/SectionHeader';
 import type { RouteParameters } from '../../navigation/routes';
 import { useNavigation } from '../../navigation/useNavigation';
-import { petSummariesAtom } from '../../state/home/petSummariesAtom';
-import { createAtomFamily } from '../../state/records/createAtomFamily';
-import { petAtom, petClaimsAtom, petPoliciesAtom } from '../../state/records/recordAtoms';
+import { petAtom, petPoliciesAtom } from '../../state/records/recordAtoms';
 import { SPACING } from '../../theme/metrics';
 import { useOpenEditor } from '../common/useOpenEditor';
+import { claimGroupsAtom } from './claimGroupsAtom';
 import { ClaimRow } from './ClaimRow';
-import { groupClaimsByFilter } from './groupClaimsByFilter';
 import { PetHeader } from './PetHeader';
 import { PolicyCard } from './PolicyCard';
 
@@ -34,12 +32,6 @@ const NO_CLAIMS_STATE = {
   title: 'No claims yet',
   message: 'Start one from a vet invoice, sent or not.',
 };
-
-const claimGroupsAtom = createAtomFamily((get, petId) => {
-  const summary = get(petSummariesAtom).find(({ pet }) => pet.id === petId);
-  const differenceClaimIds = new Set(summary?.openDifferences.flatMap(({ claimIds }) => claimIds));
-  return groupClaimsByFilter(get(petClaimsAtom(petId)), differenceClaimIds);
-});
 
 export function PetDetailScreen({
   petId,

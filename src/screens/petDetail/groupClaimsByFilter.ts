@@ -1,5 +1,5 @@
 import { CLAIM_STATUS_LABELS } from '../../domain/format/labels';
-import { type Claim, claimStatusSchema } from '../../domain/records/claim';
+import { type Claim, type ClaimStatus, claimStatusSchema } from '../../domain/records/claim';
 import type { ClaimFilter } from '../../navigation/routes';
 
 export type ClaimGroup = { filter: ClaimFilter; label: string; claims: Claim[] };
@@ -9,6 +9,10 @@ export function groupClaimsByFilter(
   claims: Claim[],
   differenceClaimIds: ReadonlySet<string>,
 ): ClaimGroup[] {
+  const claimsByStatus = new Map<ClaimStatus, Claim[]>();
+  for (const status of claimStatusSchema.options) claimsByStatus.set(status, []);
+  claims.forEach((claim) => claimsByStatus.get(claim.status)?.push(claim));
+
   const groups: ClaimGroup[] = [
     { filter: 'all', label: 'All', claims },
     {
@@ -16,10 +20,10 @@ export function groupClaimsByFilter(
       label: 'Difference',
       claims: claims.filter(({ id }) => differenceClaimIds.has(id)),
     },
-    ...claimStatusSchema.options.map((status) => ({
+    ...Array.from(claimsByStatus, ([status, statusClaims]) => ({
       filter: status,
       label: CLAIM_STATUS_LABELS[status],
-      claims: claims.filter((claim) => claim.status === status),
+      claims: statusClaims,
     })),
   ];
   return groups.filter((group) => group.claims.length > 0);

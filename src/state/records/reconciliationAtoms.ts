@@ -1,3 +1,4 @@
+import { hasOpenDifference } from '../../domain/discrepancies/hasOpenDifference';
 import type { Reconciliation } from '../../domain/reconciliation/reconciliation';
 import type { Claim } from '../../domain/records/claim';
 import type { InvoiceLine } from '../../domain/records/invoiceLine';
@@ -16,6 +17,7 @@ export type ClaimBundle = {
   lines: InvoiceLine[];
   events: TimelineEvent[];
   reconciliation: Reconciliation;
+  hasOpenDifference: boolean;
 };
 
 export const policyReconciliationsAtom = createAtomFamily((get, policyId) =>
@@ -35,11 +37,20 @@ function getClaimBundle(dataset: Dataset, claimId: string): ClaimBundle | undefi
   const pet = policy && dataset.collections.pets[policy.petId];
   if (!reconciliation || !policy || !pet) return undefined;
 
-  const cachedBundle = bundleCache.get(reconciliation);
-  if (cachedBundle?.policy === policy && cachedBundle.pet === pet) return cachedBundle;
-  const lines = listChildren(dataset, 'invoiceLines', claimId);
-  const events = listChildren(dataset, 'timelineEvents', claimId);
-  const bundle = { claim: reconciliation.claim, policy, pet, lines, events, reconciliation };
+  const isOpen = hasOpenDifference(reconciliation, listChildren(dataset, 'discrepancies', claimId));
+  const cached = bundleCache.get(reconciliation);
+  if (cached?.policy === policy && cached.pet === pet && cached.hasOpenDifference === isOpen) {
+    return cached;
+  }
+  const bundle = {
+    claim: reconciliation.claim,
+    policy,
+    pet,
+    lines: listChildren(dataset, 'invoiceLines', claimId),
+    events: listChildren(dataset, 'timelineEvents', claimId),
+    reconciliation,
+    hasOpenDifference: isOpen,
+  };
   bundleCache.set(reconciliation, bundle);
   return bundle;
 }
