@@ -4,6 +4,7 @@ import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { startReminderNavigation } from './navigation/startReminderNavigation';
+import { RestartContext } from './screens/dataDeletion/RestartContext';
 import type { Services } from './services/services';
 import { ServicesContext } from './services/ServicesContext';
 import type { CommandContext } from './state/commandContext';
@@ -25,7 +26,8 @@ export function AppProviders({
   services: Services;
   children: ReactNode;
 }): ReactElement {
-  const [context] = useState(() => createLoadedContext(services));
+  const [context, setContext] = useState(() => createLoadedContext(services));
+  const restartApp = (): void => setContext(createLoadedContext(services));
 
   useEffect(() => context.services.appLifecycle.hideSplashScreen(), [context]);
   useEffect(() => startBackgroundTasks(context), [context]);
@@ -35,7 +37,9 @@ export function AppProviders({
     <ServicesContext value={services}>
       <AtomProvider store={context.store}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <ThemeProvider>{children}</ThemeProvider>
+          <ThemeProvider>
+            <RestartContext value={restartApp}>{children}</RestartContext>
+          </ThemeProvider>
         </SafeAreaProvider>
       </AtomProvider>
     </ServicesContext>

@@ -107,6 +107,23 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'backupExport-refused',
+    query: 'sample=free',
+    prepare: async (app) => {
+      const claimId = 'claim-upset-stomach';
+      const damagedItem = {
+        id: 'item',
+        claimId,
+        title: 'X-rays',
+        imageUris: [],
+        pdfAttachments: [],
+      };
+      await relaunchWith(app, {}, { evidenceItems: JSON.stringify({ item: damagedItem }) });
+      await pressControls(app, 'Settings', 'Export backup', 'Export backup');
+      await app.waitForText('Export raw data');
+    },
+  },
+  {
     name: 'backupRestore-empty',
     query: '',
     prepare: (app) => pressControls(app, 'I understand', 'Restore backup'),

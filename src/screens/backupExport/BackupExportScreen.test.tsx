@@ -71,6 +71,17 @@ test('explains an export that failed on a full disk', async () => {
   expect(await screen.findByText('The backup wasn’t made')).toBeOnTheScreen();
 });
 
+test('offers the raw data when the records cannot be backed up', async () => {
+  const records = { pets: [createPet()], policies: [createPolicy({ endDate: '2020-01-01' })] };
+  const services = await openExport(renderApp({ records }));
+  await pressControl('Export backup');
+  await screen.findByText('The backup wasn’t made');
+
+  await pressControl('Export raw data');
+
+  await waitFor(() => expect(services.shareSheet.sharedDocuments).toHaveLength(1));
+});
+
 test('says that the backup has not left the phone when sharing fails', async () => {
   const { shareSheet } = await openExport();
   shareSheet.isFailing = true;

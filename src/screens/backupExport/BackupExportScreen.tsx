@@ -24,6 +24,7 @@ export function BackupExportScreen(): ReactElement {
   const hasStoredData = useAtomValue(hasStoredDataAtom);
   const task = useFileTask();
   const [file, setFile] = useState<BackupFile>();
+  const [isRefused, setIsRefused] = useState(false);
 
   function shareFile(backupFile: BackupFile): Promise<unknown> {
     const titles = { failureTitle: 'The backup is still only on this phone' };
@@ -35,7 +36,7 @@ export function BackupExportScreen(): ReactElement {
     const result = await task.runTask(titles, (options) =>
       createBackupFile(context, kind, options),
     );
-    if (!result.ok) return;
+    if (!result.ok) return setIsRefused(result.errorCode === 'invalidInput');
     setFile(result.value);
     await shareFile(result.value);
   }
@@ -51,6 +52,8 @@ export function BackupExportScreen(): ReactElement {
       </Screen>
     );
   }
-  if (file === undefined) return <ExportOptionsView task={task} onExport={exportBackup} />;
+  if (file === undefined) {
+    return <ExportOptionsView task={task} isRefused={isRefused} onExport={exportBackup} />;
+  }
   return <ExportedFileView task={task} file={file} onShare={() => shareFile(file)} />;
 }

@@ -18,16 +18,26 @@ import type { BackupKind } from '../../state/backup/createBackupFile';
 import { measureAttachments } from '../../state/backup/measureAttachments';
 import { previewBackup } from '../../state/backup/previewBackup';
 import { recordSummaryAtom } from '../../state/backup/recordSummaryAtom';
+import { RawDataExportRow } from '../backup/RawDataExportRow';
 import { RecordSummaryRow } from '../backup/RecordSummaryRow';
 import { TaskScreen } from '../fileTask/TaskScreen';
 import { useCommandContext } from '../common/useCommandContext';
 import type { FileTask } from '../fileTask/useFileTask';
 
-type ExportOptionsViewProps = { task: FileTask; onExport: (kind: BackupKind) => unknown };
+type ExportOptionsViewProps = {
+  task: FileTask;
+  /** The data is damaged or over a limit, so a restore would not accept its backup. */
+  isRefused: boolean;
+  onExport: (kind: BackupKind) => unknown;
+};
 
 const PREVIEW_TITLES = { progressTitle: 'Preparing the preview', failureTitle: 'No preview' };
 
-export function ExportOptionsView({ task, onExport }: ExportOptionsViewProps): ReactElement {
+export function ExportOptionsView({
+  task,
+  isRefused,
+  onExport,
+}: ExportOptionsViewProps): ReactElement {
   const context = useCommandContext();
   const records = useAtomValue(recordSummaryAtom);
   const [{ fileCount, sizeBytes, missingFileCount }] = useState(() => measureAttachments(context));
@@ -39,6 +49,11 @@ export function ExportOptionsView({ task, onExport }: ExportOptionsViewProps): R
       task={task}
       footer={<Button icon={Share} label="Export backup" onPress={() => onExport(kind)} />}
     >
+      {isRefused && (
+        <CardList>
+          <RawDataExportRow task={task} />
+        </CardList>
+      )}
       <EmptyState
         icon={Share}
         title="Keep a copy off this phone"

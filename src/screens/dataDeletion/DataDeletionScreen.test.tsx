@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderFullApp } from '../../../test/backup/renderFullApp';
-import { pressControl, typeText } from '../../../test/userActions';
+import { flushUpdates, pressControl, typeText } from '../../../test/userActions';
 
 async function typeConfirmation(text: string) {
   const { services } = await renderFullApp();
@@ -38,5 +38,39 @@ test('stays open with a message when the records cannot be erased', async () => 
 
   await pressControl('Delete all data');
 
-  expect(screen.getByText('Your data wasn’t deleted')).toBeOnTheScreen();
+  expect(screen.getByText('Deleting didn’t finish')).toBeOnTheScreen();
+});
+
+test('offers another attempt when files remain', async () => {
+  const { logger } = await typeConfirmation('DELETE');
+  jest.spyOn(logger, 'clearLog').mockImplementationOnce(() => {
+    throw new Error('the log file is locked');
+  });
+  await pressControl('Delete all data');
+  expect(screen.getByText(/some files remain/)).toBeOnTheScreen();
+
+  await pressControl('Delete all data');
+
+  expect(screen.getByRole('button', { name: 'I understand' })).toBeOnTheScreen();
+  expect(logger.entries).toEqual([]);
+});
+
+test('writes nothing back when the app later goes to the background and returns', async () => {
+  const { appLifecycle, fileStore, recordStore } = await typeConfirmation('DELETE');
+  await pressControl('Delete all data');
+
+  appLifecycle.emitState('background');
+  appLifecycle.emitState('active');
+  await flushUpdates();
+
+  expect([...fileStore.files.keys(), ...recordStore.values.keys()]).toEqual([]);
+});
+
+test('starts the next records from an empty Home', async () => {
+  await typeConfirmation('DELETE');
+  await pressControl('Delete all data');
+
+  await pressControl('I understand');
+
+  expect(screen.getByText('Add your first pet')).toBeOnTheScreen();
 });

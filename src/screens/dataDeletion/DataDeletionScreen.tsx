@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai/react';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, use, useState } from 'react';
 
 import { Button } from '../../components/Button';
 import { CardList } from '../../components/CardList';
@@ -11,18 +11,23 @@ import {
   DELETION_CONFIRMATION_PROMPT,
   isDeletionConfirmed,
 } from '../../domain/backup/deletionConfirmation';
-import { useNavigation } from '../../navigation/useNavigation';
 import { recordSummaryAtom } from '../../state/backup/recordSummaryAtom';
+import { rejectInput } from '../../state/commandResults';
 import { deleteAllData } from '../../state/deletion/deleteAllData';
 import { CurrentDataWarning } from '../backup/CurrentDataWarning';
 import { describeRecordCounts } from '../backup/describeRecords';
 import { TaskScreen } from '../fileTask/TaskScreen';
 import { useCommandContext } from '../common/useCommandContext';
 import { useFileTask } from '../fileTask/useFileTask';
+import { RestartContext } from './RestartContext';
+
+const TITLES = { failureTitle: 'Deleting didn’t finish' };
+const INCOMPLETE_MESSAGE =
+  'Your records are deleted, but some files remain. Tap Delete all data again.';
 
 export function DataDeletionScreen(): ReactElement {
   const context = useCommandContext();
-  const { closeAllRoutes } = useNavigation();
+  const restartApp = use(RestartContext);
   const records = useAtomValue(recordSummaryAtom);
   const task = useFileTask();
   const [confirmationText, setConfirmationText] = useState('');
@@ -30,15 +35,16 @@ export function DataDeletionScreen(): ReactElement {
 
   async function deleteData(): Promise<void> {
     const { toaster } = context.services;
-    const titles = { failureTitle: 'Your data wasn’t deleted' };
-    const result = await task.runTask(titles, () => deleteAllData(context, confirmationText));
-    if (!result.ok) {
-      if (result.errorCode !== 'cancelled') toaster.showError('Could not delete');
-      return;
+    const result = await task.runTask(TITLES, async () => {
+      const deletion = await deleteAllData(context, confirmationText);
+      return deletion.ok && !deletion.value.isComplete ? rejectInput(INCOMPLETE_MESSAGE) : deletion;
+    });
+    if (result.ok) {
+      restartApp();
+      toaster.showSuccess('All data deleted');
+    } else if (result.errorCode !== 'cancelled') {
+      toaster.showError('Could not delete');
     }
-    closeAllRoutes();
-    if (result.value.isComplete) toaster.showSuccess('All data deleted');
-    else toaster.showError('Restart the app to finish deleting');
   }
 
   return (

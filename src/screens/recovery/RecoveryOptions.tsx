@@ -2,7 +2,6 @@ import { useAtomValue } from 'jotai/react';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Mail from 'lucide-react-native/icons/mail';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Share from 'lucide-react-native/icons/share';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
@@ -14,7 +13,7 @@ import { useNavigation } from '../../navigation/useNavigation';
 import { loadStatusAtom } from '../../state/load/loadStatusAtom';
 import { loadStoredData } from '../../state/load/loadStoredData';
 import { keepOlderData } from '../../state/recovery/keepOlderData';
-import { useRawDataExport } from '../backup/useRawDataExport';
+import { RawDataExportRow } from '../backup/RawDataExportRow';
 import { useCommandContext } from '../common/useCommandContext';
 import { useCommandFeedback } from '../common/useCommandFeedback';
 import type { FileTask } from '../fileTask/useFileTask';
@@ -26,7 +25,6 @@ export function RecoveryOptions({ task, hasBackupOption }: RecoveryOptionsProps)
   const { openRoute } = useNavigation();
   const { reportFailure } = useCommandFeedback();
   const loadStatus = useAtomValue(loadStatusAtom);
-  const exportRawData = useRawDataExport(task);
 
   function retryLoad(): void {
     loadStoredData(context);
@@ -65,13 +63,7 @@ export function RecoveryOptions({ task, hasBackupOption }: RecoveryOptionsProps)
             onPress={() => openRoute({ name: 'backupRestore' })}
           />
         )}
-        <ListRow
-          icon={Share}
-          tone="appeal"
-          title="Export raw data"
-          subtitle="Everything on this phone, just as it is"
-          onPress={exportRawData}
-        />
+        <RawDataExportRow task={task} />
         {loadStatus === 'olderThanSnapshot' && (
           <ListRow
             icon={Smartphone}

@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { exportBytes } from '../../../test/backup/backupActions';
-import { createPet } from '../../../test/builders';
+import { createFullContext } from '../../../test/backup/createFullContext';
+import { createPet, createPolicy } from '../../../test/builders';
 import { createTestContext } from '../../../test/createTestContext';
 import type { FakeServices } from '../../../test/fakes/createFakeServices';
 import { renderApp } from '../../../test/renderApp';
@@ -99,4 +100,16 @@ test('asks for an update, and offers no snapshot, for a newer schema', async () 
 
   expect(screen.getByText('Update the app to continue')).toBeOnTheScreen();
   expect(screen.queryByText('Automatic copy')).not.toBeOnTheScreen();
+});
+
+test('offers the snapshot when a damaged record makes Home fail', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const device = createFullContext();
+  await takeSnapshot(device);
+  const damagedPolicy = { ...createPolicy(), termChanges: null };
+  device.services.recordStore.setString('policies', JSON.stringify({ 'policy-1': damagedPolicy }));
+
+  await renderApp({ services: device.services });
+
+  expect(screen.getByRole('button', { name: 'Restore this copy' })).toBeOnTheScreen();
 });

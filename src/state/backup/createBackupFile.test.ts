@@ -119,6 +119,16 @@ test('refuses records that a restore would refuse, and names the record', async 
   });
 });
 
+test('refuses a record that was damaged in the store, and names its field', async () => {
+  const context = createTestContext({
+    records: { pets: [createPet()], policies: [createPolicy({ ratePct: undefined })] },
+  });
+
+  expect((await createBackupFile(context, 'recordsOnly')).message).toBe(
+    'The policy “Harbor Pet Insurance” has a missing or invalid value for “ratePct”.',
+  );
+});
+
 test('writes no empty backup during recovery', async () => {
   const { services } = createFullContext();
   services.recordStore.setString('pets', 'damaged');

@@ -143,6 +143,31 @@ test('keeps the reminder setting of the device', async () => {
   expect(context.store.get(metaAtom).areRemindersEnabled).toBe(true);
 });
 
+test.each([
+  ['granted', true],
+  ['denied', false],
+])(
+  'on a new phone with the permission %s, a backup with reminders sets them to %s',
+  async (permission, areRemindersEnabled) => {
+    const source = createTestContext({ meta: { areRemindersEnabled: true } });
+    const context = createTestContext();
+    context.services.reminderScheduler.permission = permission;
+
+    await restoreContent(context, await exportText(source));
+
+    expect(context.store.get(metaAtom)).toMatchObject({ areRemindersEnabled });
+  },
+);
+
+test('leaves reminders off on a phone that has records', async () => {
+  const source = createTestContext({ meta: { areRemindersEnabled: true } });
+  const context = createFullContext();
+
+  await restoreContent(context, await exportText(source));
+
+  expect(context.store.get(metaAtom).areRemindersEnabled).toBe(false);
+});
+
 test('takes the date of the backup as the last export', async () => {
   const context = createTestContext({ meta: { firstUnexportedChangeAt: '2026-01-01T00:00:00Z' } });
   context.services.clock.now = new Date(2027, 5, 1);

@@ -6,6 +6,8 @@ import { recordCurrentDifferences } from '../discrepancies/recordCurrentDifferen
 import { isProAtom } from '../entitlement/entitlementAtom';
 import { runFileTask, type TaskOptions, type TaskResult } from '../files/runFileTask';
 import { loadStatusAtom } from '../load/loadStatusAtom';
+import { petsAtom } from '../records/recordAtoms';
+import { enableReminders } from '../reminders/reminderSetting';
 import { runTransaction } from '../transaction/runTransaction';
 import { discardInspectedBackup, type InspectedBackup } from './inspectBackup';
 
@@ -20,14 +22,14 @@ export async function restoreBackup(
 ): Promise<TaskResult> {
   const { store, services } = context;
   const { backup } = inspected.staged;
+  const hadRecords = store.get(petsAtom).length > 0;
 
   const result = await runFileTask(context, 'backup.restoreFailed', options, async () => {
     const installed = await installAttachments(services, inspected.staged, options);
     const transactionResult = runTransaction(context, (transaction) => {
       // The device's own settings stay, unless they were lost with the store.
       if (store.get(loadStatusAtom) !== 'ready') {
-        const { disclaimerAcceptedAt, areRemindersEnabled } = backup.meta;
-        transaction.updateMeta({ disclaimerAcceptedAt, areRemindersEnabled });
+        transaction.updateMeta({ disclaimerAcceptedAt: backup.meta.disclaimerAcceptedAt });
       }
       transaction.updateMeta({
         lastExportedAt: backup.createdAt,
@@ -41,7 +43,11 @@ export async function restoreBackup(
     return transactionResult;
   });
   discardInspectedBackup(context, inspected);
+  if (!result.ok) return result;
+
   // A backup made on the free tier has no history rows. After a failure, the next launch adds them.
-  if (result.ok && store.get(isProAtom)) recordCurrentDifferences(context);
+  if (store.get(isProAtom)) recordCurrentDifferences(context);
+  // A new phone continues the reminders, and needs its own permission for them.
+  if (!hadRecords && backup.meta.areRemindersEnabled) await enableReminders(context);
   return result;
 }

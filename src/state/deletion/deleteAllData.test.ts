@@ -123,3 +123,10 @@ test('leaves no snapshot from a write that was in progress', async () => {
 
   expect(fileStore.files.size).toBe(0);
 });
+
+test('reports a failure when the store does not open', async () => {
+  const context = createFullContext();
+  Object.assign(context.services.recordStore, { eraseAll: throwError, getString: throwError });
+
+  expect(await deleteAllData(context, 'DELETE')).toEqual({ ok: false, errorCode: 'writeFailed' });
+});

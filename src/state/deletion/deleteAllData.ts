@@ -2,6 +2,7 @@ import {
   DELETION_CONFIRMATION_PROMPT,
   isDeletionConfirmed,
 } from '../../domain/backup/deletionConfirmation';
+import type { KeyValueStore } from '../../services/keyValueStore';
 import type { Logger } from '../../services/logger';
 import { STORAGE_KEYS } from '../../storage/storageKeys';
 import type { CommandContext } from '../commandContext';
@@ -19,10 +20,15 @@ function tryDeletionStep(logger: Logger, runStep: () => void): boolean {
   }
 }
 
+function assertStoreIsEmpty(recordStore: KeyValueStore): void {
+  const key = STORAGE_KEYS.find((storageKey) => recordStore.getString(storageKey) !== undefined);
+  if (key !== undefined) throw new Error(`key ${key} exists after eraseAll`);
+}
+
 /**
  * Deletes everything except the entitlement, in any load status. After a failure the records are
- * intact. `isComplete` is false when they are gone but a later step failed; the next launch removes
- * the remaining files.
+ * intact. `isComplete` is false when they are gone but a later step failed; another call
+ * repeats every step.
  */
 export async function deleteAllData(
   context: CommandContext,
@@ -38,7 +44,7 @@ export async function deleteAllData(
 
   // `eraseAll` can throw after it has removed the keys, while it overwrites the file.
   const isErased = tryDeletionStep(logger, () => recordStore.eraseAll());
-  if (STORAGE_KEYS.some((key) => recordStore.getString(key) !== undefined)) return WRITE_FAILED;
+  if (!tryDeletionStep(logger, () => assertStoreIsEmpty(recordStore))) return WRITE_FAILED;
   loadStoredData(context);
 
   const stepResults = [

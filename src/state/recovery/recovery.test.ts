@@ -115,3 +115,15 @@ test('the raw export holds the damaged value, the snapshots and the attachments'
     expect.arrayContaining(['snapshots/snapshot-2.json', 'attachments/letter.pdf']),
   );
 });
+
+test('the raw export holds the snapshots when the store does not open', async () => {
+  const { services } = await createDevice();
+  services.recordStore.getString = () => {
+    throw new Error('the store did not open');
+  };
+
+  await exportRawData(launchContext(services));
+
+  const entries = unzipSync(services.shareSheet.sharedDocuments[0].content);
+  expect(Object.keys(entries)).toContain('snapshots/snapshot-2.json');
+});

@@ -1,4 +1,4 @@
-import { createPet } from '../../../test/builders';
+import { createPet, createPolicy } from '../../../test/builders';
 import {
   createTestContext,
   launchContext,
@@ -97,6 +97,16 @@ test('takes none during recovery', async () => {
   const { services } = createTestContext({ records: { pets: [createPet()] } });
   services.recordStore.setString('pets', 'damaged');
   const context = launchContext(services);
+
+  await takeSnapshot(context);
+
+  expect(listSnapshotNames(context)).toEqual([]);
+});
+
+test('writes no snapshot of a damaged record', async () => {
+  const context = createTestContext({
+    records: { pets: [createPet()], policies: [createPolicy({ ratePct: undefined })] },
+  });
 
   await takeSnapshot(context);
 

@@ -10,7 +10,7 @@ export function findRecordsEntry(entries: ZipEntry[]): ZipEntry {
   );
   if (entry === undefined) {
     throw new InvalidDataError(
-      `The ZIP file has no ${quoteText(RECORDS_ENTRY_NAME)}, so it isn’t a backup from this app.`,
+      `The ZIP file has no ${quoteText(RECORDS_ENTRY_NAME)}, so it isn’t a backup. Choose a file made with Export backup.`,
     );
   }
   if (secondEntry !== undefined) {

@@ -1,6 +1,6 @@
 import { listAttachmentUris } from '../attachmentUris';
 import { discardFiles } from '../discardFiles';
-import { checkIntegrity } from '../validation/checkIntegrity';
+import { validateData } from '../validation/validateData';
 import { listArchiveSources, RECORDS_ENTRY_NAME } from './archiveLayout';
 import { type Backup, serializeBackup } from './backupFormat';
 import type { TaskOptions } from './progressTracker';
@@ -10,8 +10,7 @@ import { writeTextFile } from './writeTextFile';
 
 /** Returns the size of the file in bytes. Throws `InvalidDataError` for data that a restore would refuse. */
 export function writeBackupJson({ fileStore }: FileServices, uri: string, backup: Backup): number {
-  // Each record passed its schema when it was stored, so only the rules between them remain.
-  checkIntegrity(backup.collections);
+  validateData(backup);
   const sizeBytes = writeTextFile(fileStore, uri, serializeBackup(backup));
   checkRecordsSize(sizeBytes);
   return sizeBytes;

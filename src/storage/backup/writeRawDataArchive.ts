@@ -6,18 +6,30 @@ import type { TaskOptions } from './progressTracker';
 import { createTemporaryUri, type FileServices } from './temporaryFiles';
 import { writeTextFile } from './writeTextFile';
 
+type RawDataServices = FileServices & { recordStore: KeyValueStore };
+
+/** Returns undefined also when the store does not open, so that the files are still exported. */
+function readValue({ recordStore, logger }: RawDataServices, key: string): string | undefined {
+  try {
+    return recordStore.getString(key);
+  } catch (error) {
+    logger.logError('rawData.readFailed', error);
+    return undefined;
+  }
+}
+
 /** Writes a ZIP of every stored value, snapshot and attachment as it is, with no validation. */
 export async function writeRawDataArchive(
-  services: FileServices & { recordStore: KeyValueStore },
+  services: RawDataServices,
   uri: string,
   options: TaskOptions,
 ): Promise<void> {
   const { writeZip } = await import('./zip/writeZip');
-  const { fileStore, recordStore } = services;
+  const { fileStore } = services;
   const valueSources: ArchiveSource[] = [];
   try {
     for (const key of STORAGE_KEYS) {
-      const text = recordStore.getString(key);
+      const text = readValue(services, key);
       if (text === undefined) continue;
       const valueUri = createTemporaryUri(services);
       const sizeBytes = writeTextFile(fileStore, valueUri, text);
