@@ -153,3 +153,12 @@ test('returns to the empty Home after deleting the only pet', async () => {
 
   expect(screen.getByText('Add your first pet')).toBeOnTheScreen();
 });
+
+test('keeps Save busy while the photo is being added', async () => {
+  const { services } = await openNewPetForm({ isPro: true });
+  services.imageProcessor.createJpegCopy = () => new Promise(() => undefined);
+
+  await pressControl('Camera');
+
+  expect(screen.getByRole('button', { name: 'Save pet' })).toBeBusy();
+});

@@ -10,13 +10,14 @@ import type { RouteParameters } from '../../navigation/routes';
 import { useNavigation } from '../../navigation/useNavigation';
 import { savePet } from '../../state/pets/savePet';
 import { petAtom, policiesAtom } from '../../state/records/recordAtoms';
+import { useAttachmentImport } from '../attachments/useAttachmentImport';
 import { useCommandContext } from '../common/useCommandContext';
 import { useCommandFeedback } from '../common/useCommandFeedback';
 import { useConfirmedDeletion } from '../common/useConfirmedDeletion';
 import { useEditorForm } from '../common/useEditorForm';
 import { useRecordId } from '../common/useRecordId';
 import { petFormSchema, toPetFormValues } from './petForm';
-import { PetPhotoSection } from './PetPhotoSection';
+import { PetPhotoField } from './PetPhotoField';
 
 const COMMON_SPECIES = ['Dog', 'Cat', 'Rabbit', 'Bird', 'Horse'];
 
@@ -28,6 +29,10 @@ export function PetEditorScreen({ petId }: RouteParameters['petEditor']): ReactE
   const id = useRecordId(petId);
   const pet = useAtomValue(petAtom(id));
   const form = useEditorForm(petFormSchema, toPetFormValues(pet));
+  const attachmentImport = useAttachmentImport({
+    maxImageCount: 1,
+    onImageImport: (uri) => form.setValue('photoUri', uri, { shouldDirty: true }),
+  });
 
   const submitForm = form.handleSubmit((values) => {
     const result = savePet(context, { id, ...values });
@@ -41,8 +46,13 @@ export function PetEditorScreen({ petId }: RouteParameters['petEditor']): ReactE
   });
 
   return (
-    <FormScreen form={form} footer={<Button label="Save pet" onPress={submitForm} />}>
-      <PetPhotoSection form={form} />
+    <FormScreen
+      form={form}
+      footer={
+        <Button label="Save pet" isLoading={attachmentImport.isImporting} onPress={submitForm} />
+      }
+    >
+      <PetPhotoField form={form} attachmentImport={attachmentImport} />
       <TextField
         form={form}
         name="name"

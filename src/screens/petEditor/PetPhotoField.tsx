@@ -1,6 +1,7 @@
 import { useAtomValue } from 'jotai/react';
 import Lock from 'lucide-react-native/icons/lock';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
+import { useController, useWatch } from 'react-hook-form';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -10,17 +11,13 @@ import { useNavigation } from '../../navigation/useNavigation';
 import { isProAtom } from '../../state/entitlement/entitlementAtom';
 import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
-import { AttachmentSourceButtons } from './AttachmentSourceButtons';
-import { ImportProblemNotice } from './ImportProblemNotice';
-import { ATTACHMENT_MISSING_LABEL, useAttachmentFile } from './useAttachmentFile';
-import { useAttachmentImport } from './useAttachmentImport';
+import { AttachmentSourceButtons } from '../attachments/AttachmentSourceButtons';
+import { ImportProblemNotice } from '../attachments/ImportProblemNotice';
+import { ATTACHMENT_MISSING_LABEL, useAttachmentFile } from '../attachments/useAttachmentFile';
+import type { AttachmentImport } from '../attachments/useAttachmentImport';
+import type { PetForm } from './petForm';
 
-type PetPhotoFieldProps = {
-  photoUri: string | undefined;
-  onChange: (photoUri: string | undefined) => void;
-  /** Shown while there is no photo. */
-  placeholder: ReactNode;
-};
+type PetPhotoFieldProps = { form: PetForm; attachmentImport: AttachmentImport };
 
 const AVATAR_SIZE = 88;
 
@@ -38,17 +35,18 @@ function PetPhoto({ photoUri }: { photoUri: string }): ReactElement {
   );
 }
 
-/** Imports the photo as soon as it is picked, and deletes it when the form closes without saving it. */
-export function PetPhotoField({
-  photoUri,
-  onChange,
-  placeholder,
-}: PetPhotoFieldProps): ReactElement {
+export function PetPhotoField({ form, attachmentImport }: PetPhotoFieldProps): ReactElement {
   const { colors } = useTheme();
   const navigation = useNavigation();
   const isPro = useAtomValue(isProAtom);
-  const attachmentImport = useAttachmentImport({ maxImageCount: 1, onImageImport: onChange });
-  const avatar = photoUri === undefined ? placeholder : <PetPhoto photoUri={photoUri} />;
+  const { field } = useController({ control: form.control, name: 'photoUri' });
+  const species = useWatch({ control: form.control, name: 'species' });
+  const hasPhoto = field.value !== '';
+  const avatar = hasPhoto ? (
+    <PetPhoto photoUri={field.value} />
+  ) : (
+    <PetAvatar species={species} size={AVATAR_SIZE} />
+  );
 
   return (
     <View style={styles.field}>
@@ -61,7 +59,7 @@ export function PetPhotoField({
           avatar
         )}
         {isPro && <AttachmentSourceButtons attachmentImport={attachmentImport} />}
-        {!isPro && photoUri === undefined && (
+        {!isPro && !hasPhoto && (
           <Button
             variant="plain"
             isCompact
@@ -70,12 +68,12 @@ export function PetPhotoField({
             onPress={() => navigation.openRoute({ name: 'upgrade', proFeature: 'attachments' })}
           />
         )}
-        {photoUri !== undefined && (
+        {hasPhoto && (
           <Button
             variant="plainDestructive"
             isCompact
             label="Remove photo"
-            onPress={() => onChange(undefined)}
+            onPress={() => field.onChange('')}
           />
         )}
       </View>
