@@ -1,9 +1,8 @@
 import Phone from 'lucide-react-native/icons/phone';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
-import { Notice } from '../../components/Notice';
 import type { Policy } from '../../domain/records/policy';
 import { useNavigation } from '../../navigation/useNavigation';
 import { useServices } from '../../services/ServicesContext';
@@ -15,35 +14,30 @@ export function CallActions({
   claimId: string;
   policy: Policy;
 }): ReactElement {
-  const { linkOpener } = useServices();
+  const { linkOpener, toaster } = useServices();
   const navigation = useNavigation();
-  const [hasDialFailed, setHasDialFailed] = useState(false);
   const phoneNumber = policy.claimsPhoneNumber;
 
+  async function dialNumber(number: string): Promise<void> {
+    const isDialed = await linkOpener.dialPhoneNumber(number);
+    if (!isDialed) toaster.showError('Could not start the call');
+  }
+
   return (
-    <>
-      {hasDialFailed && (
-        <Notice
-          tone="warning"
-          isAnnounced
-          message={`This device can’t call ${phoneNumber ?? 'that number'}. Dial it on a phone.`}
+    <ButtonRow>
+      <Button
+        label="Log this call"
+        variant={phoneNumber === undefined ? 'primary' : 'secondary'}
+        onPress={() => navigation.openRoute({ name: 'callLog', claimId })}
+      />
+      {phoneNumber !== undefined && (
+        <Button
+          label="Call"
+          accessibilityLabel={`Call ${phoneNumber}`}
+          icon={Phone}
+          onPress={() => dialNumber(phoneNumber)}
         />
       )}
-      <ButtonRow>
-        <Button
-          label="Log this call"
-          variant={phoneNumber === undefined ? 'primary' : 'secondary'}
-          onPress={() => navigation.openRoute({ name: 'callLog', claimId })}
-        />
-        {phoneNumber !== undefined && (
-          <Button
-            label="Call"
-            accessibilityLabel={`Call ${phoneNumber}`}
-            icon={Phone}
-            onPress={async () => setHasDialFailed(!(await linkOpener.dialPhoneNumber(phoneNumber)))}
-          />
-        )}
-      </ButtonRow>
-    </>
+    </ButtonRow>
   );
 }
