@@ -92,7 +92,6 @@ export function TextBox({
           accessibilityHint={error ?? hint}
           allowFontScaling={false}
           placeholderTextColor={colors.placeholder}
-          selectionColor={colors.accent}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           onFocus={() => {
             setIsFocused(true);
