@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import {
   createFakeIapModule,
   createNativePurchase,
-} from '../../../test/native/createFakeIapModule';
+} from '../../../test/nativeMocks/createFakeIapModule';
 import { createNativePurchaseService } from './createNativePurchaseService';
 
 // expo-iap's JavaScript runs unchanged. It caches its native module, so tests refill one object.
