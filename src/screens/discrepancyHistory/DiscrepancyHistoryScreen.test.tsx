@@ -12,9 +12,10 @@ async function openHistory(isPro = true) {
     timelineEvents: [createPayment(55_000)],
     discrepancies: [createDiscrepancy({ previousPaidCents: 40_000 })],
   };
-  await renderApp(createClaimSeed(PAID_CLAIM, { isPro, records }));
+  const { services } = await renderApp(createClaimSeed(PAID_CLAIM, { isPro, records }));
   await openClaim();
   await pressControl('History');
+  return services;
 }
 
 async function resolveWithNote(note: string) {
@@ -51,9 +52,19 @@ test('reopens a resolved row', async () => {
   await resolveWithNote('');
 
   await pressControl('Edit');
-  await pressControl('Reopen and remove the note');
+  await pressControl('Reopen');
 
   expect(screen.getByText('Open')).toBeOnTheScreen();
+});
+
+test('asks before reopening removes a note', async () => {
+  const services = await openHistory();
+  await resolveWithNote('Explained by phone');
+  await pressControl('Edit');
+
+  await pressControl('Reopen');
+
+  expect(services.dialogs.openRequest?.message).toBe('Your note is removed.');
 });
 
 test('does not offer to reopen a resolved row after the rest is paid', async () => {
@@ -67,5 +78,5 @@ test('does not offer to reopen a resolved row after the rest is paid', async () 
 
   await pressControl('Edit');
 
-  expect(screen.queryByText('Reopen and remove the note')).toBeNull();
+  expect(screen.queryByText('Reopen')).toBeNull();
 });

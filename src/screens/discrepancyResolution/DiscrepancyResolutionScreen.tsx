@@ -54,6 +54,19 @@ export function DiscrepancyResolutionScreen({
     ),
   );
 
+  async function confirmReopening(): Promise<void> {
+    const isConfirmed =
+      form.getValues('note').trim() === '' ||
+      (await context.services.dialogs.requestConfirmation({
+        title: 'Reopen this difference?',
+        message: 'Your note is removed.',
+        confirmLabel: 'Reopen',
+        cancelLabel: 'Cancel',
+        isDestructive: true,
+      }));
+    if (isConfirmed) handleResult(reopenDiscrepancy(context, discrepancyId), 'Difference reopened');
+  }
+
   return (
     <FormScreen
       form={form}
@@ -69,18 +82,12 @@ export function DiscrepancyResolutionScreen({
         form={form}
         name="note"
         label="Note"
-        placeholder="How it was explained or settled"
+        placeholder="How it was settled"
         hint={isOpen ? RESOLUTION_HINT : undefined}
         multiline
       />
       {!isOpen && entry.isLatest && isFlagged && (
-        <Button
-          variant="plain"
-          label="Reopen and remove the note"
-          onPress={() =>
-            handleResult(reopenDiscrepancy(context, discrepancyId), 'Difference reopened')
-          }
-        />
+        <Button variant="plain" label="Reopen" onPress={confirmReopening} />
       )}
     </FormScreen>
   );

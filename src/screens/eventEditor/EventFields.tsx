@@ -10,7 +10,7 @@ import { EVENT_TYPE_LABELS } from '../../domain/format/labels';
 import { toOptions } from '../../domain/format/toOptions';
 import { type UserEventType, userEventTypeSchema } from '../../domain/records/timelineEvent';
 import type { EventForm } from './eventForm';
-import { PAYEE_OPTIONS } from './payeeOptions';
+import { PayeeField } from './PayeeField';
 
 const TYPE_OPTIONS = toOptions(userEventTypeSchema.options, EVENT_TYPE_LABELS);
 
@@ -51,13 +51,7 @@ export function EventFields({
             currency={currency}
             isProminent
           />
-          <ChoiceField
-            form={form}
-            name="payee"
-            label="Paid to"
-            layout="segments"
-            options={PAYEE_OPTIONS}
-          />
+          <PayeeField form={form} name="payee" />
         </>
       )}
       <TextField

@@ -2,12 +2,11 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import type { ReactElement } from 'react';
 
 import { AmountField } from '../../components/form/AmountField';
-import { ChoiceField } from '../../components/form/ChoiceField';
 import { useFormatter } from '../../components/hooks/useFormatter';
 import { Notice } from '../../components/Notice';
 import { findCurrentPayment } from '../../domain/status/statusHistory';
 import type { ClaimBundle } from '../../state/records/reconciliationAtoms';
-import { PAYEE_OPTIONS } from '../eventEditor/payeeOptions';
+import { PayeeField } from '../eventEditor/PayeeField';
 import type { StatusChangeForm } from './statusChangeForm';
 
 type PaidFieldsProps = { form: StatusChangeForm; bundle: ClaimBundle };
@@ -30,7 +29,7 @@ export function PaidFields({ form, bundle }: PaidFieldsProps): ReactElement {
           tone="accent"
           icon={Banknote}
           title="Mark this claim as paid?"
-          message={`The timeline has ${payments}. Once the claim is paid, that is compared with what you expected.`}
+          message={`The timeline has ${payments}. If another part is on its way, you can do this later.`}
         />
         {bundle.claim.status === 'appealed' && (
           <AmountField
@@ -59,13 +58,7 @@ export function PaidFields({ form, bundle }: PaidFieldsProps): ReactElement {
         currency={currency}
         isProminent
       />
-      <ChoiceField
-        form={form}
-        name="payee"
-        label="Paid to"
-        layout="segments"
-        options={PAYEE_OPTIONS}
-      />
+      <PayeeField form={form} name="payee" />
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { writeAttachment } from '../../../test/attachmentFixtures';
-import { createClaim, createEvidenceItem, createPet, createPolicy } from '../../../test/builders';
-import { createTestContext } from '../../../test/createTestContext';
+import { createEvidenceItem } from '../../../test/builders';
+import { createClaimContext } from '../../../test/createClaimContext';
 import { claimEvidenceAtom } from '../records/recordAtoms';
 import { addSuggestedEvidenceItem } from './addSuggestedEvidenceItem';
 import { deleteEvidenceItem } from './deleteEvidenceItem';
@@ -13,15 +13,7 @@ const ITEM_WITH_FILES = createEvidenceItem({
 });
 
 function createContext({ isPro = true, evidenceItems = [] } = {}) {
-  const context = createTestContext({
-    isPro,
-    records: {
-      pets: [createPet()],
-      policies: [createPolicy()],
-      claims: [createClaim()],
-      evidenceItems,
-    },
-  });
+  const context = createClaimContext({}, { isPro, records: { evidenceItems } });
   writeAttachment(context.services.fileStore, 'photo.jpg', 'image');
   writeAttachment(context.services.fileStore, 'letter.pdf', 'document');
   return context;
