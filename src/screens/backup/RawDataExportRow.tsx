@@ -12,7 +12,7 @@ export function RawDataExportRow({ task }: { task: FileTask }): ReactElement {
       icon={Share}
       tone="appeal"
       title="Export raw data"
-      subtitle="All of it, for repair by hand. It isn’t a backup."
+      subtitle="For repair by hand. Not a backup."
       onPress={exportRawData}
     />
   );

@@ -3,7 +3,6 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Mail from 'lucide-react-native/icons/mail';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
 import { CardList } from '../../components/CardList';
@@ -16,6 +15,7 @@ import { keepOlderData } from '../../state/recovery/keepOlderData';
 import { RawDataExportRow } from '../backup/RawDataExportRow';
 import { useCommandContext } from '../common/useCommandContext';
 import { useCommandFeedback } from '../common/useCommandFeedback';
+import { DataDeletionRow } from '../dataDeletion/DataDeletionRow';
 import type { FileTask } from '../fileTask/useFileTask';
 
 type RecoveryOptionsProps = { task: FileTask; hasBackupOption: boolean };
@@ -78,13 +78,7 @@ export function RecoveryOptions({ task, hasBackupOption }: RecoveryOptionsProps)
           title="Contact us"
           onPress={() => openRoute({ name: 'contact' })}
         />
-        <ListRow
-          icon={Trash}
-          tone="danger"
-          title="Delete all data"
-          titleColor="danger"
-          onPress={() => openRoute({ name: 'dataDeletion' })}
-        />
+        <DataDeletionRow />
       </CardList>
     </>
   );

@@ -1,7 +1,6 @@
 import { useAtomValue } from 'jotai/react';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Share from 'lucide-react-native/icons/share';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
 import { CardList } from '../../components/CardList';
@@ -11,6 +10,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { formatInstant } from '../../domain/format/formatInstant';
 import { useNavigation } from '../../navigation/useNavigation';
 import { metaAtom } from '../../state/records/recordAtoms';
+import { DataDeletionRow } from '../dataDeletion/DataDeletionRow';
 
 export function DataSection(): ReactElement {
   const formatter = useFormatter();
@@ -37,13 +37,7 @@ export function DataSection(): ReactElement {
           title="Restore backup"
           onPress={() => openRoute({ name: 'backupRestore' })}
         />
-        <ListRow
-          icon={Trash}
-          tone="danger"
-          title="Delete all data"
-          titleColor="danger"
-          onPress={() => openRoute({ name: 'dataDeletion' })}
-        />
+        <DataDeletionRow />
       </CardList>
     </>
   );

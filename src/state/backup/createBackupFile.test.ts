@@ -115,7 +115,8 @@ test('refuses records that a restore would refuse, and names the record', async 
   });
 
   expect(await createBackupFile(context, 'recordsOnly')).toMatchObject({
-    message: 'The policy “Harbor Pet Insurance” ends before it starts.',
+    message:
+      'The policy “Harbor Pet Insurance” ends before it starts. Correct or delete it, then try again.',
   });
 });
 
@@ -125,7 +126,7 @@ test('refuses a record that was damaged in the store, and names its field', asyn
   });
 
   expect((await createBackupFile(context, 'recordsOnly')).message).toBe(
-    'The policy “Harbor Pet Insurance” has a missing or invalid value for “ratePct”.',
+    'The policy “Harbor Pet Insurance” has a missing or invalid value for “ratePct”. Correct or delete it, then try again.',
   );
 });
 

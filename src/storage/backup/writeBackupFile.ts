@@ -1,5 +1,6 @@
 import { listAttachmentUris } from '../attachmentUris';
 import { discardFiles } from '../discardFiles';
+import { InvalidDataError } from '../validation/invalidDataError';
 import { validateData } from '../validation/validateData';
 import { listArchiveSources, RECORDS_ENTRY_NAME } from './archiveLayout';
 import { type Backup, serializeBackup } from './backupFormat';
@@ -8,9 +9,19 @@ import { checkArchiveSize, checkAttachmentSize, checkRecordsSize } from './sizeL
 import { createTemporaryUri, type FileServices } from './temporaryFiles';
 import { writeTextFile } from './writeTextFile';
 
+function checkRecords(backup: Backup): void {
+  try {
+    validateData(backup);
+  } catch (error) {
+    if (!(error instanceof InvalidDataError)) throw error;
+    const message = `${error.message} Correct or delete it, then try again.`;
+    throw new InvalidDataError(message, { cause: error });
+  }
+}
+
 /** Returns the size of the file in bytes. Throws `InvalidDataError` for data that a restore would refuse. */
 export function writeBackupJson({ fileStore }: FileServices, uri: string, backup: Backup): number {
-  validateData(backup);
+  checkRecords(backup);
   const sizeBytes = writeTextFile(fileStore, uri, serializeBackup(backup));
   checkRecordsSize(sizeBytes);
   return sizeBytes;
