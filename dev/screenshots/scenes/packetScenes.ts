@@ -43,6 +43,12 @@ export const scenes: Scene[] = [
     query: HOUSEHOLD,
     prepare: (app) => app.openClaim({ tab: 'Packet' }),
   },
+  {
+    name: 'packetTab-undisputed',
+    query: HOUSEHOLD,
+    prepare: (app) =>
+      app.openClaim({ petName: 'Juniper', claimTitle: /^Kidney diet/, tab: 'Packet' }),
+  },
   { name: 'packetTab-empty', query: 'sample=free&pro', prepare: openPacketTabWithoutLines },
   {
     name: 'packet-long-text',

@@ -1,5 +1,8 @@
 import { formatCount } from '../../domain/format/formatCount';
-import { estimateDisputedCovered } from '../../domain/reconciliation/estimates';
+import {
+  estimateDisputedCovered,
+  estimatePendingCovered,
+} from '../../domain/reconciliation/estimates';
 import type { FigureFormat } from '../../domain/reconciliation/figureFormat';
 import { isDisputedLine } from '../../domain/reconciliation/lineTotals';
 import type { PacketContent } from '../packetContent';
@@ -13,6 +16,8 @@ function describeDifference(
 ): AmountRow | undefined {
   const { isFlagged, diffCents, expectedCents, paidCents } = reconciliation;
   if (!isFlagged) return undefined;
+  // The excess can be the payment for lines whose decision is not entered yet.
+  if (diffCents > 0 && estimatePendingCovered(reconciliation) !== undefined) return undefined;
   return {
     label: diffCents < 0 ? 'Paid less than expected' : 'Paid more than expected',
     detail: `The recorded decisions and policy terms give ${formatCents(expectedCents)}, and ${formatCents(paidCents)} was paid.`,

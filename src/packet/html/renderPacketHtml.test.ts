@@ -128,6 +128,10 @@ describe('the summary', () => {
     );
   });
 
+  it('states no overpayment while a line is pending', () => {
+    expect(renderText({ lines: [createLine({ decision: 'pending' })] })).not.toContain('Paid more');
+  });
+
   it('names no disputed line when the line table is left out', () => {
     expect(
       renderText({ lines: [DISPUTED_LINE], options: { sections: ['summary'] } }),

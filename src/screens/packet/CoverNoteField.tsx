@@ -61,10 +61,9 @@ export function CoverNoteField({ claimId, initialText, ref }: CoverNoteFieldProp
   return (
     <TextBox
       label="Cover note"
-      placeholder="Optional"
-      hint="What you are asking for, your name and how to reach you. Kept with this claim."
+      placeholder="What you are asking for"
+      hint="Optional. Add your name and how to reach you."
       multiline
-      minRowCount={3}
       value={text}
       error={error}
       onChangeText={changeText}

@@ -20,7 +20,7 @@ const SECTION_TEXTS: Record<PacketSection, { label: string; description: string 
   summary: { label: 'Summary', description: 'Dates and the amounts in question' },
   lines: { label: 'Invoice lines', description: 'Their reasons and your questions' },
   math: { label: 'Math', description: 'Your policy terms and every step' },
-  timeline: { label: 'Timeline', description: 'The events and notes ticked below' },
+  timeline: { label: 'Timeline', description: 'The events and notes chosen below' },
   evidence: { label: 'Evidence list', description: 'Your checklist, without its notes' },
   images: { label: 'Images and PDFs', description: 'Attachments, as numbered exhibits' },
 };

@@ -56,7 +56,7 @@ export function PacketResultView({
           tone="warning"
           icon={TriangleAlert}
           title={`${formatCount(failureLines.length, 'attachment')} could not be added`}
-          message={[...failureLines, 'A photo or screenshot under Evidence works too.'].join('\n')}
+          message={[...failureLines, 'You can attach a screenshot instead.'].join('\n')}
         />
       )}
       <CardList>

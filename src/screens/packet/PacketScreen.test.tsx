@@ -172,6 +172,15 @@ it('names an attachment that could not be added', async () => {
   ).toBeOnTheScreen();
 });
 
+it('keeps the PDF when the app returns from the viewer', async () => {
+  const services = await openPacket();
+  await generatePacket();
+  act(() => services.appLifecycle.emitState('background'));
+  act(() => services.appLifecycle.emitState('active'));
+  await flushUpdates();
+  expect(screen.getByRole('button', { name: 'Share' })).toBeOnTheScreen();
+});
+
 it('withdraws the PDF when the claim is edited after a reminder', async () => {
   const services = await openPacket();
   await generatePacket();
@@ -185,6 +194,14 @@ it('opens the packet from a row of the overview', async () => {
   await openPacketTab();
   await pressControl(/^Cover note/);
   expect(screen.getByRole('button', { name: 'Generate PDF' })).toBeOnTheScreen();
+});
+
+it('says when a denied claim has no amount in question', async () => {
+  await openPacketTab({
+    claims: [createClaim({ status: 'denied' })],
+    invoiceLines: [createLine({ decision: 'denied' })],
+  });
+  expect(screen.getByText('No amount is in question yet')).toBeOnTheScreen();
 });
 
 it('gives the reason why a claim without lines has no packet', async () => {

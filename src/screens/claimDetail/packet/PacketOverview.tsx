@@ -1,5 +1,6 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import FileText from 'lucide-react-native/icons/file-text';
+import Flag from 'lucide-react-native/icons/flag';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -9,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { CardList } from '../../../components/CardList';
 import { useIsStackedLayout } from '../../../components/hooks/useIsStackedLayout';
 import { ListRow } from '../../../components/ListRow';
+import { Notice } from '../../../components/Notice';
 import { ReceiptIllustration } from '../../../components/ReceiptIllustration';
 import { Text } from '../../../components/Text';
 import { formatCount } from '../../../domain/format/formatCount';
@@ -22,12 +24,16 @@ type PacketOverviewProps = { records: PacketRecords; onOpen: () => void };
 
 /** What the packet holds with the claim's saved options. */
 export function PacketOverview({
-  records: { claim, events, evidenceItems, reconciliation },
+  records: { claim, lines, events, evidenceItems, reconciliation },
   onOpen,
 }: PacketOverviewProps): ReactElement {
   const isStacked = useIsStackedLayout();
   const options = getPacketOptions(claim);
   const { lineCount, disputedLineCount } = reconciliation.lineTotals;
+  const isDenialUndisputed =
+    !reconciliation.isFlagged &&
+    disputedLineCount === 0 &&
+    lines.some(({ decision }) => decision === 'denied' || decision === 'partial');
   const eventCount = events.filter(({ id }) => !options.excludedEventIds.includes(id)).length;
   const exhibitCount = listIncludedAttachments(evidenceItems, options).length;
   const linesText = joinDetails(
@@ -52,6 +58,14 @@ export function PacketOverview({
           </Text>
         </View>
       </View>
+      {isDenialUndisputed && (
+        <Notice
+          tone="appeal"
+          icon={Flag}
+          title="No amount is in question yet"
+          message="To put one on the first page, open a line under Lines and question its decision."
+        />
+      )}
       <CardList>
         <ListRow
           icon={PenLine}
