@@ -1,4 +1,15 @@
-import { createWordSet, getLabelWords } from './labelWords';
+import {
+  AFTER_AMOUNT,
+  AMOUNT,
+  AMOUNT_OR_PRICE,
+  CODE,
+  DESCRIPTION,
+  HEADINGS,
+  NAME,
+  QUANTITY,
+  SETTLEMENT,
+} from './headingVocabulary';
+import { getLabelWords } from './labelWords';
 
 /** What the column headings of an invoice say about its rows. */
 export type ColumnLayout = {
@@ -14,40 +25,6 @@ export type ColumnLayout = {
   /** The only amount column is a unit price. */
   hasUnitPriceOnly: boolean;
 };
-
-const DESCRIPTION = createWordSet(`description descriptions item items service services product
-  products what expense details particulars procedure treatment beschreibung bezeichnung leistung beskrivning
-  benamning beskrivelse omschrijving designation libelle descripcion concepto descrizione descricao
-  tekst text artikel vare varenavn produkt tuote tuotenimi nimike kuvaus`);
-const QUANTITY = createWordSet(`qty quantity quant units menge anzahl antal antall aantal qte
-  quantite cantidad cant quantita qtd anz maara`);
-const CODE = createWordSet('code sku ref pos nr no artnr');
-const AMOUNT = createWordSet(`amount total charge charges ext extended subtotal gross net debit high
-  betrag gesamt summe belopp summa belop bedrag totaal montant importe importo valor billed
-  charged claimed submitted belob yhteensa gesamtpreis netto brutto`);
-const PRICE = createWordSet(
-  'price cost fee rate each preis einzelpreis pris prijs prix pu precio prezzo hinta',
-);
-const AFTER_AMOUNT = createWordSet('balance tax vat gst hst mwst moms btw tva iva mva alv ust');
-const SETTLEMENT = createWordSet(`allowed approved covered eligible ineligible excluded denied
-  deductible excess paid reimbursed reimbursement refund refunded insurance insurer share
-  erstattet erstattung ersattning erstatning korvaus`);
-const NAME = createWordSet('patient pet animal for provider staff doctor dr vet clinic');
-const OTHER = createWordSet(`date name unit line member my not note notes
-  per discount disc payments credit credits low inc incl ex excl of and by performed a datum ht ttc
-  fecha usd gbp eur cad aud nzd`);
-const HEADING_SETS = [
-  DESCRIPTION,
-  QUANTITY,
-  CODE,
-  AMOUNT,
-  PRICE,
-  AFTER_AMOUNT,
-  SETTLEMENT,
-  NAME,
-  OTHER,
-];
-const HEADINGS = new Set(HEADING_SETS.flatMap((headingSet) => [...headingSet]));
 
 /** Whether `text` consists of column headings alone, such as `Qty` or `Date Item Amount`. */
 export function isHeaderText(text: string): boolean {
@@ -80,6 +57,28 @@ export function detectColumnLayout(rows: string[]): ColumnLayout {
       headings.some((word) => word === 'unit' || word === 'each') &&
       !headings.some((word) => AMOUNT.has(word)),
   };
+}
+
+/** Finds the two columns among `headingCells`, unless a line's amount needs another column too. */
+export function findSpreadsheetColumns(
+  headingCells: string[],
+): { descriptionIndex: number; amountIndex: number } | undefined {
+  const cellWords = headingCells.map(getLabelWords);
+  const findIndexes = (wordSet: ReadonlySet<string>): number[] =>
+    cellWords.flatMap((words, index) => (words.some((word) => wordSet.has(word)) ? [index] : []));
+  const settlementIndexes = findIndexes(SETTLEMENT);
+  const amountIndexes = findIndexes(AMOUNT_OR_PRICE).filter(
+    (index) => !settlementIndexes.includes(index),
+  );
+
+  const [descriptionIndex] = findIndexes(DESCRIPTION).filter(
+    (index) => !amountIndexes.includes(index),
+  );
+  const [amountIndex] = amountIndexes;
+  const hasOneAmountColumn = amountIndexes.length === 1 && findIndexes(QUANTITY).length === 0;
+  if (descriptionIndex === undefined || amountIndex === undefined || !hasOneAmountColumn)
+    return undefined;
+  return { descriptionIndex, amountIndex };
 }
 
 function findAmountPosition(
@@ -119,5 +118,5 @@ function isTableHeader(headings: string[]): boolean {
 }
 
 function isAmountHeading(word: string): boolean {
-  return AMOUNT.has(word) || PRICE.has(word);
+  return AMOUNT_OR_PRICE.has(word);
 }

@@ -26,6 +26,7 @@ const AMOUNT_SUFFIX = /([\d)])(?:[*†^]+|[.,;])$|([.,]\d\d)[a-e,t]$/i;
 const NON_AMOUNT_NUMBER = /^(?:0\d[\d.]*|\d{6,}|\(\d+\)|\d+\)|\(\d+)$/;
 /** An amount in which text recognition has read a digit as a letter. */
 const GARBLED_MONEY = /^(?:[$£€]\w[\w,.]*|[\dBIlOS][\dBIlOS,]*[.,][\dBIlOS][\dBOS])$/i;
+const SPREADSHEET_ERROR = /^#(?:ref!|value!|div\/0!|name\?|n\/a)$/i;
 const DATE =
   /^(?:\d{1,4}([./-])(?:\d{1,2}|[a-z]{3})\1\d{2,4}|\d{1,2}:\d\d(?::\d\d)?(?:[ap]m)?|.*\u00a0.*)[,:]?$/i;
 const FILLER =
@@ -36,6 +37,7 @@ export function createToken(word: AmountWord, decimalSeparator: DecimalSeparator
   const token: Token = { text, isCellStart, isAmbiguous, kind: 'word', hasCurrency: false };
   if (text.length > MAX_NUMBER_LENGTH) return token;
   if (FILLER.test(text)) return { ...token, kind: 'filler' };
+  if (SPREADSHEET_ERROR.test(text)) return { ...token, kind: 'money' };
   if (!/\d/.test(text)) return token;
   if (DATE.test(text)) return { ...token, kind: 'date' };
 

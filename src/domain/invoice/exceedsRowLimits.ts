@@ -8,7 +8,7 @@ export const MAX_NUMBER_COUNT = 10 * MAX_LINES_PER_CLAIM;
 /** Whether `text` holds far more than a claim does. It costs a fraction of reading the rows. */
 export function exceedsRowLimits(text: string): boolean {
   return (
-    hasMoreMatches(text, /\S.*/g, MAX_ROW_COUNT) ||
+    hasMoreMatches(text, /\S[^\n\r\v\f\u0085\u2028\u2029]*/g, MAX_ROW_COUNT) ||
     hasMoreMatches(text, /\d[\d.,/-]*/g, MAX_NUMBER_COUNT)
   );
 }

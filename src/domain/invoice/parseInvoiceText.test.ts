@@ -85,6 +85,25 @@ describe('descriptions', () => {
   });
 });
 
+describe('spreadsheets', () => {
+  it('finds the amount column by its heading', () => {
+    const invoice = parseRows(
+      'Vet bills 2026',
+      'Paid\tCost\tItem',
+      '0\t72\tExam',
+      '70.56\t88.2\tTablets',
+    );
+
+    expect(getAmounts(invoice)).toEqual([7200, 8820]);
+  });
+
+  it('does not take the next column in place of a blank amount', () => {
+    const invoice = parseRows('Item\tCost\tPaid', 'Exam\t\t40', 'Tablets\t88.2\t70.56');
+
+    expect(getAmounts(invoice)).toEqual([8820]);
+  });
+});
+
 describe('skipped rows', () => {
   it('returns totals, payments and balances with their reasons', () => {
     expect(parseInvoiceText(readFixture('columns.txt'), '.').skippedRows).toMatchObject([
@@ -115,13 +134,16 @@ describe('skipped rows', () => {
     ]);
   });
 
-  it.each(['$5B.00', '10,000,000.00'])('does not take the quantity in place of %s', (amount) => {
-    const { skippedRows } = parseRows('Exam 1.00 64.00', `Methimazole 60.00 ${amount}`);
+  it.each(['$5B.00', '10,000,000.00', '#REF!'])(
+    'does not take the quantity in place of %s',
+    (amount) => {
+      const { skippedRows } = parseRows('Exam 1.00 64.00', `Methimazole 60.00 ${amount}`);
 
-    expect(skippedRows).toMatchObject([
-      { description: 'Methimazole', billedCents: undefined, reason: 'unreadableAmount' },
-    ]);
-  });
+      expect(skippedRows).toMatchObject([
+        { description: 'Methimazole', billedCents: undefined, reason: 'unreadableAmount' },
+      ]);
+    },
+  );
 
   it('returns the amounts of a column that does not line up with the descriptions', () => {
     const { skippedRows } = parseInvoiceText(readFixture('ocr-uneven-columns.txt'), '.');

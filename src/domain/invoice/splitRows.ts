@@ -1,6 +1,7 @@
 import { normalizeTypography } from '../text/normalizeTypography';
 import { isHeaderText } from './columnHeader';
 import { normalizeTypedList } from './normalizeTypedList';
+import { selectSpreadsheetColumns } from './selectSpreadsheetColumns';
 
 const LINE_BREAK = /[\n\r\v\f\u0085\u2028\u2029]/;
 /** A comma that is neither punctuation nor part of a number. */
@@ -21,20 +22,15 @@ export function splitRows(text: string): string[] {
   rows = normalizeTypedList(removeParagraphs(rows));
   if (isCsv(rows)) rows = rows.map(replaceCsvCommas);
 
-  return rows
-    .map((row) =>
-      row
-        .replace(MARKDOWN_EMPHASIS, '')
-        .replace(CELL_SEPARATOR, '\t')
-        .replace(ROW_PREFIX, '')
-        .replace(FIELD_NAME, '')
-        .trim(),
-    )
+  rows = rows.map((row) => row.replace(MARKDOWN_EMPHASIS, '').replace(CELL_SEPARATOR, '\t'));
+
+  return selectSpreadsheetColumns(rows.filter(hasContent))
+    .map((row) => row.replace(ROW_PREFIX, '').replace(FIELD_NAME, '').trim())
     .filter(hasContent);
 }
 
 function hasContent(row: string): boolean {
-  return /[^\s*=#~+:-]/.test(row);
+  return /[^\s*=#~+:`-]/.test(row);
 }
 
 /** Drops each sentence between two others, so that pages of terms cost no time to read. */
@@ -47,7 +43,9 @@ function removeParagraphs(rows: string[]): string[] {
 
 function isCsv(rows: string[]): boolean {
   const csvRows = rows.filter((row) => CSV_COMMA.test(row));
-  return csvRows.length * 2 > rows.length || csvRows.some(isHeaderText);
+  return (
+    csvRows.length * 2 > rows.length || rows.some((row) => row.includes(',') && isHeaderText(row))
+  );
 }
 
 function replaceCsvCommas(row: string): string {
