@@ -8,8 +8,9 @@ import { RouteKeyContext } from './useNavigation';
 
 type DismissGuard = { routeKey: string | undefined; hasUnsavedChanges: () => boolean };
 
-// The set is mutated in place, because registering a guard must not render anything.
+// These are mutated in place, because registering a guard must not render anything.
 const dismissGuardsAtom = atom(() => new Set<DismissGuard>());
+const dismissOverridesAtom = atom(() => new Map<string | undefined, () => void>());
 
 /** Makes Cancel, back and swipe ask before they leave the caller's route with unsaved changes. */
 export function useDismissGuard(hasUnsavedChanges: () => boolean): void {
@@ -24,12 +25,27 @@ export function useDismissGuard(hasUnsavedChanges: () => boolean): void {
   }, [guards, routeKey, hasUnsavedChanges]);
 }
 
+/** While the caller is mounted, Android's back calls `onBack` instead of closing the caller's route. */
+export function useDismissOverride(onBack: () => void): void {
+  const overrides = useAtomValue(dismissOverridesAtom);
+  const routeKey = useContext(RouteKeyContext);
+  useEffect(() => {
+    overrides.set(routeKey, onBack);
+    return () => {
+      overrides.delete(routeKey);
+    };
+  }, [overrides, routeKey, onBack]);
+}
+
 /** Returns the function that closes the entry with `routeKey`, after a confirmation when it is guarded. */
 export function useGuardedDismiss(): (routeKey: string) => Promise<void> {
   const store = useStore();
   const { dialogs } = useServices();
   return useCallback(
     async (routeKey) => {
+      const override = store.get(dismissOverridesAtom).get(routeKey);
+      if (override !== undefined) return override();
+
       const needsConfirmation = [...store.get(dismissGuardsAtom)].some(
         (guard) => guard.routeKey === routeKey && guard.hasUnsavedChanges(),
       );

@@ -97,6 +97,16 @@ export const scenes: Scene[] = [
   { name: 'invoicePaste-review', query: 'sample=free', prepare: pasteColumns },
   { name: 'invoicePaste-mismatch', query: 'sample=free', prepare: pasteDamagedText },
   {
+    name: 'invoicePaste-uncertain',
+    query: HOUSEHOLD,
+    prepare: async (app) => {
+      await app.openClaim();
+      await app.pressControl('Paste invoice');
+      await app.typeText('Invoice text', 'Exam 50\nVaccine 50\nBloodwork 100\nmeds 85 for a week');
+      await app.pressControl('Find lines');
+    },
+  },
+  {
     name: 'invoicePaste-no-lines',
     query: 'sample=free',
     prepare: (app) => pasteInvoice(app, 'ocr-uneven-columns.txt'),

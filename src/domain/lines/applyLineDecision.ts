@@ -13,7 +13,7 @@ export function applyLineDecision(line: InvoiceLine, bulkDecision: BulkDecision)
   return {
     ...line,
     decision: bulkDecision.decision,
-    allowedCents: undefined,
+    allowedCents: keptValues?.allowedCents,
     reasonCode: bulkDecision.reasonCode || keptValues?.reasonCode,
     explanation: bulkDecision.explanation || keptValues?.explanation,
     isDisputed: bulkDecision.isDisputed || line.isDisputed,

@@ -1,3 +1,4 @@
+import { trimToUndefined } from '../text/trimToUndefined';
 import type { LineInput } from './lineInput';
 
 /** Trims the text of `line` and drops the values that its decision has no use for. */
@@ -15,9 +16,9 @@ export function normalizeLine(line: LineInput): LineInput {
   return {
     ...pendingLine,
     allowedCents: decision === 'denied' ? undefined : allowedCents,
-    reasonCode: line.reasonCode?.trim() || undefined,
-    explanation: line.explanation?.trim() || undefined,
+    reasonCode: trimToUndefined(line.reasonCode),
+    explanation: trimToUndefined(line.explanation),
     isDisputed: isDisputed || undefined,
-    disputeNote: (isDisputed && line.disputeNote?.trim()) || undefined,
+    disputeNote: isDisputed ? trimToUndefined(line.disputeNote) : undefined,
   };
 }

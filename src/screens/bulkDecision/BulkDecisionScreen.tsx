@@ -63,7 +63,10 @@ export function BulkDecisionScreen({
           label="Insurer’s decision"
           layout="segments"
           options={DECISION_OPTIONS}
-          hint={getAppealHint(bundle.claim, lines) ?? 'For a partly allowed line, open that line.'}
+          hint={
+            getAppealHint(bundle.claim, bundle.events, lines) ??
+            'For a partly allowed line, open that line.'
+          }
         />
         {decision === 'denied' && (
           <ReasonFields

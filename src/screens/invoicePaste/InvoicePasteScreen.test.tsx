@@ -109,6 +109,7 @@ test.each([
   ['an empty clipboard', '', /^There is no text to paste/],
   ['text without amounts', 'Your invoice is attached.', /^No amounts were found/],
   ['text over the limit', 'a'.repeat(MAX_PASTED_TEXT_LENGTH + 1), /more than 200 KB/],
+  ['far more rows than a claim holds', 'Tablets 1.00\n'.repeat(5000), /^That is too many rows/],
 ])('names the cause for %s', async (_description, text, message) => {
   await pasteInvoice(text);
 

@@ -104,7 +104,7 @@ export function InvoiceReview(props: InvoiceReviewProps): ReactElement {
               <Notice
                 tone="warning"
                 title="No lines were found"
-                message="These amounts did not read as charges. Tick the ones that are, or edit the text so that each row has a description and its amount."
+                message="Tick the amounts that are charges, or edit the text."
               />
             )}
             {existingLineCount > 0 && (

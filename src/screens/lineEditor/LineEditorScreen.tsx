@@ -77,7 +77,7 @@ export function LineEditorScreen({
           form={form}
           claimId={claimId}
           currency={currency}
-          hint={getAppealHint(bundle.claim, line ? [line] : [])}
+          hint={getAppealHint(bundle.claim, bundle.events, line ? [line] : [])}
         />
         {isStacked && addAnotherButton}
         {line && (

@@ -2,6 +2,7 @@ import type { UseFormReturn } from 'react-hook-form';
 
 import type { DecimalSeparator } from '../../domain/format/deviceLocale';
 import { createOptionalAmountSchema, toAmountText } from '../../domain/input/amountSchemas';
+import { hasDecisionDetails } from '../../domain/lines/hasDecisionDetails';
 import type { LineInput } from '../../domain/lines/lineInput';
 import {
   type InvoiceLine,
@@ -71,13 +72,11 @@ export function toLineFormValues(
   line: InvoiceLine | undefined,
   decimalSeparator: DecimalSeparator,
 ): LineFormValues {
-  const details = [line?.allowedCents, line?.reasonCode, line?.explanation];
   return {
     ...toChargeFormValues(line ?? {}, decimalSeparator),
     ...toReasonFormValues(line),
     decision: line?.decision ?? 'pending',
     allowedCents: toAmountText(line?.allowedCents, decimalSeparator),
-    hasCoveredDetails:
-      line?.decision === 'covered' && details.some((detail) => detail !== undefined),
+    hasCoveredDetails: line?.decision === 'covered' && hasDecisionDetails(line),
   };
 }

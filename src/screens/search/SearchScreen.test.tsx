@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { createClaim } from '../../../test/builders';
 import { createClaimRecords } from '../../../test/lineBuilders';
@@ -30,6 +31,12 @@ test('shows only the matching claim, with the line that matched', async () => {
 
   expect(getResults()).toHaveLength(1);
   expect(getResults()[0]).toHaveTextContent(/^Upset stomach.*Röntgen/);
+});
+
+test('announces the number of results', async () => {
+  await searchFor('upset');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('1 claim found');
 });
 
 test('opens a result', async () => {

@@ -5,6 +5,8 @@ import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
 import { TextBox } from '../../components/form/TextBox';
+import { useAnnouncement } from '../../components/hooks/useAnnouncement';
+import { useIsStackedLayout } from '../../components/hooks/useIsStackedLayout';
 import { ListScreen } from '../../components/ListScreen';
 import { Text } from '../../components/Text';
 import { formatCount } from '../../domain/format/formatCount';
@@ -15,18 +17,21 @@ import { SPACING } from '../../theme/metrics';
 import { SearchResultRow } from './SearchResultRow';
 
 export function SearchScreen(): ReactElement {
+  const isStacked = useIsStackedLayout();
   const entries = useAtomValue(searchEntriesAtom);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const terms = useMemo(() => getSearchTerms(deferredQuery), [deferredQuery]);
   const claims = useMemo(() => searchClaims(entries, terms), [entries, terms]);
+  const countText = terms.length === 0 ? undefined : `${formatCount(claims.length, 'claim')} found`;
+  useAnnouncement(countText);
 
   return (
     <ListScreen
       stickyHeader={
         <TextBox
           label="Search"
-          placeholder="Claim number, condition, clinic or line"
+          placeholder={isStacked ? undefined : 'Claim number, condition, clinic or line'}
           value={query}
           onChangeText={setQuery}
           maxLength={MAX_LABEL_LENGTH}
@@ -39,10 +44,8 @@ export function SearchScreen(): ReactElement {
       }
       beforeItems={
         claims.length > 0 && (
-          <Text variant="secondary" color="secondaryText" aria-live="polite" style={styles.count}>
-            {terms.length === 0
-              ? 'All claims, latest first'
-              : `${formatCount(claims.length, 'claim')} found`}
+          <Text variant="secondary" color="secondaryText" style={styles.count}>
+            {countText ?? 'All claims, latest first'}
           </Text>
         )
       }

@@ -27,6 +27,14 @@ describe('decideLines', () => {
     expect(getLines(context)[0]?.explanation).toBe('Exam fee');
   });
 
+  it('keeps the allowed amount of a line that is already covered', () => {
+    const context = createLineContext([{ decision: 'covered', allowedCents: 100 }, {}]);
+
+    decideLines(context, { ...FIRST_TWO_LINES, decision: 'covered' });
+
+    expect(getLines(context)[0]?.allowedCents).toBe(100);
+  });
+
   it('drops the allowed amount, reason and dispute of a line that it covers', () => {
     const context = createLineContext([
       { decision: 'partial', allowedCents: 100, reasonCode: 'R2', isDisputed: true },

@@ -1,5 +1,6 @@
-import { createLine } from '../../../test/builders';
-import { createLineContext, getLines } from '../../../test/lineBuilders';
+import { createEvent, createLine } from '../../../test/builders';
+import { createTestContext } from '../../../test/createTestContext';
+import { createClaimRecords, createLineContext, getLines } from '../../../test/lineBuilders';
 import { claimEventsAtom } from '../records/recordAtoms';
 import { addLines } from './addLines';
 import { saveLine } from './saveLine';
@@ -85,8 +86,24 @@ describe('saveLine', () => {
     ]);
   });
 
+  it('logs the change after the outcome of the appeal was recorded', () => {
+    const appeal = createEvent({
+      type: 'statusChange',
+      previousStatus: 'denied',
+      nextStatus: 'appealed',
+    });
+    const records = createClaimRecords([DENIAL], { status: 'paid' });
+    const context = createTestContext({ records: { ...records, timelineEvents: [appeal] } });
+
+    saveLine(context, createLine({ decision: 'covered' }));
+
+    expect(context.store.get(claimEventsAtom('claim-1'))).toContainEqual(
+      expect.objectContaining({ type: 'decision' }),
+    );
+  });
+
   it.each([
-    ['the claim is not appealed', 'denied', DENIAL, { decision: 'covered' }],
+    ['the claim was never appealed', 'denied', DENIAL, { decision: 'covered' }],
     ['the line was pending', 'appealed', { decision: 'pending' }, DENIAL],
     ['only the dispute changes', 'appealed', DENIAL, { ...DENIAL, isDisputed: true }],
   ] as const)('logs no event when %s', (_condition, status, storedLine, editedLine) => {

@@ -6,13 +6,14 @@ import {
 import type { LineInput } from '../../domain/lines/lineInput';
 import { normalizeLine } from '../../domain/lines/normalizeLine';
 import { validateLine, validateLineCount } from '../../domain/lines/validateLine';
+import { wasAppealed } from '../../domain/lines/wasAppealed';
 import type { CommandResult } from '../commandResult';
 import { RECORD_NOT_FOUND, rejectInput, SUCCESS } from '../commandResults';
 import type { Transaction } from '../transaction/transaction';
 
 /**
  * Validates and stages `inputs` as lines of `claimId`. A line that the claim lacks goes to its end.
- * On an appealed claim, each replaced decision is recorded on the timeline.
+ * On a claim that was appealed, each replaced decision is recorded on the timeline.
  */
 export function stageLines(
   transaction: Transaction,
@@ -45,7 +46,7 @@ export function stageLines(
     if (previousLine !== undefined) changes.push({ previousLine, line });
   }
 
-  if (claim.status === 'appealed') {
+  if (wasAppealed(claim, transaction.listChildren('timelineEvents', claimId))) {
     for (const summary of describeDecisionChanges(changes, formatCents)) {
       transaction.putRecord('timelineEvents', {
         id: transaction.createId(),

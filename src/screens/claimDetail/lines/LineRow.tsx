@@ -65,18 +65,14 @@ export const LineRow = memo(function LineRow(props: LineRowProps): ReactElement 
             {line.description}
           </Text>
         </SplitRow>
-        <SplitRow
-          trailing={
-            !isSelectionMode &&
-            allowedText && (
-              <Text variant="secondary" color="secondaryText">
-                {allowedText}
-              </Text>
-            )
-          }
-        >
+        <View style={styles.decision}>
           <LineBadges line={line} hasAllowedTotalOverride={hasAllowedTotalOverride} />
-        </SplitRow>
+          {!isSelectionMode && allowedText !== undefined && (
+            <Text variant="secondary" color="secondaryText">
+              {allowedText}
+            </Text>
+          )}
+        </View>
         {reason !== '' && (
           <Text variant="secondary" color="secondaryText" numberOfLines={3}>
             {reason}
@@ -90,4 +86,11 @@ export const LineRow = memo(function LineRow(props: LineRowProps): ReactElement 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
   content: { flex: 1, gap: SPACING.xs },
+  decision: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+  },
 });

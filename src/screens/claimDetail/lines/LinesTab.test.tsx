@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createClaim, createPet, createPolicy } from '../../../../test/builders';
+import { interceptBackButton } from '../../../../test/interceptBackButton';
 import { createClaimRecords } from '../../../../test/lineBuilders';
 import { renderApp } from '../../../../test/renderApp';
 import { openClaim, pressControl, typeText } from '../../../../test/userActions';
@@ -73,6 +74,16 @@ describe('the list', () => {
 
     expect(getRow('Exam')).toHaveTextContent(/Pending/);
   });
+
+  it('keeps a later denial when marking lines covered is undone', async () => {
+    await openLines();
+    await pressControl('Mark all covered');
+    for (const controlName of ['Exam', 'Denied', 'Save line']) await pressControl(controlName);
+
+    await pressControl('Undo');
+
+    expect(getRow('Exam')).toHaveTextContent(/Denied/);
+  });
 });
 
 describe('selection', () => {
@@ -82,6 +93,16 @@ describe('selection', () => {
     fireEvent(getRow('Exam'), 'longPress');
 
     expect(screen.getByText('1 line · $58.00 selected')).toBeOnTheScreen();
+  });
+
+  it('ends on the back button, which stays on the claim', async () => {
+    const pressBackButton = interceptBackButton();
+    await openLines();
+    await selectLines('Exam');
+
+    await pressBackButton();
+
+    expect(screen.getByText('3 lines · $422.00 billed')).toBeOnTheScreen();
   });
 
   it('denies the selected lines with one suggested reason', async () => {

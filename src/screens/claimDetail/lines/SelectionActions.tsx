@@ -9,6 +9,7 @@ import { ButtonRow } from '../../../components/ButtonRow';
 import { IconButton } from '../../../components/IconButton';
 import { isDiscountLine } from '../../../domain/reconciliation/lineTotals';
 import type { InvoiceLine } from '../../../domain/records/invoiceLine';
+import { useDismissOverride } from '../../../navigation/dismissGuard';
 import { useNavigation } from '../../../navigation/useNavigation';
 import { SPACING } from '../../../theme/metrics';
 import { lineSelectionAtom } from './lineSelectionAtom';
@@ -20,6 +21,7 @@ export function SelectionActions({ claimId, selectedLines }: SelectionActionsPro
   const navigation = useNavigation();
   const setSelection = useSetAtom(lineSelectionAtom);
   const endSelection = (): void => setSelection(undefined);
+  useDismissOverride(endSelection);
   const deleteSelection = useLineDeletion(endSelection);
   const lineIds = selectedLines.map((line) => line.id);
   const chargeIds = selectedLines.filter((line) => !isDiscountLine(line)).map((line) => line.id);
