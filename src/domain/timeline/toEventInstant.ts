@@ -1,5 +1,3 @@
-import { setHours } from 'date-fns/setHours';
-
 import { type CalendarDate, toCalendarDate, toLocalDate } from '../dates/calendarDate';
 
 /**
@@ -8,5 +6,5 @@ import { type CalendarDate, toCalendarDate, toLocalDate } from '../dates/calenda
  */
 export function toEventInstant(date: CalendarDate, now: string): string {
   if (date === toCalendarDate(new Date(now))) return now;
-  return setHours(toLocalDate(date), 12).toISOString();
+  return toLocalDate(date).toISOString();
 }

@@ -14,7 +14,6 @@ import { joinDetails } from '../../domain/format/joinDetails';
 import { CLAIM_STATUS_LABELS } from '../../domain/format/labels';
 import { getClaimHeadline } from '../../domain/headline/getClaimHeadline';
 import { useNavigation } from '../../navigation/useNavigation';
-import { hasOpenDifferenceAtom } from '../../state/discrepancies/hasOpenDifferenceAtom';
 import { claimBundleAtom } from '../../state/records/reconciliationAtoms';
 import { claimDiscrepanciesAtom } from '../../state/records/recordAtoms';
 import { todayAtom } from '../../state/today/todayAtom';
@@ -30,11 +29,10 @@ export function ClaimHeader({ claimId }: { claimId: string }): ReactElement | nu
   const isStacked = useIsStackedLayout();
   const today = useAtomValue(todayAtom);
   const bundle = useAtomValue(claimBundleAtom(claimId));
-  const hasOpenDifference = useAtomValue(hasOpenDifferenceAtom(claimId));
   const hasHistory = useAtomValue(claimDiscrepanciesAtom(claimId)).length > 0;
   if (bundle === undefined) return null;
 
-  const { claim, pet, reconciliation } = bundle;
+  const { claim, pet, reconciliation, hasOpenDifference } = bundle;
   const { currency } = bundle.policy;
   const headline = getClaimHeadline({
     reconciliation,
@@ -80,7 +78,7 @@ export function ClaimHeader({ claimId }: { claimId: string }): ReactElement | nu
         </Text>
       </SplitRow>
       <View style={styles.actionRow}>
-        <NextActionButton bundle={bundle} hasOpenDifference={hasOpenDifference} />
+        <NextActionButton bundle={bundle} />
         <DeadlineText claimId={claimId} />
       </View>
     </View>

@@ -11,10 +11,10 @@ import { saveClaim } from '../claims/saveClaim';
 import { storeEntitlement } from '../entitlement/storeEntitlement';
 import { saveLine } from '../lines/saveLine';
 import { savePolicy } from '../policies/savePolicy';
+import { claimBundleAtom } from '../records/reconciliationAtoms';
 import { claimDiscrepanciesAtom } from '../records/recordAtoms';
 import { changeClaimStatus } from '../status/changeClaimStatus';
 import { saveEvent } from '../timeline/saveEvent';
-import { hasOpenDifferenceAtom } from './hasOpenDifferenceAtom';
 import { resolveDiscrepancy } from './resolveDiscrepancy';
 
 const PRO = { isPro: true, productId: 'pro_lifetime' };
@@ -170,7 +170,7 @@ describe('a difference that the user resolved', () => {
 
     saveClaim(context, { ...LATER_CLAIM, clinic: 'Maple Vet' });
 
-    expect(context.store.get(hasOpenDifferenceAtom('claim-2'))).toBe(false);
+    expect(context.store.get(claimBundleAtom('claim-2'))?.hasOpenDifference).toBe(false);
   });
 
   it.each([PRO, FREE])('opens when the amounts change, with isPro $isPro', (entitlement) => {
@@ -179,7 +179,7 @@ describe('a difference that the user resolved', () => {
 
     setLaterPayment(context, 35_000);
 
-    expect(context.store.get(hasOpenDifferenceAtom('claim-2'))).toBe(true);
+    expect(context.store.get(claimBundleAtom('claim-2'))?.hasOpenDifference).toBe(true);
   });
 });
 
@@ -189,7 +189,7 @@ describe('on the free tier', () => {
 
     setLaterPayment(context, 30_000);
 
-    expect(context.store.get(hasOpenDifferenceAtom('claim-2'))).toBe(true);
+    expect(context.store.get(claimBundleAtom('claim-2'))?.hasOpenDifference).toBe(true);
     expect(getRows(context)).toEqual([]);
   });
 

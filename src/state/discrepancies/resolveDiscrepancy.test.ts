@@ -2,7 +2,6 @@ import { createDiscrepancy, createPayment } from '../../../test/builders';
 import { createClaimContext } from '../../../test/createClaimContext';
 import { deleteEvent } from '../timeline/deleteEvent';
 import { discrepancyHistoryAtom } from './discrepancyHistoryAtom';
-import { hasOpenDifferenceAtom } from './hasOpenDifferenceAtom';
 import { reopenDiscrepancy, resolveDiscrepancy } from './resolveDiscrepancy';
 
 function createUnderpaidContext() {
@@ -18,7 +17,7 @@ test('clears the badge of the claim', () => {
 
   resolveDiscrepancy(context, 'discrepancy-1', '');
 
-  expect(context.store.get(hasOpenDifferenceAtom('claim-1'))).toBe(false);
+  expect(context.store.get(claimBundleAtom('claim-1'))?.hasOpenDifference).toBe(false);
 });
 
 test('keeps the note in the history when the amounts change again', () => {
@@ -46,5 +45,5 @@ test('restores the badge when the row is reopened', () => {
 
   reopenDiscrepancy(context, 'discrepancy-1');
 
-  expect(context.store.get(hasOpenDifferenceAtom('claim-1'))).toBe(true);
+  expect(context.store.get(claimBundleAtom('claim-1'))?.hasOpenDifference).toBe(true);
 });

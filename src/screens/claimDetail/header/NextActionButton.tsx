@@ -15,8 +15,6 @@ import type { Route } from '../../../navigation/routes';
 import { useNavigation } from '../../../navigation/useNavigation';
 import type { ClaimBundle } from '../../../state/records/reconciliationAtoms';
 
-type NextActionButtonProps = { bundle: ClaimBundle; hasOpenDifference: boolean };
-
 const ACTION_BUTTONS: Record<NextAction, { label: string; icon: LucideIcon }> = {
   markSubmitted: { label: 'Mark as sent', icon: Send },
   recordDecision: { label: 'Record the decision', icon: Scale },
@@ -50,12 +48,9 @@ function getActionRoute(action: NextAction, { claim, lines }: ClaimBundle): Rout
   }
 }
 
-export function NextActionButton({
-  bundle,
-  hasOpenDifference,
-}: NextActionButtonProps): ReactElement {
+export function NextActionButton({ bundle }: { bundle: ClaimBundle }): ReactElement {
   const navigation = useNavigation();
-  const action = getNextAction(bundle.reconciliation, hasOpenDifference);
+  const action = getNextAction(bundle.reconciliation, bundle.hasOpenDifference);
   return (
     <View style={styles.container}>
       <Button
