@@ -1,5 +1,6 @@
 import { createDiscrepancy, createPayment } from '../../../test/builders';
 import { createClaimContext } from '../../../test/createClaimContext';
+import { claimBundleAtom } from '../records/reconciliationAtoms';
 import { deleteEvent } from '../timeline/deleteEvent';
 import { discrepancyHistoryAtom } from './discrepancyHistoryAtom';
 import { reopenDiscrepancy, resolveDiscrepancy } from './resolveDiscrepancy';
