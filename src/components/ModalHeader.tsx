@@ -5,14 +5,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../theme/metrics';
 import { Button } from './Button';
+import { useFontScale } from './hooks/useFontScale';
 import { useIsStackedLayout } from './hooks/useIsStackedLayout';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 type ModalHeaderProps = { title: string; closeLabel: string; onClose: () => void };
 
+const CLOSE_BUTTON_WIDTH = 56;
+
 export function ModalHeader({ title, closeLabel, onClose }: ModalHeaderProps): ReactElement {
   const isStacked = useIsStackedLayout();
+  const sideStyle = [styles.side, { minWidth: CLOSE_BUTTON_WIDTH * useFontScale() }];
   const paddingTop = useSafeAreaInsets().top + SPACING.md;
 
   if (isStacked) {
@@ -27,13 +31,13 @@ export function ModalHeader({ title, closeLabel, onClose }: ModalHeaderProps): R
   }
   return (
     <View style={[styles.header, { paddingTop }]}>
-      <View style={styles.side}>
+      <View style={sideStyle}>
         <Button variant="plain" label={closeLabel} onPress={onClose} />
       </View>
       <Text variant="section" role="heading" align="center" style={styles.title}>
         {title}
       </Text>
-      <View style={styles.side} />
+      <View style={sideStyle} />
     </View>
   );
 }
@@ -42,11 +46,11 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
+    gap: SPACING.xs,
     paddingHorizontal: SPACING.lg + SPACING.xs,
     paddingBottom: SPACING.xs,
   },
-  side: { flex: 1, minWidth: 72, alignItems: 'flex-start' },
+  side: { flex: 1, alignItems: 'flex-start' },
   title: { flexShrink: 1 },
   stackedTitle: { flex: 1 },
 });

@@ -3,6 +3,7 @@ import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-nati
 
 import { RADIUS, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
+import { useIsStackedLayout } from './hooks/useIsStackedLayout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -27,6 +28,8 @@ export function SegmentedControl<Value extends string>({
   role = 'radio',
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useTheme();
+  // Five segments fit a 320-point screen only with little padding. Large text overflows regardless.
+  const paddingHorizontal = useIsStackedLayout() ? SPACING.md : 3;
   const scrollViewRef = useRef<ScrollView>(null);
 
   function scrollToSegment(event: LayoutChangeEvent): void {
@@ -50,7 +53,13 @@ export function SegmentedControl<Value extends string>({
         onLayout={isSelected ? scrollToSegment : undefined}
         style={styles.segment}
       >
-        <View style={[styles.thumb, isSelected && { backgroundColor: colors.raisedSurface }]}>
+        <View
+          style={[
+            styles.thumb,
+            { paddingHorizontal },
+            isSelected && { backgroundColor: colors.raisedSurface },
+          ]}
+        >
           <Text
             variant={isSelected ? 'secondaryStrong' : 'secondary'}
             color={isSelected ? 'text' : 'secondaryText'}
@@ -93,7 +102,7 @@ const styles = StyleSheet.create({
   thumb: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: 7,
+
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.tile - 1,
   },

@@ -25,7 +25,12 @@ export type TextBoxProps = Omit<TextInputProps, 'style' | 'onBlur' | 'onFocus'> 
 };
 
 const MAX_ROW_COUNT = 8;
-const PROMINENT_CHARACTER_WIDTH_PER_FONT_SIZE = 0.62;
+
+/** A text input cannot size itself to its content, so a prominent one is centred by this estimate. */
+function estimateAmountWidth(text: string, fontSize: number): number {
+  const separatorCount = text.replace(/[^.,\s]/g, '').length;
+  return ((text.length - separatorCount) * 0.66 + separatorCount * 0.3) * fontSize;
+}
 
 /** A labelled text input that is not bound to a form. */
 export function TextBox({
@@ -43,11 +48,11 @@ export function TextBox({
   const [isFocused, setIsFocused] = useState(false);
   const inputRef = useRef<TextInput>(null);
   const { fieldRef, revealField } = useRevealField();
-  const characterCount = (inputProps.value || inputProps.placeholder || '').length;
+  const shownText = inputProps.value || inputProps.placeholder || '';
   // A placeholder in words, such as "No limit", reads wrongly after a currency symbol.
   const isPrefixShown =
     prefix !== undefined && (isProminent || !inputProps.placeholder || inputProps.value !== '');
-  const prominentVariant = characterCount > 8 ? 'title' : 'figure';
+  const prominentVariant = shownText.length > 8 ? 'title' : 'figure';
   const { lineHeight, ...fontStyle } = getTextStyle(
     isProminent ? prominentVariant : 'body',
     useFontScale(),
@@ -66,7 +71,7 @@ export function TextBox({
     lineHeight,
   };
   const prominentStyle = {
-    width: (characterCount + 0.3) * fontStyle.fontSize * PROMINENT_CHARACTER_WIDTH_PER_FONT_SIZE,
+    width: estimateAmountWidth(shownText, fontStyle.fontSize),
   };
   const content = (
     // The label and padding extend the input's target. Screen readers use the input itself.
