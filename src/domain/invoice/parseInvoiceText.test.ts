@@ -78,6 +78,13 @@ describe('descriptions', () => {
     expect(parseInvoiceText(readFixture(file), '.').lines[0]?.description).toBe(description);
   });
 
+  it.each(['Doctor exam', 'Dr. consultation'])(
+    'does not take %s for the name of a vet',
+    (label) => {
+      expect(getAmounts(parseRows('Fluids', '40.00', label, '65.00'))).toEqual([4000, 6500]);
+    },
+  );
+
   it('cuts a description at the label limit', () => {
     const { lines } = parseRows(`${'Long '.repeat(100)} 12.00`, 'Exam 5.00');
 

@@ -11,7 +11,9 @@ import { measureWordSpacing, splitWords } from './splitWords';
 export type NumberFormat = { decimalSeparator: DecimalSeparator; spaceGrouping: SpaceGrouping };
 
 /** Some systems print the vet's name between a description and its amount. */
-const PROVIDER_NAME = /^(?:(?:dr|doctor|provider|staff)\b[^\d]*|[^\d]*\b(?:dvm|vmd|mrcvs))$/i;
+const PROVIDER_NAME =
+  /^(?:(?:dr\.?|provider:|staff:)(?:\s+[^\s\d]+){1,3}|(?:[^\s\d]+\s+){1,3}(?:dvm|vmd|mrcvs))$/i;
+const FORMATTED_AMOUNT = /\d[.,]\d\d/;
 
 /** Reads `rowTexts` into rows that each hold a whole description and its numbers. */
 export function readRows(
@@ -21,7 +23,7 @@ export function readRows(
 ): InvoiceRow[] {
   const wordSpacing = measureWordSpacing(rowTexts);
   const rows = rowTexts
-    .filter((rowText) => !PROVIDER_NAME.test(rowText))
+    .filter((rowText, index) => !isProviderRow(rowText, rowTexts[index - 1]))
     .map((rowText) => {
       const spaceGrouping = getRowSpaceGrouping(rowText, numberFormat.spaceGrouping);
       const tokens = joinAmountWords(splitWords(rowText, wordSpacing), spaceGrouping).map((word) =>
@@ -30,6 +32,12 @@ export function readRows(
       return readRow(rowText, tokens, layout);
     });
   return joinWrappedDescriptions(mergeCellRows(rows));
+}
+
+function isProviderRow(rowText: string, upperText: string | undefined): boolean {
+  return (
+    PROVIDER_NAME.test(rowText) && upperText !== undefined && !FORMATTED_AMOUNT.test(upperText)
+  );
 }
 
 /** Totals, tax and payments have no quantity that a digit group could be mistaken for. */

@@ -66,7 +66,9 @@ export const LineRow = memo(function LineRow(props: LineRowProps): ReactElement 
           </Text>
         </SplitRow>
         <View style={styles.decision}>
-          <LineBadges line={line} hasAllowedTotalOverride={hasAllowedTotalOverride} />
+          <View style={styles.badges}>
+            <LineBadges line={line} hasAllowedTotalOverride={hasAllowedTotalOverride} />
+          </View>
           {!isSelectionMode && allowedText !== undefined && (
             <Text variant="secondary" color="secondaryText">
               {allowedText}
@@ -86,6 +88,7 @@ export const LineRow = memo(function LineRow(props: LineRowProps): ReactElement 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
   content: { flex: 1, gap: SPACING.xs },
+  badges: { flexShrink: 1 },
   decision: {
     flexDirection: 'row',
     flexWrap: 'wrap',
