@@ -1,5 +1,6 @@
 import { type ReactElement, useRef } from 'react';
 import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
@@ -19,6 +20,11 @@ type SegmentedControlProps<Value extends string> = {
 };
 
 const SCROLL_MARGIN = 48;
+const MIN_REGULAR_SEGMENT_WIDTH = 70;
+const TEXT_VARIANTS = {
+  regular: { selected: 'secondaryStrong', unselected: 'secondary' },
+  dense: { selected: 'captionStrong', unselected: 'caption' },
+} as const;
 
 export function SegmentedControl<Value extends string>({
   label,
@@ -28,8 +34,11 @@ export function SegmentedControl<Value extends string>({
   role = 'radio',
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useTheme();
-  // Five segments fit a 320-point screen only with little padding. Large text overflows regardless.
-  const paddingHorizontal = useIsStackedLayout() ? SPACING.md : 3;
+  const isStacked = useIsStackedLayout();
+  const widthPerSegment = useSafeAreaFrame().width / options.length;
+  const textVariants =
+    TEXT_VARIANTS[!isStacked && widthPerSegment < MIN_REGULAR_SEGMENT_WIDTH ? 'dense' : 'regular'];
+  const paddingHorizontal = isStacked ? SPACING.md : SPACING.xs;
   const scrollViewRef = useRef<ScrollView>(null);
 
   function scrollToSegment(event: LayoutChangeEvent): void {
@@ -61,7 +70,7 @@ export function SegmentedControl<Value extends string>({
           ]}
         >
           <Text
-            variant={isSelected ? 'secondaryStrong' : 'secondary'}
+            variant={isSelected ? textVariants.selected : textVariants.unselected}
             color={isSelected ? 'text' : 'secondaryText'}
             align="center"
           >

@@ -24,6 +24,7 @@ export function FieldMessage({ error, hint, isCentered }: FieldMessageProps): Re
       <Text
         variant="secondary"
         color={error === undefined ? 'secondaryText' : 'danger'}
+        align={isCentered ? 'center' : undefined}
         style={styles.text}
       >
         {message}
