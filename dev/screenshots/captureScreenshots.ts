@@ -11,6 +11,8 @@ import type { Scene } from './scene';
 import { VARIANTS } from './variants';
 import { writeContactSheets } from './writeContactSheets';
 
+const CONCURRENT_SCENE_COUNT = 3;
+
 const { values: options } = parseArgs({
   options: {
     only: { type: 'string', default: '' },
@@ -48,24 +50,27 @@ async function captureScreenshots(): Promise<void> {
   const browser = await launchChromium();
   await mkdir(options.output, { recursive: true });
 
+  const captureOptions = { baseUrl, variants, isFullLength: options['full-length'] };
+  const scenes = await loadScenes();
   const allCaptures: Capture[] = [];
   let problemCount = 0;
-  for (const scene of await loadScenes()) {
-    const { captures, problems } = await captureScene(browser, scene, {
-      baseUrl,
-      variants,
-      isFullLength: options['full-length'],
-    });
-    for (const { name, png } of captures)
-      await writeFile(path.join(options.output, `${name}.png`), png);
-    for (const problem of problems) console.error(problem);
-    allCaptures.push(...captures);
-    problemCount += problems.length;
+  for (let index = 0; index < scenes.length; index += CONCURRENT_SCENE_COUNT) {
+    const batch = scenes.slice(index, index + CONCURRENT_SCENE_COUNT);
+    const results = await Promise.all(
+      batch.map((scene) => captureScene(browser, scene, captureOptions)),
+    );
+    for (const { captures, problems } of results) {
+      for (const { name, png } of captures)
+        await writeFile(path.join(options.output, `${name}.png`), png);
+      for (const problem of problems) console.error(problem);
+      allCaptures.push(...captures);
+      problemCount += problems.length;
+    }
   }
 
   const sheetPaths = await writeContactSheets(browser, allCaptures, options.output);
   console.log(
-    `${allCaptures.length} screenshots, ${problemCount} problems. Contact sheets: ${sheetPaths.join(' ')}`,
+    `${allCaptures.length} screenshots, ${problemCount} problems. Contact sheets: ${options.output}/sheet-*.png (${sheetPaths.length})`,
   );
   await browser.close();
   await server.close();
