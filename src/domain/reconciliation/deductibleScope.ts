@@ -24,11 +24,7 @@ export function isSameDeductibleScope(
 }
 
 /** Whether `other` comes before `claim` and used or overrode its deductible. */
-export function isEarlierDeductibleUse(
-  policy: Policy,
-  other: Reconciliation,
-  claim: Claim,
-): boolean {
+function isEarlierDeductibleUse(policy: Policy, other: Reconciliation, claim: Claim): boolean {
   return (
     (other.deductibleAppliedCents > 0 ||
       other.claim.deductibleRemainingOverrideCents !== undefined) &&

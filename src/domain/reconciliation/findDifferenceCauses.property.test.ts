@@ -137,6 +137,23 @@ test.each(PAYMENT_GENERATORS)('explains a payment generated from %s', (kind, gen
   );
 });
 
+test('explains a payment generated from another rate for all claims under the same terms', () => {
+  const rateArbitrary = fc.constantFrom(50, 55, 60, 65, 70, 75, 80, 85, 90, 95, 100);
+  fc.assert(
+    fc.property(policyRecordsArbitrary, rateArbitrary, (records, ratePct) => {
+      const editedRecords = correctRecords(records, getLastClaim(records), { ratePct });
+      const paidRecords = payLastClaim(records, getReferenceCents(editedRecords));
+      const { paidCents, isFlagged } = reconcileLastClaim(paidRecords);
+      const kinds = findCauses(paidRecords).map((cause) => cause.kind);
+      // Three earlier kinds can fill the list.
+      fc.pre(isFlagged && paidCents > 0 && kinds.length < 3);
+
+      expect(kinds).toContain('differentRate');
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
+
 describe('on any policy, with a payment generated from one or two assumptions', () => {
   const editArbitrary = fc.constantFrom(...EDITS.map(([, edit]) => edit));
   const paidRecordsArbitrary = fc

@@ -2,7 +2,7 @@ import type { Policy } from '../../records/policy';
 import { calculatePayout, type Payout } from '../calculatePayout';
 import type { ClaimTotals } from '../claimTotals';
 import { compareClaims } from '../compareClaims';
-import { isEarlierDeductibleUse, isSameDeductibleScope } from '../deductibleScope';
+import { isSameDeductibleScope } from '../deductibleScope';
 import { getConditionKey } from '../getConditionKey';
 import { getAnniversary, getPolicyYearIndex } from '../policyYearRange';
 import { reconcileTotals } from '../reconcileClaims';
@@ -90,9 +90,28 @@ function listOtherRates(currentRatePct: number): number[] {
 }
 
 /**
+ * Whether `target` comes to the same amount at each common rate, whether or not the earlier claims
+ * have that rate too. While no limit applies, a higher rate never leaves more of a deductible or
+ * a limit, so the lowest and the highest rate decide it for all.
+ */
+function isIndependentOfEarlierRates(
+  policy: Policy,
+  precedingClaims: readonly Reconciliation[],
+  target: Reconciliation,
+): boolean {
+  return [Math.min(...COMMON_RATES_PCT), Math.max(...COMMON_RATES_PCT)].every((ratePct) => {
+    const changedPolicy = setRate(policy, target.claim, ratePct);
+    const payouts = [...reconcileTotals(changedPolicy, [...precedingClaims, target]).values()];
+    return (
+      payouts.at(-1)?.deductibleRemainingCents === target.deductibleRemainingCents &&
+      payouts.every((payout) => payout.expectedCents === payout.reimbursableCents)
+    );
+  });
+}
+
+/**
  * Looks for a rate that gives the payment, on `target` alone or on the earlier claims too, where it
- * changes how much of the deductible and the limits they used. Rerunning all `precedingClaims` for
- * each rate is slow, so a rate must first match with only those that used the deductible.
+ * changes how much of the deductible and the limits they used.
  */
 export function findOtherRate(
   policy: Policy,
@@ -100,16 +119,13 @@ export function findOtherRate(
   target: Reconciliation,
 ): Scenario[] {
   const isMatch = (payout: Payout): boolean => payout.expectedCents === target.paidCents;
-  const deductibleUses = precedingClaims.filter((other) =>
-    isEarlierDeductibleUse(policy, other, target.claim),
-  );
+  // This usually spares a rerun of `precedingClaims` for each rate.
+  const isIndependent = isIndependentOfEarlierRates(policy, precedingClaims, target);
 
   for (const ratePct of listOtherRates(target.terms.ratePct)) {
-    const changedPolicy = setRate(policy, target.claim, ratePct);
     const claimPayout = calculatePayout({ ...target, terms: { ...target.terms, ratePct } });
-    if (!isMatch(claimPayout) && !isMatch(rerunPolicy(changedPolicy, deductibleUses, target))) {
-      continue;
-    }
+    if (isIndependent && !isMatch(claimPayout)) continue;
+    const changedPolicy = setRate(policy, target.claim, ratePct);
     const policyPayout = rerunPolicy(changedPolicy, precedingClaims, target);
     const isPolicyWide = isMatch(policyPayout);
     const payout = isPolicyWide ? policyPayout : claimPayout;
