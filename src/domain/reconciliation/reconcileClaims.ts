@@ -1,3 +1,4 @@
+import { hasSameTerms, pickTerms } from '../policies/termsEdit';
 import type { Policy, PolicyTerms } from '../records/policy';
 import type { PolicyRecords } from '../records/policyRecords';
 import { calculatePayout, type Remainders } from './calculatePayout';
@@ -13,7 +14,8 @@ function reconcileClaim(
   remainders: Remainders,
 ): Reconciliation {
   const payout = calculatePayout({
-    terms,
+    // `terms` can be the whole policy, and a reconciliation can outlive an edit of its other fields.
+    terms: pickTerms(terms),
     allowedCents: getAllowedCents(lineTotals, claim.allowedTotalOverrideCents),
     isDeductibleWaived: claim.isDeductibleWaived === true,
     deductibleRemainingCents: remainders.deductibleRemainingCents,
@@ -51,7 +53,7 @@ function hasSameInputs(
 ): boolean {
   return (
     previous === totals &&
-    previous.terms === terms &&
+    hasSameTerms(previous.terms, terms) &&
     previous.deductibleRemainingCents === remainders.deductibleRemainingCents &&
     previous.annualLimitRemainingCents === remainders.annualLimitRemainingCents &&
     previous.conditionLimitRemainingCents === remainders.conditionLimitRemainingCents

@@ -2,8 +2,9 @@ import { createClaim, createLine, createPet, createPolicy } from '../../../test/
 import { createTestContext } from '../../../test/createTestContext';
 import { saveLine } from '../lines/saveLine';
 import { savePet } from '../pets/savePet';
+import { savePolicy } from '../policies/savePolicy';
 import { saveEvent } from '../timeline/saveEvent';
-import { claimBundleAtom } from './reconciliationAtoms';
+import { claimBundleAtom, reconciliationAtom } from './reconciliationAtoms';
 
 // claim-1 meets the 250.00 deductible. claim-2 follows it, and claim-3 is on another policy.
 function createContext() {
@@ -48,6 +49,16 @@ it('notifies a later claim of the policy when its remaining deductible changes',
   );
 
   expect(claimIds).toEqual(['claim-1', 'claim-2']);
+});
+
+it('recalculates no claim after a policy edit that leaves the terms unchanged', () => {
+  const context = createContext();
+  const reconciliation = context.store.get(reconciliationAtom('claim-1'));
+
+  const result = savePolicy(context, createPolicy({ notes: 'Renews in January' }));
+
+  expect(result.ok).toBe(true);
+  expect(context.store.get(reconciliationAtom('claim-1'))).toBe(reconciliation);
 });
 
 it('updates a bundle after an event that changes no figure', () => {
