@@ -14,12 +14,16 @@ export type RouteParameters = {
   search: undefined;
   petDetail: { petId: string; initialFilter?: ClaimFilter };
   petEditor: { petId?: string };
-  policyEditor: { petId: string; policyId?: string };
+  policyEditor: {
+    petId: string;
+    policyId?: string;
+    focusedFieldName?: 'policyNumber' | 'claimsPhoneNumber';
+  };
   /** Edits the terms that are in effect on `termsDate`. */
   termsEditor: { policyId: string; termsDate: CalendarDate };
   /** Opens on the year that contains `date`, by default the current one. */
   policyYear: { policyId: string; date?: CalendarDate };
-  claimEditor: { petId?: string; claimId?: string };
+  claimEditor: { petId?: string; claimId?: string; focusedFieldName?: 'insurerClaimNo' };
   claimDetail: { claimId: string; initialTab?: ClaimTab };
   claimMenu: { claimId: string };
   lineEditor: { claimId: string; lineId?: string };

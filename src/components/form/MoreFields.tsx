@@ -20,6 +20,7 @@ type MoreFieldsProps<Values extends FieldValues, Output> = {
   /** The fields inside. An error in one of them opens the section. */
   fieldNames: FieldPath<Values>[];
   summary: string;
+  isInitiallyOpen?: boolean;
   children: ReactNode;
 };
 
@@ -28,9 +29,10 @@ export function MoreFields<Values extends FieldValues, Output>({
   form,
   fieldNames,
   summary,
+  isInitiallyOpen = false,
   children,
 }: MoreFieldsProps<Values, Output>): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
+  const [isOpen, setIsOpen] = useState(isInitiallyOpen);
   const { fieldRef, revealField } = useRevealField();
   const isRevealPendingRef = useRef(false);
   const formState = useFormState({ control: form.control });

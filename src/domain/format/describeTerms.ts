@@ -1,16 +1,21 @@
-import type { PolicyTerms } from '../records/policy';
+import type { CalendarDate } from '../dates/calendarDate';
+import { getTermsOn } from '../reconciliation/getTermsOn';
+import type { Policy } from '../records/policy';
 import type { Formatter } from './formatter';
 import { joinDetails } from './joinDetails';
 
-/** Returns a one-line summary such as `80% · $250 deductible · $10,000 limit`. */
-export function describeTerms(terms: PolicyTerms, currency: string, formatter: Formatter): string {
-  const formatShortMoney = (amountCents: number): string =>
-    formatter.formatMoney(amountCents, currency).replace(/[.,]00(?!\d)/, '');
+/** Summarizes the terms in effect on `date`, such as `80% · $250 deductible · $10,000 limit`. */
+export function describeTerms(policy: Policy, date: CalendarDate, formatter: Formatter): string {
+  const { ratePct, deductibleCents, annualLimitCents, conditionLimit } = getTermsOn(policy, date);
+  const labelAmount = (amountCents: number, label: string): string =>
+    `${formatter.formatMoney(amountCents, policy.currency).replace(/[.,]00(?!\d)/, '')}\u00a0${label}`;
   return joinDetails(
-    formatter.formatRate(terms.ratePct),
-    `${formatShortMoney(terms.deductibleCents)}\u00a0deductible`,
-    terms.annualLimitCents === undefined
-      ? undefined
-      : `${formatShortMoney(terms.annualLimitCents)}\u00a0limit`,
+    formatter.formatRate(ratePct),
+    labelAmount(
+      deductibleCents,
+      policy.deductibleBasis === 'policyYear' ? 'deductible' : 'deductible per condition',
+    ),
+    annualLimitCents === undefined ? undefined : labelAmount(annualLimitCents, 'limit'),
+    conditionLimit && labelAmount(conditionLimit.amountCents, 'limit per condition'),
   );
 }

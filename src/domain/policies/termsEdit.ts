@@ -11,6 +11,9 @@ export type TermsEdit =
   /** Adds a term change, so that claims before `effectiveDate` keep their terms. */
   | { kind: 'newTerms'; effectiveDate: CalendarDate };
 
+export const TERMS_EDIT_REQUIRED_MESSAGE =
+  'Choose whether this corrects a mistake or starts on a date';
+
 const LAST_DATE = '9999-12-31';
 
 /** Returns every terms field of `source`, absent ones as undefined, so a spread replaces all of them. */

@@ -1,9 +1,10 @@
+import { useAtomValue } from 'jotai/react';
 import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
-import { DateField } from '../../components/form/DateField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
+import { addCalendarDays } from '../../domain/dates/calendarDate';
 import {
   createNoteSchema,
   optionalDateSchema,
@@ -13,11 +14,12 @@ import { z } from '../../domain/zod';
 import type { RouteParameters } from '../../navigation/routes';
 import { useNavigation } from '../../navigation/useNavigation';
 import { logCall } from '../../state/timeline/logCall';
+import { todayAtom } from '../../state/today/todayAtom';
+import { ShortcutDateField } from '../common/ShortcutDateField';
 import { useCommandContext } from '../common/useCommandContext';
 import { useCommandFeedback } from '../common/useCommandFeedback';
 import { useEditorForm } from '../common/useEditorForm';
 import { useRecordId } from '../common/useRecordId';
-import { FollowUpChips } from './FollowUpChips';
 
 const callLogSchema = z.object({
   summary: createNoteSchema('Enter what was said'),
@@ -29,6 +31,7 @@ export function CallLogScreen({ claimId }: RouteParameters['callLog']): ReactEle
   const context = useCommandContext();
   const navigation = useNavigation();
   const { reportSuccess, reportFormFailure } = useCommandFeedback();
+  const today = useAtomValue(todayAtom);
   const callEventId = useRecordId();
   const followUpEventId = useRecordId();
   const form = useEditorForm(callLogSchema, { summary: '', contactRef: '', followUpDate: '' });
@@ -50,9 +53,16 @@ export function CallLogScreen({ claimId }: RouteParameters['callLog']): ReactEle
         hint="Who you spoke to, or the number they gave you."
         autoCorrect={false}
       />
-      <DateField form={form} name="followUpDate" label="Follow up on" isClearable />
-      <FollowUpChips
-        onSelect={(date) => form.setValue('followUpDate', date, { shouldDirty: true })}
+      <ShortcutDateField
+        form={form}
+        name="followUpDate"
+        label="Follow up on"
+        isClearable
+        shortcuts={[
+          { label: 'In 3 days', date: addCalendarDays(today, 3) },
+          { label: 'In a week', date: addCalendarDays(today, 7) },
+          { label: 'In 2 weeks', date: addCalendarDays(today, 14) },
+        ]}
       />
     </FormScreen>
   );

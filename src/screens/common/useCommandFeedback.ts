@@ -17,8 +17,7 @@ export type CommandFeedback = {
   ) => void;
 };
 
-const WRITE_FAILED_MESSAGE =
-  'This was not saved, and nothing was changed. Free up storage on your phone and try again.';
+const WRITE_FAILED_MESSAGE = 'This was not saved. Free up phone storage and try again.';
 const RECORD_NOT_FOUND_MESSAGE = 'This record no longer exists';
 
 function isFieldName<Values extends FieldValues>(

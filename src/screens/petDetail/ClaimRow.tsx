@@ -1,6 +1,6 @@
 import { useAtomValue } from 'jotai/react';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ClaimStatusBadge } from '../../components/ClaimStatusBadge';
 import { useFormatter } from '../../components/hooks/useFormatter';
@@ -43,7 +43,14 @@ export const ClaimRow = memo(function ClaimRow({
       style={styles.row}
     >
       <SplitRow
-        trailing={<MoneyText amountCents={reconciliation.billedCents} currency={currency} />}
+        trailing={
+          <View style={styles.amount}>
+            <MoneyText amountCents={reconciliation.billedCents} currency={currency} />
+            <Text variant="caption" color="secondaryText">
+              billed
+            </Text>
+          </View>
+        }
         alignItems="flex-start"
       >
         <Text variant="bodyMedium" numberOfLines={3}>
@@ -67,4 +74,5 @@ export const ClaimRow = memo(function ClaimRow({
 
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.md, gap: 2 },
+  amount: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.xs },
 });

@@ -38,6 +38,24 @@ test('flags an underpaid claim in its row', async () => {
   expect(screen.getByText('$50.00 less than expected')).toBeOnTheScreen();
 });
 
+test('labels the amount in a row as billed', async () => {
+  await openPetDetail();
+
+  expect(screen.getByRole('button', { name: 'Upset stomach' })).toHaveTextContent(
+    /\$1,000\.00billed/,
+  );
+});
+
+test('hides the filters when each would list every claim', async () => {
+  await renderApp({
+    records: { pets: [createPet()], policies: [createPolicy()], claims: [createClaim()] },
+  });
+
+  await pressControl('Biscuit');
+
+  expect(screen.queryByRole('radio')).toBeNull();
+});
+
 test('lists only the claims of the selected status', async () => {
   await openPetDetail();
 

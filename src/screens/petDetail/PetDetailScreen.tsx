@@ -47,6 +47,7 @@ export function PetDetailScreen({
 
   // A filter whose last claim has changed status falls back to all claims.
   const selectedGroup = groups.find((group) => group.filter === filter) ?? groups[0];
+  const hasNarrowingFilter = new Set(groups.map(({ claims }) => claims.length)).size > 1;
   const hasPolicy = policies.length > 0;
 
   return (
@@ -95,7 +96,7 @@ export function PetDetailScreen({
         </View>
       }
       stickyHeader={
-        selectedGroup && (
+        hasNarrowingFilter ? (
           <ChipRow isScrollable>
             {groups.map((group) => (
               <Chip
@@ -106,7 +107,7 @@ export function PetDetailScreen({
               />
             ))}
           </ChipRow>
-        )
+        ) : undefined
       }
       afterItems={
         selectedGroup ? undefined : (

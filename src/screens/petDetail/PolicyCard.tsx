@@ -13,7 +13,6 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { describeRenewal } from '../../domain/format/describeRenewal';
 import { describeTerms } from '../../domain/format/describeTerms';
-import { getTermsOn } from '../../domain/reconciliation/getTermsOn';
 import type { Policy } from '../../domain/records/policy';
 import { useNavigation } from '../../navigation/useNavigation';
 import { todayAtom } from '../../state/today/todayAtom';
@@ -28,7 +27,7 @@ export function PolicyCard({ policy }: { policy: Policy }): ReactElement {
       <ListRow
         icon={ShieldCheck}
         title={policy.insurer}
-        subtitle={describeTerms(getTermsOn(policy, today), policy.currency, formatter)}
+        subtitle={describeTerms(policy, today, formatter)}
         onPress={() =>
           navigation.openRoute({ name: 'policyEditor', petId: policy.petId, policyId: policy.id })
         }

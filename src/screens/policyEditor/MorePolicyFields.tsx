@@ -13,13 +13,17 @@ const CURRENCY_OPTIONS = CURRENCIES.map(({ code, name }) => ({
   label: `${name} (${code})`,
 }));
 
+type MorePolicyFieldsProps = {
+  form: PolicyForm;
+  hasTermsFields: boolean;
+  shouldFocusPhoneNumber: boolean;
+};
+
 export function MorePolicyFields({
   form,
   hasTermsFields,
-}: {
-  form: PolicyForm;
-  hasTermsFields: boolean;
-}): ReactElement {
+  shouldFocusPhoneNumber,
+}: MorePolicyFieldsProps): ReactElement {
   return (
     <MoreFields
       form={form}
@@ -30,14 +34,20 @@ export function MorePolicyFields({
         'filingWindowDays',
         'appealWindowDays',
       ]}
-      summary="Claims phone number, deadlines, limit for each condition, end date and currency"
+      summary={
+        hasTermsFields
+          ? 'Claims phone number, deadlines, limit for each condition, end date and currency'
+          : 'Claims phone number, deadlines, end date and currency'
+      }
+      isInitiallyOpen={shouldFocusPhoneNumber}
     >
       <TextField
         form={form}
         name="claimsPhoneNumber"
         label="Claims phone number"
         keyboardType="phone-pad"
-        hint="Call notes dials this number."
+        autoFocus={shouldFocusPhoneNumber}
+        hint="The number that you dial from Call notes."
         nextFieldName="filingWindowDays"
       />
       <TextField

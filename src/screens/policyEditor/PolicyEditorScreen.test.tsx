@@ -24,12 +24,12 @@ async function fillNewPolicy(options = {}) {
   return app;
 }
 
-async function openStoredPolicy(policyOverrides = {}) {
+async function openStoredPolicy(policyOverrides = {}, claims = [createClaim()]) {
   const app = await renderApp({
     records: {
       pets: [createPet()],
       policies: [createPolicy(policyOverrides)],
-      claims: [createClaim()],
+      claims,
     },
   });
   await pressControl('Biscuit');
@@ -106,6 +106,35 @@ describe('a new policy', () => {
   });
 });
 
+describe('a policy without claims', () => {
+  test('replaces edited terms without an answer', async () => {
+    const { services } = await openStoredPolicy({}, []);
+    await typeText('Deductible (excess)', '300');
+
+    await pressControl('Save policy');
+
+    expect(readStoredRecords(services, 'policies')).toMatchObject([
+      { deductibleCents: 30_000, termChanges: [] },
+    ]);
+  });
+
+  test('keeps the earlier terms when new ones start at the last renewal', async () => {
+    const { services } = await openStoredPolicy({ startDate: '2025-06-01' }, []);
+    await typeText('Deductible (excess)', '300');
+    await pressControl('New terms start on a date');
+    await pressControl('Last renewal, Jun 1, 2026');
+
+    await pressControl('Save policy');
+
+    expect(readStoredRecords(services, 'policies')).toMatchObject([
+      {
+        deductibleCents: 25_000,
+        termChanges: [{ effectiveDate: '2026-06-01', deductibleCents: 30_000 }],
+      },
+    ]);
+  });
+});
+
 describe('a policy with claims', () => {
   test('asks why edited terms are changing', async () => {
     await openStoredPolicy();
@@ -144,6 +173,18 @@ describe('a policy with claims', () => {
         termChanges: [{ effectiveDate: '2027-09-01', deductibleCents: 30_000 }],
       },
     ]);
+  });
+
+  test('refuses to start another deductible basis on a date', async () => {
+    await openStoredPolicy();
+    await typeText('Deductible (excess)', '300');
+    await pressControl('For each condition, every year');
+    await pressControl('New terms start on a date');
+    await pickDate('New terms start on', '2027-09-01');
+
+    await pressControl('Save policy');
+
+    expect(screen.getByText(/^This choice cannot start on a date/)).toBeOnTheScreen();
   });
 
   test('refuses a start date that leaves a claim outside', async () => {

@@ -32,6 +32,7 @@ import { TermsList } from './TermsList';
 export function PolicyEditorScreen({
   petId,
   policyId,
+  focusedFieldName,
 }: RouteParameters['policyEditor']): ReactElement {
   const context = useCommandContext();
   const feedback = useCommandFeedback();
@@ -56,7 +57,7 @@ export function PolicyEditorScreen({
     const termsEdit = resolveTermsEdit(output, {
       policy,
       termsDate: policy.startDate,
-      isAnswerRequired: hasClaims,
+      hasClaims,
     });
     return termsEdit.ok ? savePolicy(context, input, termsEdit.value) : termsEdit;
   }
@@ -86,6 +87,7 @@ export function PolicyEditorScreen({
         placeholder="Optional"
         autoCapitalize="characters"
         autoCorrect={false}
+        autoFocus={focusedFieldName === 'policyNumber'}
       />
       <DateField
         form={form}
@@ -95,10 +97,19 @@ export function PolicyEditorScreen({
       />
 
       <SectionHeader title="Terms" />
-      {hasTermsFields ? <DeductibleField form={form} /> : policy && <TermsList policy={policy} />}
-      <DeductibleBasisField form={form} />
+      {hasTermsFields && (
+        <DeductibleField
+          form={form}
+          hint={policy && 'For a renewal, change the terms here and choose the day they start.'}
+        />
+      )}
+      {!hasTermsFields && policy && <TermsList policy={policy} />}
+      <DeductibleBasisField
+        form={form}
+        hint={hasClaims ? 'This applies to past claims too.' : undefined}
+      />
       {hasTermsFields && <PayoutFields form={form} />}
-      {hasClaims && <TermsEditQuestion form={form} />}
+      {policy && <TermsEditQuestion form={form} policy={policy} />}
 
       <SectionHeader title="Notes" />
       <TextField
@@ -115,7 +126,11 @@ export function PolicyEditorScreen({
         placeholder="Optional"
         multiline
       />
-      <MorePolicyFields form={form} hasTermsFields={hasTermsFields} />
+      <MorePolicyFields
+        form={form}
+        hasTermsFields={hasTermsFields}
+        shouldFocusPhoneNumber={focusedFieldName === 'claimsPhoneNumber'}
+      />
       {policy && (
         <Button
           variant="plainDestructive"

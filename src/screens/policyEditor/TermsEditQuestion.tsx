@@ -1,10 +1,15 @@
+import { useAtomValue } from 'jotai/react';
 import type { ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 
 import { ChoiceField } from '../../components/form/ChoiceField';
-import { DateField } from '../../components/form/DateField';
+import { useFormatter } from '../../components/hooks/useFormatter';
 import type { Option } from '../../components/SegmentedControl';
 import type { TermsEdit } from '../../domain/policies/termsEdit';
+import type { Policy } from '../../domain/records/policy';
+import { todayAtom } from '../../state/today/todayAtom';
+import { ShortcutDateField } from '../common/ShortcutDateField';
+import { listRenewalShortcuts } from './listRenewalShortcuts';
 import type { PolicyForm } from './policyForm';
 
 const TERMS_FIELD_NAMES = [
@@ -30,7 +35,15 @@ const OPTIONS: Option<TermsEdit['kind']>[] = [
 ];
 
 /** Appears once a terms field is edited. */
-export function TermsEditQuestion({ form }: { form: PolicyForm }): ReactElement | null {
+export function TermsEditQuestion({
+  form,
+  policy,
+}: {
+  form: PolicyForm;
+  policy: Policy;
+}): ReactElement | null {
+  const formatter = useFormatter();
+  const today = useAtomValue(todayAtom);
   const { dirtyFields } = useFormState({ control: form.control });
   const answer = useWatch({ control: form.control, name: 'termsEdit' });
   if (!TERMS_FIELD_NAMES.some((name) => dirtyFields[name])) return null;
@@ -44,7 +57,12 @@ export function TermsEditQuestion({ form }: { form: PolicyForm }): ReactElement 
         options={OPTIONS}
       />
       {answer === 'newTerms' && (
-        <DateField form={form} name="effectiveDate" label="New terms start on" />
+        <ShortcutDateField
+          form={form}
+          name="effectiveDate"
+          label="New terms start on"
+          shortcuts={listRenewalShortcuts(policy, today, formatter)}
+        />
       )}
     </>
   );

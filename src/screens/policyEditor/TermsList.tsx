@@ -5,7 +5,6 @@ import { FieldGroup } from '../../components/form/FieldGroup';
 import { useFormatter } from '../../components/hooks/useFormatter';
 import { ListRow } from '../../components/ListRow';
 import { describeTerms } from '../../domain/format/describeTerms';
-import { getTermsOn } from '../../domain/reconciliation/getTermsOn';
 import type { Policy } from '../../domain/records/policy';
 import { useNavigation } from '../../navigation/useNavigation';
 
@@ -29,7 +28,7 @@ export function TermsList({ policy }: { policy: Policy }): ReactElement {
           <ListRow
             key={termsDate}
             title={`From ${formatter.formatDate(termsDate)}`}
-            subtitle={describeTerms(getTermsOn(policy, termsDate), policy.currency, formatter)}
+            subtitle={describeTerms(policy, termsDate, formatter)}
             onPress={() =>
               navigation.openRoute({ name: 'termsEditor', policyId: policy.id, termsDate })
             }

@@ -1,17 +1,24 @@
 import type { CalendarDate } from '../../domain/dates/calendarDate';
-import { hasSameTerms, type TermsEdit } from '../../domain/policies/termsEdit';
+import {
+  hasSameTerms,
+  TERMS_EDIT_REQUIRED_MESSAGE,
+  type TermsEdit,
+} from '../../domain/policies/termsEdit';
 import { getTermsOn } from '../../domain/reconciliation/getTermsOn';
 import type { Policy } from '../../domain/records/policy';
 import type { CommandResult } from '../../state/commandResult';
 import { rejectInput, succeed } from '../../state/commandResults';
 import { type PolicyFormOutput, toPolicyTerms } from './policyForm';
 
-type EditedTerms = { policy: Policy; termsDate: CalendarDate; isAnswerRequired: boolean };
+type EditedTerms = { policy: Policy; termsDate: CalendarDate; hasClaims: boolean };
 
-/** Turns the answer to "Why are the terms changing?" into the edit to apply, or into its field error. */
+/**
+ * Turns the answer to "Why are the terms changing?" into the edit to apply, or into its field error.
+ * Without claims, no answer means a correction.
+ */
 export function resolveTermsEdit(
   output: PolicyFormOutput,
-  { policy, termsDate, isAnswerRequired }: EditedTerms,
+  { policy, termsDate, hasClaims }: EditedTerms,
 ): CommandResult<TermsEdit> {
   const correction = {
     kind: 'correction',
@@ -19,11 +26,9 @@ export function resolveTermsEdit(
     effectiveDate: output.termChangeDate,
   } as const;
   const hasChanged = !hasSameTerms(getTermsOn(policy, termsDate), toPolicyTerms(output));
-  if (!hasChanged || !isAnswerRequired || output.termsEdit === 'correction')
-    return succeed(correction);
-
+  if (!hasChanged || output.termsEdit === 'correction') return succeed(correction);
   if (output.termsEdit === '')
-    return rejectInput('Choose whether this corrects a mistake or starts on a date', 'termsEdit');
+    return hasClaims ? rejectInput(TERMS_EDIT_REQUIRED_MESSAGE, 'termsEdit') : succeed(correction);
   if (output.effectiveDate === undefined)
     return rejectInput('Enter the date the new terms start', 'effectiveDate');
   return succeed({ kind: 'newTerms', effectiveDate: output.effectiveDate });

@@ -13,6 +13,7 @@ import { CalculationOrderField } from './CalculationOrderField';
 import type { PolicyForm } from './policyForm';
 
 type TermsFieldProps = { form: PolicyForm };
+type HintedFieldProps = TermsFieldProps & { hint?: string };
 
 const DEDUCTIBLE_BASIS_OPTIONS: Option<DeductibleBasis>[] = [
   { value: 'policyYear', label: 'Once a policy year' },
@@ -25,7 +26,7 @@ const CONDITION_LIMIT_BASIS_OPTIONS: Option<ConditionLimit['basis']>[] = [
   { value: 'perConditionLifetime', label: 'For life' },
 ];
 
-export function DeductibleField({ form }: TermsFieldProps): ReactElement {
+export function DeductibleField({ form, hint }: HintedFieldProps): ReactElement {
   const currency = useWatch({ control: form.control, name: 'currency' });
   return (
     <AmountField
@@ -33,12 +34,13 @@ export function DeductibleField({ form }: TermsFieldProps): ReactElement {
       name="deductibleCents"
       label="Deductible (excess)"
       currency={currency}
+      hint={hint}
       nextFieldName="ratePct"
     />
   );
 }
 
-export function DeductibleBasisField({ form }: TermsFieldProps): ReactElement {
+export function DeductibleBasisField({ form, hint }: HintedFieldProps): ReactElement {
   return (
     <ChoiceField
       form={form}
@@ -46,6 +48,7 @@ export function DeductibleBasisField({ form }: TermsFieldProps): ReactElement {
       label="You pay the deductible (excess)"
       layout="list"
       options={DEDUCTIBLE_BASIS_OPTIONS}
+      hint={hint}
     />
   );
 }

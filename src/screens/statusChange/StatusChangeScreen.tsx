@@ -16,6 +16,7 @@ import { type ClaimBundle, claimBundleAtom } from '../../state/records/reconcili
 import { claimAtom } from '../../state/records/recordAtoms';
 import { changeClaimStatus } from '../../state/status/changeClaimStatus';
 import { todayAtom } from '../../state/today/todayAtom';
+import { type DateShortcut, ShortcutDateField } from '../common/ShortcutDateField';
 import { useCommandContext } from '../common/useCommandContext';
 import { useCommandFeedback } from '../common/useCommandFeedback';
 import { useEditorForm } from '../common/useEditorForm';
@@ -24,7 +25,6 @@ import { CoverLinesField } from './CoverLinesField';
 import { DenialFields } from './DenialFields';
 import { PaidFields } from './PaidFields';
 import { createStatusChangeSchema, toStatusChangeValues } from './statusChangeForm';
-import { type DateShortcut, StatusDateField } from './StatusDateField';
 import { StatusTransitionRow } from './StatusTransitionRow';
 
 export function StatusChangeScreen({
@@ -85,7 +85,7 @@ function StatusChangeEditor({ bundle, nextStatus }: StatusChangeEditorProps): Re
       <StatusTransitionRow status={claim.status} nextStatus={nextStatus} />
       {nextStatus === 'paid' && <PaidFields form={form} bundle={bundle} />}
       {claim.status === 'draft' && (
-        <StatusDateField
+        <ShortcutDateField
           form={form}
           name="submittedDate"
           label="Submitted date"
@@ -93,7 +93,7 @@ function StatusChangeEditor({ bundle, nextStatus }: StatusChangeEditorProps): Re
         />
       )}
       {isPaidOrDenied(nextStatus) && (
-        <StatusDateField
+        <ShortcutDateField
           form={form}
           name="decisionDate"
           label="Decision date"

@@ -9,7 +9,7 @@ import { useNavigation } from '../../navigation/useNavigation';
 import type { CommandResult } from '../../state/commandResult';
 import { removeTermChange } from '../../state/policies/removeTermChange';
 import { savePolicy } from '../../state/policies/savePolicy';
-import { policyAtom } from '../../state/records/recordAtoms';
+import { policyAtom, policyClaimsAtom } from '../../state/records/recordAtoms';
 import { useCommandContext } from '../common/useCommandContext';
 import { useCommandFeedback } from '../common/useCommandFeedback';
 import { useEditorForm } from '../common/useEditorForm';
@@ -31,6 +31,7 @@ export function TermsEditorScreen({
   const navigation = useNavigation();
   const { locale, dialogs } = context.services;
   const policy = useAtomValue(policyAtom(policyId));
+  const hasClaims = useAtomValue(policyClaimsAtom(policyId)).length > 0;
   const form = useEditorForm(
     createPolicyFormSchema(locale.decimalSeparator),
     toPolicyFormValues(policy, locale, termsDate),
@@ -45,7 +46,7 @@ export function TermsEditorScreen({
   }
 
   const submitForm = form.handleSubmit((output) => {
-    const termsEdit = resolveTermsEdit(output, { policy, termsDate, isAnswerRequired: true });
+    const termsEdit = resolveTermsEdit(output, { policy, termsDate, hasClaims });
     if (!termsEdit.ok) return feedback.reportFormFailure(termsEdit, form);
     const result = savePolicy(context, { ...policy, ...toPolicyTerms(output) }, termsEdit.value);
     const isMoveRefused =
@@ -75,7 +76,7 @@ export function TermsEditorScreen({
       <DeductibleField form={form} />
       <PayoutFields form={form} />
       <ConditionLimitFields form={form} />
-      <TermsEditQuestion form={form} />
+      <TermsEditQuestion form={form} policy={policy} />
       {isTermChange && (
         <Button variant="plainDestructive" label="Remove these terms" onPress={confirmRemoval} />
       )}

@@ -4,6 +4,7 @@ import {
   getLatestTerms,
   hasSameTerms,
   pickTerms,
+  TERMS_EDIT_REQUIRED_MESSAGE,
   type TermsEdit,
 } from '../../domain/policies/termsEdit';
 import { validateEffectiveDate, validatePolicy } from '../../domain/policies/validatePolicy';
@@ -16,6 +17,10 @@ import { checkFreeLimit } from '../entitlement/checkFreeLimit';
 import { runTransaction } from '../transaction/runTransaction';
 
 export type PolicyInput = Omit<Policy, 'termChanges'>;
+
+// A term change has no `deductibleBasis`, so another one would recalculate the earlier claims.
+const DATED_BASIS_MESSAGE =
+  'This choice cannot start on a date. Change it back, or give this policy an end date and add the new terms as another policy.';
 
 /**
  * Creates or replaces the policy with `input.id`. `termsEdit` says which terms those of `input` are.
@@ -44,7 +49,11 @@ export function savePolicy(
     const hasEditedTerms =
       storedPolicy !== undefined && !hasSameTerms(getLatestTerms(storedPolicy), input);
     if (hasEditedTerms && claims.length > 0 && termsEdit === undefined) {
-      return rejectInput('Choose whether this corrects a mistake or starts on a date', 'termsEdit');
+      return rejectInput(TERMS_EDIT_REQUIRED_MESSAGE, 'termsEdit');
+    }
+    const hasEditedBasis = storedPolicy && storedPolicy.deductibleBasis !== input.deductibleBasis;
+    if (hasEditedBasis && termsEdit?.kind === 'newTerms') {
+      return rejectInput(DATED_BASIS_MESSAGE, 'deductibleBasis');
     }
     const limitFailure = storedPolicy ? undefined : checkFreeLimit(transaction, 'additionalPolicy');
     if (limitFailure !== undefined) return limitFailure;

@@ -1,28 +1,33 @@
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { type FieldValues, useController } from 'react-hook-form';
 
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
 import { DateField } from '../../components/form/DateField';
+import type { FieldProps } from '../../components/form/useField';
 import type { CalendarDate } from '../../domain/dates/calendarDate';
-import type { StatusChangeForm } from './statusChangeForm';
 
 export type DateShortcut = { label: string; date: CalendarDate };
 
-type StatusDateFieldProps = {
-  form: StatusChangeForm;
-  name: 'submittedDate' | 'decisionDate';
-  label: string;
+type ShortcutDateFieldProps<Values extends FieldValues, Output> = FieldProps<
+  Values,
+  Output,
+  string
+> & {
   shortcuts: DateShortcut[];
+  isClearable?: boolean;
 };
 
 /** A date field that offers `shortcuts` while it is empty. */
-export function StatusDateField({ shortcuts, ...fieldProps }: StatusDateFieldProps): ReactElement {
+export function ShortcutDateField<Values extends FieldValues, Output>({
+  shortcuts,
+  ...fieldProps
+}: ShortcutDateFieldProps<Values, Output>): ReactElement {
   const { field } = useController({ control: fieldProps.form.control, name: fieldProps.name });
   return (
     <>
       <DateField {...fieldProps} />
-      {field.value === '' && (
+      {field.value === '' && shortcuts.length > 0 && (
         <ChipRow>
           {shortcuts.map(({ label, date }) => (
             <Chip key={label} label={label} onPress={() => field.onChange(date)} />
