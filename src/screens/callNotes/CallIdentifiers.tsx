@@ -61,7 +61,7 @@ function IdentifierRow({ label, value, editorRoute }: IdentifierRowProps): React
 export function CallIdentifiers({ bundle }: { bundle: ClaimBundle }): ReactElement {
   const { claim, policy, pet } = bundle;
   const { formatDate } = useFormatter();
-  const policyRoute: Route = { name: 'policyEditor', petId: pet.id, policyId: policy.id };
+  const policyRoute = { name: 'policyEditor', petId: pet.id, policyId: policy.id } as const;
   return (
     <>
       <View style={styles.heading}>
@@ -82,17 +82,21 @@ export function CallIdentifiers({ bundle }: { bundle: ClaimBundle }): ReactEleme
         <IdentifierRow
           label="Policy number"
           value={policy.policyNumber}
-          editorRoute={policyRoute}
+          editorRoute={{ ...policyRoute, focusedFieldName: 'policyNumber' }}
         />
         <IdentifierRow
           label="Claim number"
           value={claim.insurerClaimNo}
-          editorRoute={{ name: 'claimEditor', claimId: claim.id }}
+          editorRoute={{
+            name: 'claimEditor',
+            claimId: claim.id,
+            focusedFieldName: 'insurerClaimNo',
+          }}
         />
         <IdentifierRow
           label="Claims phone number"
           value={policy.claimsPhoneNumber}
-          editorRoute={policyRoute}
+          editorRoute={{ ...policyRoute, focusedFieldName: 'claimsPhoneNumber' }}
         />
       </CardList>
     </>

@@ -23,6 +23,16 @@ test('copies the policy number', async () => {
   expect(services.clipboard.text).toBe('HP-2048');
 });
 
+test('offers to dial a claims phone number that is added from here', async () => {
+  await renderCallNotes({}, {});
+  await pressControl('Add claims phone number');
+  await typeText('Claims phone number', '555 0142');
+
+  await pressControl('Save policy');
+
+  expect(screen.getByRole('button', { name: 'Call 555 0142' })).toBeOnTheScreen();
+});
+
 test('opens the claim editor from a missing claim number', async () => {
   await renderCallNotes();
 

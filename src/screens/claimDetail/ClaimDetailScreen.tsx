@@ -37,7 +37,11 @@ export function ClaimDetailScreen({
   const setUndoOffer = useSetAtom(undoOfferAtom);
   const [tab, setTab] = useState(initialTab);
   const headerOffsetRef = useRef(0);
-  useEffect(() => () => setUndoOffer(undefined), [setUndoOffer, tab]);
+  // An offer belongs to the claim and tab that made it.
+  useEffect(() => {
+    setUndoOffer(undefined);
+    return () => setUndoOffer(undefined);
+  }, [setUndoOffer, tab]);
   if (claim === undefined) return null;
 
   const TabComponent = TAB_COMPONENTS[tab];

@@ -77,6 +77,22 @@ describe('a new claim', () => {
     expect(screen.getByLabelText('Clinic')).toHaveDisplayValue('Maple Vet');
   });
 
+  test('changes from draft to submitted when a submitted date is picked', async () => {
+    await openNewClaimForm();
+
+    await pickDate('Submitted date', '2027-01-10');
+
+    expect(screen.getByRole('radio', { name: 'Submitted' })).toBeChecked();
+  });
+
+  test('offers no annual limit override on a policy without that limit', async () => {
+    await openNewClaimForm();
+
+    await pressControl('More');
+
+    expect(screen.queryByLabelText('Annual limit left before this claim')).toBeNull();
+  });
+
   test('continues in the status form when it is already paid', async () => {
     await openNewClaimForm();
     await pressControl('Paid');
@@ -87,7 +103,33 @@ describe('a new claim', () => {
   });
 });
 
+test('shows the appeal deadline of an appealed claim when it conflicts with the decision date', async () => {
+  await openClaimMenu({
+    status: 'appealed',
+    decisionDate: '2026-10-28',
+    appealDueDate: '2026-11-15',
+  });
+  await pressControl('Edit claim');
+  await pickDate('Decision date', '2026-11-20');
+
+  await pressControl('Save claim');
+
+  expect(screen.getByText('Enter the day of the decision or a later one')).toBeOnTheScreen();
+});
+
 describe('the deductible question', () => {
+  test.each([
+    ['policyYear', 'for the policy year from Sep 1, 2026'],
+    ['perCondition', 'for this condition in the policy year from Sep 1, 2026'],
+    ['perConditionLifetime', 'for this condition'],
+  ])('names the scope of a %s deductible', async (deductibleBasis, scope) => {
+    await openNewClaimForm({ policies: [createPolicy({ deductibleBasis })] });
+
+    expect(
+      screen.getByText(`This is your first claim here toward the $250.00 deductible ${scope}.`),
+    ).toBeOnTheScreen();
+  });
+
   test('stores the unpaid rest of the deductible as the override', async () => {
     const { services } = await openNewClaimForm();
     await pressControl('Yes');
@@ -137,6 +179,20 @@ describe('the claim menu', () => {
 
     expect(screen.getByText('Draft')).toBeOnTheScreen();
     expect(screen.getByText('Emergency treatment')).toBeOnTheScreen();
+  });
+
+  test('leaves the undo offer of the repeated claim behind', async () => {
+    await renderWithRecords({
+      claims: [createClaim()],
+      invoiceLines: [createLine({ decision: 'pending' })],
+    });
+    await openClaim();
+    await pressControl('Mark all covered');
+    await pressControl('Claim options');
+
+    await pressControl('Repeat this claim');
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   });
 
   test('returns to Pet detail after deleting the claim', async () => {

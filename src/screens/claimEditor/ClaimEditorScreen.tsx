@@ -31,6 +31,7 @@ import { policyOptionsAtom } from './policyOptionsAtom';
 export function ClaimEditorScreen({
   petId,
   claimId,
+  focusedFieldName,
 }: RouteParameters['claimEditor']): ReactElement {
   const context = useCommandContext();
   const feedback = useCommandFeedback();
@@ -111,6 +112,7 @@ export function ClaimEditorScreen({
         placeholder="Optional"
         autoCapitalize="characters"
         autoCorrect={false}
+        autoFocus={focusedFieldName === 'insurerClaimNo'}
       />
       {policy && (
         <MoreClaimFields form={form} claimId={id} policy={policy} storedStatus={storedStatus} />

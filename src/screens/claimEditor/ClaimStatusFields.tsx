@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { ChoiceField } from '../../components/form/ChoiceField';
@@ -9,6 +9,12 @@ import { isDecidedStatus } from '../../domain/reconciliation/reconciliation';
 import { type ClaimStatus, claimStatusSchema } from '../../domain/records/claim';
 import { getNextStatuses } from '../../domain/status/statusTransitions';
 import type { ClaimForm } from './claimForm';
+
+const STATUS_FORM_HINTS: Partial<Record<ClaimStatus, string>> = {
+  paid: 'You enter the payment after you save.',
+  denied: 'You enter the decision after you save.',
+  appealed: 'You enter the appeal date after you save.',
+};
 
 /** True when the move asks for more than this form has, so the status form opens after saving. */
 export function needsStatusForm(storedStatus: ClaimStatus, status: ClaimStatus): boolean {
@@ -23,6 +29,20 @@ export function ClaimStatusFields({
   storedStatus: ClaimStatus;
 }): ReactElement {
   const status = claimStatusSchema.parse(useWatch({ control: form.control, name: 'status' }));
+
+  // A draft with a submitted date would still read "Not sent yet".
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ name, values }) => {
+          if (name === 'submittedDate' && values.submittedDate !== '' && values.status === 'draft')
+            form.setValue('status', 'submitted', { shouldDirty: true });
+        },
+      }),
+    [form],
+  );
+
   return (
     <>
       <ChoiceField
@@ -31,11 +51,7 @@ export function ClaimStatusFields({
         label="Status"
         layout="segments"
         options={toOptions([storedStatus, ...getNextStatuses(storedStatus)], CLAIM_STATUS_LABELS)}
-        hint={
-          needsStatusForm(storedStatus, status)
-            ? 'Its details come next, after you save.'
-            : undefined
-        }
+        hint={needsStatusForm(storedStatus, status) ? STATUS_FORM_HINTS[status] : undefined}
       />
       <DateField
         form={form}

@@ -4,6 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { AmountField } from '../../components/form/AmountField';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { useFormatter } from '../../components/hooks/useFormatter';
+import { describeDeductibleScope } from '../../domain/format/describeDeductibleScope';
 import type { ClaimForm } from './claimForm';
 import { useDeductibleQuestion } from './useDeductibleQuestion';
 
@@ -19,12 +20,14 @@ export function DeductiblePaidFields({
   form: ClaimForm;
   claimId: string;
 }): ReactElement | null {
-  const { formatMoney } = useFormatter();
+  const formatter = useFormatter();
   const question = useDeductibleQuestion(form, claimId);
   const hasPaid = useWatch({ control: form.control, name: 'deductiblePaidAnswer' }) === 'yes';
   if (question === undefined) return null;
 
-  const deductible = formatMoney(question.deductibleCents, question.currency);
+  const { policy, treatmentDate, deductibleCents } = question;
+  const amount = formatter.formatMoney(deductibleCents, policy.currency);
+  const deductible = `the ${amount} deductible ${describeDeductibleScope(policy, treatmentDate, formatter)}`;
   return (
     <>
       <ChoiceField
@@ -33,17 +36,15 @@ export function DeductiblePaidFields({
         label="Had you already paid any of this deductible?"
         layout="segments"
         options={ANSWER_OPTIONS}
-        hint={
-          hasPaid ? undefined : `This is your first claim here toward the ${deductible} deductible.`
-        }
+        hint={hasPaid ? undefined : `This is your first claim here toward ${deductible}.`}
       />
       {hasPaid && (
         <AmountField
           form={form}
           name="deductiblePaidText"
           label="Already paid"
-          currency={question.currency}
-          hint={`Toward the ${deductible}, on claims that are not in this app.`}
+          currency={policy.currency}
+          hint={`Toward ${deductible}, on claims that are not in this app.`}
         />
       )}
     </>

@@ -6,9 +6,10 @@ import { DateField } from '../../components/form/DateField';
 import { MoreFields } from '../../components/form/MoreFields';
 import { SwitchField } from '../../components/form/SwitchField';
 import { getAppealDueDate, getFilingDueDate } from '../../domain/deadlines/deadlineDates';
+import { getTermsOn } from '../../domain/reconciliation/getTermsOn';
+import { isDecidedStatus } from '../../domain/reconciliation/reconciliation';
 import type { ClaimStatus } from '../../domain/records/claim';
 import type { Policy } from '../../domain/records/policy';
-import { isPaidOrDenied } from '../../domain/status/statusTransitions';
 import type { ClaimForm } from './claimForm';
 import { useDeductibleQuestion } from './useDeductibleQuestion';
 
@@ -30,6 +31,7 @@ export function MoreClaimFields({
     name: ['treatmentDate', 'decisionDate'],
   });
   const isDeductibleAsked = useDeductibleQuestion(form, claimId) !== undefined;
+  const hasAnnualLimit = getTermsOn(policy, treatmentDate).annualLimitCents !== undefined;
   const amountProps = { form, currency: policy.currency, placeholder: 'From your entries' };
   return (
     <MoreFields
@@ -59,7 +61,7 @@ export function MoreClaimFields({
           hint="Shown on Home while the claim is a draft."
         />
       )}
-      {isPaidOrDenied(storedStatus) && (
+      {isDecidedStatus(storedStatus) && (
         <DateField
           form={form}
           name="appealDueDate"
@@ -83,12 +85,14 @@ export function MoreClaimFields({
           hint="As the insurer states it. Later claims continue from it."
         />
       )}
-      <AmountField
-        {...amountProps}
-        name="annualLimitRemainingOverrideCents"
-        label="Annual limit left before this claim"
-        hint="As the insurer states it. Later claims continue from it."
-      />
+      {hasAnnualLimit && (
+        <AmountField
+          {...amountProps}
+          name="annualLimitRemainingOverrideCents"
+          label="Annual limit left before this claim"
+          hint="As the insurer states it. Later claims continue from it."
+        />
+      )}
     </MoreFields>
   );
 }

@@ -1,8 +1,10 @@
 import { isFirstInDeductibleScope } from '../../domain/claims/isFirstInDeductibleScope';
+import type { CalendarDate } from '../../domain/dates/calendarDate';
 import { createFormatter } from '../../domain/format/formatter';
 import { createAmountSchema } from '../../domain/input/amountSchemas';
 import { getTermsOn } from '../../domain/reconciliation/getTermsOn';
 import type { Claim } from '../../domain/records/claim';
+import type { Policy } from '../../domain/records/policy';
 import type { CommandContext } from '../../state/commandContext';
 import type { CommandResult } from '../../state/commandResult';
 import { rejectInput, succeed } from '../../state/commandResults';
@@ -14,7 +16,11 @@ type ClaimScope = Pick<
   'id' | 'policyId' | 'treatmentDate' | 'condition' | 'isDeductibleWaived'
 >;
 
-export type DeductibleQuestion = { deductibleCents: number; currency: string };
+export type DeductibleQuestion = {
+  policy: Policy;
+  treatmentDate: CalendarDate;
+  deductibleCents: number;
+};
 
 /** Returns the deductible to ask about when `claim` is the first to use it and has no override yet. */
 export function getDeductibleQuestion(
@@ -27,9 +33,11 @@ export function getDeductibleQuestion(
   if (policy === undefined || hasOverride || claim.isDeductibleWaived) return undefined;
   if (!isFirstInDeductibleScope(policy, store.get(policyClaimsAtom(policy.id)), claim))
     return undefined;
+  const { treatmentDate } = claim;
   return {
-    deductibleCents: getTermsOn(policy, claim.treatmentDate).deductibleCents,
-    currency: policy.currency,
+    policy,
+    treatmentDate,
+    deductibleCents: getTermsOn(policy, treatmentDate).deductibleCents,
   };
 }
 
@@ -46,7 +54,7 @@ export function resolveDeductibleOverride(
   const { locale } = context.services;
   const deductible = createFormatter(locale).formatMoney(
     question.deductibleCents,
-    question.currency,
+    question.policy.currency,
   );
   const result = createAmountSchema(locale.decimalSeparator, 'Enter how much you had already paid')
     .refine(

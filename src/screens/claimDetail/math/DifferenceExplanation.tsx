@@ -22,7 +22,8 @@ import { useCorrection } from './useCorrection';
 type ExplanationCardProps = FigureProps & { callButton: ReactNode };
 
 function QuestionText({ question }: { question: string }): ReactElement {
-  return <Text variant="secondary" color="secondaryText">{`Ask: “${question}”`}</Text>;
+  const nestedQuestion = question.replace(/“/g, '‘').replace(/”/g, '’');
+  return <Text variant="secondary" color="secondaryText">{`Ask: “${nestedQuestion}”`}</Text>;
 }
 
 function CauseCard({

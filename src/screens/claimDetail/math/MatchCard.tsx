@@ -21,7 +21,7 @@ export function MatchCard({ reconciliation, currency }: FigureProps): ReactEleme
         icon={CircleCheck}
         tone="accent"
         title="The payment matches your figures"
-        subtitle="To the cent."
+        subtitle="There is no difference."
       >
         {formulaBox}
       </InsightCard>
