@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ClaimStatusBadge } from '../../components/ClaimStatusBadge';
 import { useFormatter } from '../../components/hooks/useFormatter';
+import { useIsStackedLayout } from '../../components/hooks/useIsStackedLayout';
 import { MoneyText } from '../../components/MoneyText';
 import { SplitRow } from '../../components/SplitRow';
 import { Text } from '../../components/Text';
@@ -22,6 +23,7 @@ export const ClaimRow = memo(function ClaimRow({
 }): ReactElement | null {
   const navigation = useNavigation();
   const formatter = useFormatter();
+  const isStacked = useIsStackedLayout();
   const today = useAtomValue(todayAtom);
   const bundle = useAtomValue(claimBundleAtom(claimId));
   if (bundle === undefined) return null;
@@ -42,21 +44,21 @@ export const ClaimRow = memo(function ClaimRow({
       onPress={() => navigation.openRoute({ name: 'claimDetail', claimId })}
       style={styles.row}
     >
-      <SplitRow
-        trailing={
-          <View style={styles.amount}>
-            <MoneyText amountCents={reconciliation.billedCents} currency={currency} />
-            <Text variant="caption" color="secondaryText">
-              billed
-            </Text>
-          </View>
-        }
-        alignItems="flex-start"
-      >
-        <Text variant="bodyMedium" numberOfLines={3}>
+      <View style={styles.titleRow}>
+        <Text
+          variant="bodyMedium"
+          numberOfLines={3}
+          style={isStacked ? styles.stackedTitle : styles.title}
+        >
           {getClaimTitle(claim)}
         </Text>
-      </SplitRow>
+        <View style={styles.amount}>
+          <MoneyText amountCents={reconciliation.billedCents} currency={currency} />
+          <Text variant="caption" color="secondaryText">
+            billed
+          </Text>
+        </View>
+      </View>
       <SplitRow trailing={<ClaimStatusBadge status={claim.status} />}>
         <Text variant="secondary" color="secondaryText">
           {`${formatter.formatShortDate(claim.treatmentDate, today)} · `}
@@ -74,5 +76,20 @@ export const ClaimRow = memo(function ClaimRow({
 
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.md, gap: 2 },
-  amount: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.xs },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    columnGap: SPACING.md,
+  },
+  // A long amount wraps below the title instead of narrowing it further.
+  title: { flex: 1, minWidth: 110 },
+  stackedTitle: { width: '100%' },
+  amount: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.xs,
+  },
 });

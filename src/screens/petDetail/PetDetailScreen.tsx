@@ -10,6 +10,7 @@ import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
 import { EmptyState } from '../../components/EmptyState';
+import { useIsStackedLayout } from '../../components/hooks/useIsStackedLayout';
 import { ListScreen } from '../../components/ListScreen';
 import { SectionHeader } from '../../components/SectionHeader';
 import type { RouteParameters } from '../../navigation/routes';
@@ -39,6 +40,7 @@ export function PetDetailScreen({
 }: RouteParameters['petDetail']): ReactElement | null {
   const navigation = useNavigation();
   const { openNewPolicy } = useOpenEditor();
+  const isStacked = useIsStackedLayout();
   const pet = useAtomValue(petAtom(petId));
   const policies = useAtomValue(petPoliciesAtom(petId));
   const groups = useAtomValue(claimGroupsAtom(petId));
@@ -87,7 +89,8 @@ export function PetDetailScreen({
                   variant="plain"
                   isCompact
                   icon={History}
-                  label="Discrepancy history"
+                  label={isStacked ? 'History' : 'Discrepancy history'}
+                  accessibilityLabel="Discrepancy history"
                   onPress={() => navigation.openRoute({ name: 'discrepancyHistory', petId })}
                 />
               }
