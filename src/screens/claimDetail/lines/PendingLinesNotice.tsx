@@ -56,7 +56,7 @@ export function PendingLinesNotice({
       message={
         hasDecidedLine
           ? `${formatCount(pendingCount, 'line has', 'lines have')} no decision yet.`
-          : 'When the insurer answers, tap any line that was denied or reduced.'
+          : 'Tap any line that the insurer denies or reduces.'
       }
     >
       <Button
