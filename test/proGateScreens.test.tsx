@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createClaim, createLine, createPet, createPolicy } from './builders';
 import { renderApp } from './renderApp';
-import { openClaim, pickDate, pressControl, typeText } from './userActions';
+import { openClaim, pickDate, pressControl, pressControls, typeText } from './userActions';
 
 const BUY_LABEL = 'Buy Pro for $9.99';
 
@@ -16,10 +16,6 @@ async function openPetAtFreeLimits() {
     },
   });
   await pressControl(/^Biscuit/);
-}
-
-async function pressControls(...names) {
-  for (const name of names) await pressControl(name);
 }
 
 test.each([

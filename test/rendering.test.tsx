@@ -11,7 +11,7 @@ import {
   createPolicy,
 } from './builders';
 import { renderApp } from './renderApp';
-import { openClaim, pressControl, typeText } from './userActions';
+import { openClaim, pressControl, pressControls, typeText } from './userActions';
 
 const RECORDS = {
   pets: [createPet()],
@@ -19,10 +19,6 @@ const RECORDS = {
   claims: [createClaim()],
   invoiceLines: [createLine()],
 };
-
-async function pressControls(names) {
-  for (const name of names) await pressControl(name);
-}
 
 /** Launches the app, and records each part that renders: the stack host, or an entry by position. */
 async function renderProfiledApp() {
@@ -61,7 +57,7 @@ describe('typing', () => {
     { formName: 'search', controlNames: ['Find a claim'], label: 'Search' },
   ])('renders nothing outside the $formName form', async ({ controlNames, label }) => {
     const renderedParts = await renderProfiledApp();
-    await pressControls(controlNames);
+    await pressControls(...controlNames);
     renderedParts.clear();
 
     await typeText(label, '1');
@@ -124,7 +120,7 @@ describe('a list of 300 items', () => {
     const records = { ...RECORDS, claims, invoiceLines: [], discrepancies };
     await renderApp({ isPro: true, records });
 
-    await pressControls([/^Biscuit/, 'Discrepancy history']);
+    await pressControls(/^Biscuit/, 'Discrepancy history');
 
     expectWindowOfRows();
   });

@@ -18,6 +18,10 @@ export async function pressControl(name: string | RegExp) {
   await flushUpdates();
 }
 
+export async function pressControls(...names: (string | RegExp)[]) {
+  for (const name of names) await pressControl(name);
+}
+
 export async function typeText(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await flushUpdates();

@@ -25,6 +25,10 @@ export class PreviewPage {
       .click();
   }
 
+  async pressControls(...names: (string | RegExp)[]): Promise<void> {
+    for (const name of names) await this.pressControl(name);
+  }
+
   async typeText(label: string, text: string): Promise<void> {
     await this.topEntry.getByRole('textbox', { name: label, exact: true }).fill(text);
   }

@@ -7,10 +7,6 @@ const ARCHIVE = readFileSync('test/fixtures/schema1/backup.zip');
 const RECORDS = readFileSync('test/fixtures/schema1/backup.json');
 const HOUSEHOLD = 'sample=household&pro';
 
-async function pressControls(app: PreviewPage, ...names: string[]): Promise<void> {
-  for (const name of names) await app.pressControl(name);
-}
-
 async function chooseFile(app: PreviewPage, buffer: Buffer, expectedText: string): Promise<void> {
   const fileChooser = app.page.waitForEvent('filechooser');
   await app.pressControl('Choose backup file');
@@ -19,13 +15,13 @@ async function chooseFile(app: PreviewPage, buffer: Buffer, expectedText: string
 }
 
 async function reviewFile(app: PreviewPage, buffer: Buffer): Promise<void> {
-  await pressControls(app, 'Settings', 'Restore backup');
+  await app.pressControls('Settings', 'Restore backup');
   await chooseFile(app, buffer, 'Ready to restore');
 }
 
 /** Restores the archive fixture on a fresh install, because the sample data has no attachments. */
 async function restoreArchive(app: PreviewPage): Promise<void> {
-  await pressControls(app, 'I understand', 'Restore backup');
+  await app.pressControls('I understand', 'Restore backup');
   await chooseFile(app, ARCHIVE, 'Ready to restore');
   await app.pressControl('Restore this backup');
   await app.waitForText('Your pets');
@@ -70,31 +66,31 @@ export const scenes: Scene[] = [
   {
     name: 'backupExport-empty',
     query: '',
-    prepare: (app) => pressControls(app, 'I understand', 'Settings', 'Export backup'),
+    prepare: (app) => app.pressControls('I understand', 'Settings', 'Export backup'),
   },
   {
     name: 'backupExport-records',
     query: HOUSEHOLD,
-    prepare: (app) => pressControls(app, 'Settings', 'Export backup'),
+    prepare: (app) => app.pressControls('Settings', 'Export backup'),
   },
   {
     name: 'backupExport-attachments',
     query: '',
     prepare: async (app) => {
       await restoreArchive(app);
-      await pressControls(app, 'Settings', 'Export backup');
+      await app.pressControls('Settings', 'Export backup');
     },
   },
   {
     name: 'backupExport-long-text',
     query: 'sample=longText&pro',
-    prepare: (app) => pressControls(app, 'Settings', 'Export backup'),
+    prepare: (app) => app.pressControls('Settings', 'Export backup'),
   },
   {
     name: 'backupExport-done',
     query: HOUSEHOLD,
     prepare: async (app) => {
-      await pressControls(app, 'Settings', 'Export backup', 'Export backup');
+      await app.pressControls('Settings', 'Export backup', 'Export backup');
       await app.waitForText('Your backup is ready');
     },
   },
@@ -102,7 +98,7 @@ export const scenes: Scene[] = [
     name: 'backupExport-error',
     query: `${HOUSEHOLD}&fail=files`,
     prepare: async (app) => {
-      await pressControls(app, 'Settings', 'Export backup', 'Export backup');
+      await app.pressControls('Settings', 'Export backup', 'Export backup');
       await app.waitForText('The backup wasn’t made');
     },
   },
@@ -119,14 +115,14 @@ export const scenes: Scene[] = [
         pdfAttachments: [],
       };
       await relaunchWith(app, {}, { evidenceItems: JSON.stringify({ item: damagedItem }) });
-      await pressControls(app, 'Settings', 'Export backup', 'Export backup');
+      await app.pressControls('Settings', 'Export backup', 'Export backup');
       await app.waitForText('Export raw data');
     },
   },
   {
     name: 'backupRestore-empty',
     query: '',
-    prepare: (app) => pressControls(app, 'I understand', 'Restore backup'),
+    prepare: (app) => app.pressControls('I understand', 'Restore backup'),
   },
   { name: 'backupRestore-review', query: HOUSEHOLD, prepare: (app) => reviewFile(app, ARCHIVE) },
   { name: 'backupRestore-missing', query: HOUSEHOLD, prepare: (app) => reviewFile(app, RECORDS) },
@@ -134,7 +130,7 @@ export const scenes: Scene[] = [
     name: 'backupRestore-loading',
     query: '',
     prepare: async (app) => {
-      await pressControls(app, 'I understand', 'Restore backup');
+      await app.pressControls('I understand', 'Restore backup');
       await chooseFile(app, ARCHIVE, 'Ready to restore');
       // Only the first of the three files is ever moved.
       await app.page.evaluate(() => {
@@ -153,20 +149,20 @@ export const scenes: Scene[] = [
     name: 'backupRestore-error',
     query: '',
     prepare: async (app) => {
-      await pressControls(app, 'I understand', 'Restore backup');
+      await app.pressControls('I understand', 'Restore backup');
       await chooseFile(app, ARCHIVE.subarray(0, 1000), 'This file can’t be restored');
     },
   },
   {
     name: 'dataDeletion-filled',
     query: HOUSEHOLD,
-    prepare: (app) => pressControls(app, 'Settings', 'Delete all data'),
+    prepare: (app) => app.pressControls('Settings', 'Delete all data'),
   },
   {
     name: 'dataDeletion-error',
     query: `${HOUSEHOLD}&fail=write`,
     prepare: async (app) => {
-      await pressControls(app, 'Settings', 'Delete all data');
+      await app.pressControls('Settings', 'Delete all data');
       await app.typeText('Type DELETE to confirm', 'DELETE');
       await app.pressControl('Delete all data');
     },

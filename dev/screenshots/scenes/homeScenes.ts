@@ -17,16 +17,12 @@ async function fillFirstPolicy(app: PreviewPage): Promise<void> {
   await app.typeText('Reimbursement rate (%)', '80');
 }
 
-async function pressControls(app: PreviewPage, ...names: (string | RegExp)[]): Promise<void> {
-  for (const name of names) await app.pressControl(name);
-}
-
 async function openRenewedPolicy(app: PreviewPage): Promise<void> {
-  await pressControls(app, /^Biscuit/, /^Harbor/);
+  await app.pressControls(/^Biscuit/, /^Harbor/);
   await app.typeText('Deductible (excess)', '300');
   await app.pressControl('New terms start on a date');
   await app.pickDate('New terms start on', '2027-09-01');
-  await pressControls(app, 'Save policy', /^Harbor/);
+  await app.pressControls('Save policy', /^Harbor/);
 }
 
 const SCROLL_SETTLE_MS = 500;
@@ -47,24 +43,24 @@ export const scenes: Scene[] = [
   {
     name: 'petDetail-no-claims',
     query: '',
-    prepare: (app) => fillFirstPolicy(app).then(() => pressControls(app, 'Save policy', 'Cancel')),
+    prepare: (app) => fillFirstPolicy(app).then(() => app.pressControls('Save policy', 'Cancel')),
   },
   { name: 'petDetail-filled', query: HOUSEHOLD, prepare: (app) => app.openPet('Biscuit') },
   { name: 'petDetail-long-text', query: LONG_TEXT, prepare: (app) => app.openPet('Sir') },
   {
     name: 'petEditor-error',
     query: '',
-    prepare: (app) => pressControls(app, 'I understand', 'Add pet', 'Save pet'),
+    prepare: (app) => app.pressControls('I understand', 'Add pet', 'Save pet'),
   },
   {
     name: 'petEditor-filled',
     query: HOUSEHOLD,
-    prepare: (app) => pressControls(app, /^Biscuit/, 'Edit pet'),
+    prepare: (app) => app.pressControls(/^Biscuit/, 'Edit pet'),
   },
   {
     name: 'petEditor-delete',
     query: HOUSEHOLD,
-    prepare: (app) => pressControls(app, /^Biscuit/, 'Edit pet', 'Delete pet'),
+    prepare: (app) => app.pressControls(/^Biscuit/, 'Edit pet', 'Delete pet'),
   },
   {
     name: 'petEditor-write-failed',
@@ -85,9 +81,9 @@ export const scenes: Scene[] = [
     name: 'policyEditor-changed-terms',
     query: HOUSEHOLD,
     prepare: async (app) => {
-      await pressControls(app, /^Biscuit/, /^Harbor/);
+      await app.pressControls(/^Biscuit/, /^Harbor/);
       await app.typeText('Deductible (excess)', '300');
-      await pressControls(app, 'More', 'New terms start on a date');
+      await app.pressControls('More', 'New terms start on a date');
     },
   },
   {
@@ -103,18 +99,18 @@ export const scenes: Scene[] = [
   {
     name: 'claimEditor-first',
     query: '',
-    prepare: (app) => fillFirstPolicy(app).then(() => pressControls(app, 'Save policy', 'Yes')),
+    prepare: (app) => fillFirstPolicy(app).then(() => app.pressControls('Save policy', 'Yes')),
   },
   {
     name: 'claimEditor-error',
     query: HOUSEHOLD,
-    prepare: (app) => pressControls(app, 'New claim', 'Save claim', 'Policy'),
+    prepare: (app) => app.pressControls('New claim', 'Save claim', 'Policy'),
   },
   {
     name: 'claimEditor-filled',
     query: HOUSEHOLD,
     prepare: (app) =>
-      app.openClaim().then(() => pressControls(app, 'Claim options', 'Edit claim', 'More')),
+      app.openClaim().then(() => app.pressControls('Claim options', 'Edit claim', 'More')),
   },
   {
     name: 'claimDetail-scrolled',

@@ -4,10 +4,6 @@ import type { Scene } from '../scene';
 const FREE = 'sample=free';
 const PRO = 'sample=household&pro';
 
-async function pressControls(app: PreviewPage, ...names: (string | RegExp)[]): Promise<void> {
-  for (const name of names) await app.pressControl(name);
-}
-
 function createUpgradeScene(
   state: string,
   query: string,
@@ -16,16 +12,16 @@ function createUpgradeScene(
   return {
     name: `upgrade-${state}`,
     query,
-    prepare: (app) => pressControls(app, 'Add pet', ...controlNames),
+    prepare: (app) => app.pressControls('Add pet', ...controlNames),
   };
 }
 
 function createSettingsScene(name: string, query: string, ...controlNames: string[]): Scene {
-  return { name, query, prepare: (app) => pressControls(app, 'Settings', ...controlNames) };
+  return { name, query, prepare: (app) => app.pressControls('Settings', ...controlNames) };
 }
 
 async function submitContactForm(app: PreviewPage): Promise<void> {
-  await pressControls(app, 'Settings', 'Contact us');
+  await app.pressControls('Settings', 'Contact us');
   await app.typeText('Your email', 'owner@example.com');
   await app.typeText('Subject', 'Two conditions on one invoice');
   await app.typeText(
