@@ -46,3 +46,27 @@ textarea {
   background: light-dark(#ece9e1, #252e2a);
   font-size: 16px;
 }
+
+/* react-native-web draws a Material 2 switch. These rules give it the shape of the iOS one. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+
+  > div:first-child {
+    height: 100%;
+    border-radius: 16px !important;
+  }
+
+  > div:nth-child(2) {
+    width: 27px !important;
+    height: 27px !important;
+    margin: 0 !important;
+    top: 2px;
+    left: 2px;
+    background: #fff !important;
+  }
+
+  &:has(> input:checked) > div:nth-child(2) {
+    left: 22px;
+  }
+}

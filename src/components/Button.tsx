@@ -5,6 +5,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { ColorName } from '../theme/colors';
 import { BUTTON_HEIGHT, RADIUS, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
+import { useIsStackedLayout } from './hooks/useIsStackedLayout';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -43,6 +44,7 @@ export function Button({
   accessibilityLabel,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
+  const isStacked = useIsStackedLayout();
   const { foreground, fill } = VARIANT_COLORS[variant];
   return (
     <Touchable
@@ -57,7 +59,9 @@ export function Button({
       ]}
     >
       {isLoading && <ActivityIndicator color={colors[foreground]} aria-hidden />}
-      {!isLoading && icon && <Icon icon={icon} color={foreground} size={isCompact ? 17 : 20} />}
+      {!isLoading && !isStacked && icon && (
+        <Icon icon={icon} color={foreground} size={isCompact ? 17 : 20} />
+      )}
       <Text
         variant={isCompact ? 'secondaryStrong' : 'bodyStrong'}
         color={foreground}

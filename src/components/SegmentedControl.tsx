@@ -111,7 +111,6 @@ const styles = StyleSheet.create({
   thumb: {
     flexGrow: 1,
     justifyContent: 'center',
-
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.tile - 1,
   },

@@ -64,3 +64,12 @@ export function useGuardedDismiss(): (routeKey: string) => Promise<void> {
     [store, dialogs],
   );
 }
+
+/** Returns the function that closes the caller's route as its Cancel button does. */
+export function useRequestClose(): () => Promise<void> {
+  const routeKey = useContext(RouteKeyContext);
+  const requestDismiss = useGuardedDismiss();
+  return async () => {
+    if (routeKey !== undefined) await requestDismiss(routeKey);
+  };
+}

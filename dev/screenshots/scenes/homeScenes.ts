@@ -33,6 +33,18 @@ export const scenes: Scene[] = [
   { name: 'welcome', query: '' },
   { name: 'home-empty', query: '', prepare: (app) => app.pressControl('I understand') },
   { name: 'home-filled', query: HOUSEHOLD },
+  {
+    name: 'crash',
+    query: HOUSEHOLD,
+    prepare: async (app) => {
+      await app.page.evaluate(() => {
+        window.preview.services.idGenerator.createId = () => {
+          throw new Error('the scene makes the next form throw');
+        };
+      });
+      await app.pressControl('Add pet');
+    },
+  },
   { name: 'home-free', query: 'sample=free' },
   { name: 'home-long-text', query: LONG_TEXT },
   {

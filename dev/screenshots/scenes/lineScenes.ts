@@ -92,7 +92,7 @@ export const scenes: Scene[] = [
   {
     name: 'invoicePaste-error',
     query: 'sample=free',
-    prepare: (app) => pasteText(app, 'Hi Sam,\nYour invoice is attached.'),
+    prepare: (app) => pasteText(app, 'Hello,\nYour invoice is attached.'),
   },
   { name: 'invoicePaste-review', query: 'sample=free', prepare: pasteColumns },
   { name: 'invoicePaste-mismatch', query: 'sample=free', prepare: pasteDamagedText },

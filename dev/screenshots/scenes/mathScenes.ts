@@ -117,7 +117,7 @@ export const scenes: Scene[] = [
         'What was said',
         'The plan applies the rate first. They will review the exam fee.',
       );
-      await app.typeText('Name or reference', 'Dana, 88-2107');
+      await app.typeText('Name or reference', 'Claims desk, 88-2107');
       await app.pressControl('In a week');
     },
   },

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../theme/metrics';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useIsStackedLayout } from '../hooks/useIsStackedLayout';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 
@@ -11,12 +12,13 @@ type FieldMessageProps = { error?: string; hint?: string; isCentered?: boolean }
 
 /** The line under a field: its error when it has one, otherwise its hint. */
 export function FieldMessage({ error, hint, isCentered }: FieldMessageProps): ReactElement | null {
+  const isStacked = useIsStackedLayout();
   useAnnouncement(error);
   const message = error ?? hint;
   if (message === undefined) return null;
   return (
     <View style={[styles.message, isCentered && styles.centered]}>
-      {error !== undefined && (
+      {error !== undefined && !isStacked && (
         <View style={styles.icon}>
           <Icon icon={TriangleAlert} color="danger" size={16} />
         </View>

@@ -3,6 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsStackedLayout } from '../../components/hooks/useIsStackedLayout';
 import { Icon } from '../../components/Icon';
 import { MoneyText } from '../../components/MoneyText';
 import { SplitRow } from '../../components/SplitRow';
@@ -20,6 +21,7 @@ type OpenDifferenceRowProps = { petId: string; total: OpenDifferenceTotal };
 /** Opens the Math tab of a single flagged claim, or the pet's list of flagged claims. */
 export function OpenDifferenceRow({ petId, total }: OpenDifferenceRowProps): ReactElement {
   const { colors } = useTheme();
+  const isStacked = useIsStackedLayout();
   const navigation = useNavigation();
   const { claimIds, diffCents, currency, hasUnderpayment } = total;
   const { foreground, fill } = TONE_COLORS[hasUnderpayment ? 'danger' : 'neutral'];
@@ -33,7 +35,9 @@ export function OpenDifferenceRow({ petId, total }: OpenDifferenceRowProps): Rea
 
   return (
     <Touchable onPress={openDifferences} style={[styles.row, { backgroundColor: colors[fill] }]}>
-      <Icon icon={hasUnderpayment ? TriangleAlert : Info} color={foreground} size={17} />
+      {!isStacked && (
+        <Icon icon={hasUnderpayment ? TriangleAlert : Info} color={foreground} size={17} />
+      )}
       <View style={styles.content}>
         <SplitRow
           trailing={

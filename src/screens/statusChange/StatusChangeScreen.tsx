@@ -10,6 +10,7 @@ import { CLAIM_STATUS_LABELS } from '../../domain/format/labels';
 import type { ClaimStatus } from '../../domain/records/claim';
 import { findCurrentPayment, findLatestAppeal } from '../../domain/status/statusHistory';
 import { isPaidOrDenied } from '../../domain/status/statusTransitions';
+import { useRequestClose } from '../../navigation/dismissGuard';
 import type { RouteParameters } from '../../navigation/routes';
 import { useNavigation } from '../../navigation/useNavigation';
 import { type ClaimBundle, claimBundleAtom } from '../../state/records/reconciliationAtoms';
@@ -52,6 +53,7 @@ function StatusChangeEditor({ bundle, nextStatus }: StatusChangeEditorProps): Re
   const context = useCommandContext();
   const feedback = useCommandFeedback();
   const navigation = useNavigation();
+  const requestClose = useRequestClose();
   const today = useAtomValue(todayAtom);
   const form = useEditorForm(
     createStatusChangeSchema(nextStatus, context.services.locale.decimalSeparator),
@@ -75,9 +77,7 @@ function StatusChangeEditor({ bundle, nextStatus }: StatusChangeEditorProps): Re
       form={form}
       footer={
         <ButtonRow>
-          {isPaymentOffer && (
-            <Button variant="secondary" label="Not yet" onPress={navigation.closeRoute} />
-          )}
+          {isPaymentOffer && <Button variant="secondary" label="Not yet" onPress={requestClose} />}
           <Button label={`Mark as ${statusWord}`} onPress={submitForm} />
         </ButtonRow>
       }

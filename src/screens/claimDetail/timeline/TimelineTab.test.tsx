@@ -88,6 +88,16 @@ test('keeps the payment and the status when the offer is declined', async () => 
   expect(screen.getByRole('button', { name: 'Status: Pending' })).toBeOnTheScreen();
 });
 
+test('asks before declining the offer discards an edited field', async () => {
+  const { services } = await openTimeline();
+  await addPayment('550');
+  await pickDate('Decision date', '2027-01-08');
+
+  await pressControl('Not yet');
+
+  expect(services.dialogs.openRequest.title).toBe('Discard your changes?');
+});
+
 test('makes no offer when a payment is edited', async () => {
   await openTimeline(createPayment(55_000));
 
