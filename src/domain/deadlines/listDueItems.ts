@@ -17,14 +17,14 @@ export type DueItem = {
   dueDate: CalendarDate;
 };
 
-/** A missed deadline cannot be ticked off, so it leaves the list after this many days. */
+/** A missed deadline cannot be marked done, so it leaves the list after this many days. */
 export const MISSED_DEADLINE_RETENTION_DAYS = 30;
 
 function isOnOrAfter(date: CalendarDate | undefined, minDate: CalendarDate | undefined): boolean {
   return date !== undefined && minDate !== undefined && date >= minDate;
 }
 
-/** Compares strings only, which spares old claims the date arithmetic at launch. */
+/** Compares strings only, which avoids date arithmetic for old claims at launch. */
 function listClaimsWithRecentDeadline(
   policy: Policy,
   claims: readonly Claim[],

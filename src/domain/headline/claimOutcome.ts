@@ -21,7 +21,7 @@ function hasDecidedCharge(reconciliation: Reconciliation): boolean {
   return pendingChargeCents < chargeCents;
 }
 
-/** Returns the fact that matters most about a claim. Only `matched` is the success state. */
+/** Returns the highest-priority outcome that applies to a claim. Only `matched` is the success state. */
 export function getClaimOutcome(reconciliation: Reconciliation): ClaimOutcome {
   const { claim, lineTotals, diffCents } = reconciliation;
   if (!isDecidedStatus(claim.status)) return 'undecided';

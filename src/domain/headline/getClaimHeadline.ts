@@ -132,7 +132,7 @@ function getDetails({ reconciliation, formatter, currency, today }: ClaimSummary
   }
 }
 
-/** Returns the one figure that leads a claim's screen, with its label. */
+/** Returns the primary figure of a claim's screen, with its label. */
 export function getClaimHeadline(input: ClaimSummaryInput): ClaimHeadline {
   return { ...getFigure(input), details: getDetails(input) };
 }

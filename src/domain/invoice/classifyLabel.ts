@@ -27,7 +27,7 @@ export type LabelKind =
   | 'discountSummary'
   | 'total'
   | 'subtotal'
-  /** `Biscuit total` or `Total Health profile`: only the amount can tell. */
+  /** `Biscuit total` or `Total Health profile`: only the amount distinguishes them. */
   | 'totalOrItem'
   | 'due'
   | 'previousBalance'
@@ -50,7 +50,7 @@ const SUMMARY_WORD_SETS = [
 const SUMMARY_WORDS = new Set(SUMMARY_WORD_SETS.flatMap((wordSet) => [...wordSet]));
 const PREVIOUS_BALANCE =
   /\b(?:(?:previous|prev|prior|old|opening|beginning|starting|past|last) (?:\w+ )?(?:balance|due)|(?:carried|brought|balance) (?:forward|fwd|over)|balance [bc] f|overdue|ubertrag)\b/;
-const SPOKEN_TOTAL = /\b(?:comes|came|adds up) to$|^all (?:in|together)$/;
+const TOTAL_PHRASE = /\b(?:comes|came|adds up) to$|^all (?:in|together)$/;
 const BALANCE_AGES = /\b30\b.{0,16}\b60\b.{0,16}\b90\b/;
 const PRESCRIPTION_OR_VITALS = /^(?:give|lot|batch|refills)\b|\b(?:weight|expires|expiry)$/;
 const WAIVED_AMOUNT = /\b(?:courtesy (?:adjustment|credit)|write off|goodwill)\b/;
@@ -62,58 +62,74 @@ const TAX_QUALIFIER =
   /\b(?:in[ck]l?|including|inclusive|ex[ck]?l?|ekskl|excluding|before|pre|after|with|plus|no)\b/;
 const DISCOUNTED_PRICE = /\b(?:after|with|incl?|includes|including) (?:\w+ )?discount\b/;
 
-/** Tells from the wording of `label` what the amount beside it is. */
+function hasAnyWord(words: string[], wordSet: ReadonlySet<string>): boolean {
+  return words.some((word) => wordSet.has(word));
+}
+
+/** Classifies the amount beside `label` by the label's words. */
 export function classifyLabel(label: string): LabelKind {
   const words = getLabelWords(label);
   const phrase = words.join(' ');
-  const has = (wordSet: ReadonlySet<string>): boolean => words.some((word) => wordSet.has(word));
 
   if (PREVIOUS_BALANCE.test(phrase) || BALANCE_AGES.test(label)) return 'previousBalance';
-  if (SPOKEN_TOTAL.test(phrase)) return 'total';
-  if (has(ROUNDING_WORDS)) return 'fee';
+  if (TOTAL_PHRASE.test(phrase)) return 'total';
+  if (hasAnyWord(words, ROUNDING_WORDS)) return 'fee';
   if (isMetadata(label, words) || PRESCRIPTION_OR_VITALS.test(phrase)) return 'metadata';
 
-  const hasPaymentWord = has(PAYMENT_WORDS) || MASKED_CARD_NUMBER.test(label);
+  const hasPaymentWord = hasAnyWord(words, PAYMENT_WORDS) || MASKED_CARD_NUMBER.test(label);
   const isSummary = words.every((word) => SUMMARY_WORDS.has(word));
   if (isSummary && !hasPaymentWord) return classifySummary(words);
-  if (has(FEE_WORDS) && !has(TOTAL_WORDS) && !has(NOTE_WORDS)) {
+  if (
+    hasAnyWord(words, FEE_WORDS) &&
+    !hasAnyWord(words, TOTAL_WORDS) &&
+    !hasAnyWord(words, NOTE_WORDS)
+  ) {
     return hasPaymentWord || /\b(?:card|surcharge)\b/.test(phrase) ? 'fee' : 'item';
   }
-  if (hasPaymentWord && !has(DISCOUNT_WORDS)) return 'payment';
+  if (hasPaymentWord && !hasAnyWord(words, DISCOUNT_WORDS)) return 'payment';
   if (/\bsaved\b/.test(phrase)) return 'note';
-  if (has(NOTE_WORDS)) return 'note';
-  if (has(SUBTOTAL_WORDS) || /\b(?:sub total|totals? for)\b/.test(phrase)) return 'subtotal';
-  if (isDiscount(label)) return has(TOTAL_WORDS) ? 'discountSummary' : 'discount';
+  if (hasAnyWord(words, NOTE_WORDS)) return 'note';
+  if (hasAnyWord(words, SUBTOTAL_WORDS) || /\b(?:sub total|totals? for)\b/.test(phrase))
+    return 'subtotal';
+  if (isDiscount(label)) return hasAnyWord(words, TOTAL_WORDS) ? 'discountSummary' : 'discount';
   if (/\b(?:balance|amount|total) due\b/.test(phrase)) return 'due';
-  if (has(TOTAL_WORDS)) return LABORATORY_TOTAL.test(phrase) ? 'item' : 'totalOrItem';
+  if (hasAnyWord(words, TOTAL_WORDS)) return LABORATORY_TOTAL.test(phrase) ? 'item' : 'totalOrItem';
   if (/\btax$|\bsales tax\b|^(?:tax|vat|gst|hst)\b/.test(phrase) && !TAX_QUALIFIER.test(phrase)) {
     return 'tax';
   }
-  return has(AMBIGUOUS_PAYMENT_WORDS) ? 'paymentOrItem' : 'item';
+  return hasAnyWord(words, AMBIGUOUS_PAYMENT_WORDS) ? 'paymentOrItem' : 'item';
 }
 
 /** Classifies a label that has no word of an item in it. */
 function classifySummary(words: string[]): LabelKind {
   const phrase = words.join(' ');
-  const has = (wordSet: ReadonlySet<string>): boolean => words.some((word) => wordSet.has(word));
-  const isTotal = has(TOTAL_WORDS) || has(SUBTOTAL_WORDS) || phrase.startsWith('i alt');
+  const isTotal =
+    hasAnyWord(words, TOTAL_WORDS) ||
+    hasAnyWord(words, SUBTOTAL_WORDS) ||
+    phrase.startsWith('i alt');
   const isQualified = TAX_QUALIFIER.test(phrase);
 
-  if (has(TAX_WORDS)) {
+  if (hasAnyWord(words, TAX_WORDS)) {
     if (INCLUDED_TAX.test(phrase)) return 'taxSummary';
     if (!isQualified) return isTotal ? 'taxSummary' : 'tax';
-    if (!isTotal && !has(DUE_WORDS) && !has(PARTIAL_TOTAL_WORDS)) return 'taxSummary';
+    if (!isTotal && !hasAnyWord(words, DUE_WORDS) && !hasAnyWord(words, PARTIAL_TOTAL_WORDS))
+      return 'taxSummary';
   }
-  if (has(DISCOUNT_WORDS) && !isQualified) {
-    return isTotal || has(NOTE_WORDS) ? 'discountSummary' : 'discount';
+  if (hasAnyWord(words, DISCOUNT_WORDS) && !isQualified) {
+    return isTotal || hasAnyWord(words, NOTE_WORDS) ? 'discountSummary' : 'discount';
   }
-  if (has(DUE_WORDS)) return 'due';
-  if (has(AMBIGUOUS_PAYMENT_WORDS)) return 'payment';
-  if (has(SUBTOTAL_WORDS) || has(PARTIAL_TOTAL_WORDS) || phrase === 'charges') return 'subtotal';
+  if (hasAnyWord(words, DUE_WORDS)) return 'due';
+  if (hasAnyWord(words, AMBIGUOUS_PAYMENT_WORDS)) return 'payment';
+  if (
+    hasAnyWord(words, SUBTOTAL_WORDS) ||
+    hasAnyWord(words, PARTIAL_TOTAL_WORDS) ||
+    phrase === 'charges'
+  )
+    return 'subtotal';
   if (isTotal || /\b(?:amount|value|gross|(?:current|new|today) charges)\b/.test(phrase))
     return 'total';
   if (/\bcredit\b/.test(phrase)) return 'payment';
-  return has(NOTE_WORDS) ? 'note' : 'item';
+  return hasAnyWord(words, NOTE_WORDS) ? 'note' : 'item';
 }
 
 /** `Exam (10% discount)` and `Exam after discount` are items at a reduced price. */

@@ -1,17 +1,17 @@
 import {
-  AFTER_AMOUNT,
-  AMOUNT,
-  AMOUNT_OR_PRICE,
-  CODE,
-  DESCRIPTION,
-  HEADINGS,
-  NAME,
-  QUANTITY,
-  SETTLEMENT,
+  AFTER_AMOUNT_HEADINGS,
+  ALL_HEADINGS,
+  AMOUNT_HEADINGS,
+  AMOUNT_OR_PRICE_HEADINGS,
+  CODE_HEADINGS,
+  DESCRIPTION_HEADINGS,
+  NAME_HEADINGS,
+  QUANTITY_HEADINGS,
+  SETTLEMENT_HEADINGS,
 } from './headingVocabulary';
 import { getLabelWords } from './labelWords';
 
-/** What the column headings of an invoice say about its rows. */
+/** The layout of the rows, as derived from the column headings. */
 export type ColumnLayout = {
   hasHeader: boolean;
   quantityPosition?: 'beforeDescription' | 'afterDescription';
@@ -30,7 +30,7 @@ export type ColumnLayout = {
 export function isHeaderText(text: string): boolean {
   if (/\d/.test(text)) return false;
   const words = getLabelWords(text);
-  const headingCount = words.filter((word) => HEADINGS.has(word)).length;
+  const headingCount = words.filter((word) => ALL_HEADINGS.has(word)).length;
   // A full header row may have a heading that is not listed here.
   const toleratedCount = headingCount >= 3 ? 1 : 0;
   return headingCount > 0 && words.length - headingCount <= toleratedCount;
@@ -39,8 +39,8 @@ export function isHeaderText(text: string): boolean {
 /** Reads the first header among `rows`, which is one row or one heading per row. */
 export function detectColumnLayout(rows: string[]): ColumnLayout {
   const headings = findHeadings(rows);
-  const descriptionIndex = headings.findIndex((word) => DESCRIPTION.has(word));
-  const quantityIndex = headings.findIndex((word) => QUANTITY.has(word));
+  const descriptionIndex = headings.findIndex((word) => DESCRIPTION_HEADINGS.has(word));
+  const quantityIndex = headings.findIndex((word) => QUANTITY_HEADINGS.has(word));
   const leadingHeadings = headings.slice(0, Math.max(descriptionIndex, 0));
   const [previousHeading = '', lastHeading = ''] = headings.slice(-2);
   const quantityPosition =
@@ -49,13 +49,14 @@ export function detectColumnLayout(rows: string[]): ColumnLayout {
   return {
     hasHeader: headings.length > 0,
     quantityPosition: quantityIndex === -1 ? undefined : quantityPosition,
-    hasLeadingCode: leadingHeadings.some((word) => CODE.has(word)),
-    hasLeadingName: leadingHeadings.some((word) => NAME.has(word)),
-    hasColumnAfterAmount: AFTER_AMOUNT.has(lastHeading) && !/^(inc|ex)/.test(previousHeading),
+    hasLeadingCode: leadingHeadings.some((word) => CODE_HEADINGS.has(word)),
+    hasLeadingName: leadingHeadings.some((word) => NAME_HEADINGS.has(word)),
+    hasColumnAfterAmount:
+      AFTER_AMOUNT_HEADINGS.has(lastHeading) && !/^(inc|ex)/.test(previousHeading),
     amountPosition: findAmountPosition(headings, descriptionIndex, quantityIndex),
     hasUnitPriceOnly:
       headings.some((word) => word === 'unit' || word === 'each') &&
-      !headings.some((word) => AMOUNT.has(word)),
+      !headings.some((word) => AMOUNT_HEADINGS.has(word)),
   };
 }
 
@@ -66,16 +67,17 @@ export function findSpreadsheetColumns(
   const cellWords = headingCells.map(getLabelWords);
   const findIndexes = (wordSet: ReadonlySet<string>): number[] =>
     cellWords.flatMap((words, index) => (words.some((word) => wordSet.has(word)) ? [index] : []));
-  const settlementIndexes = findIndexes(SETTLEMENT);
-  const amountIndexes = findIndexes(AMOUNT_OR_PRICE).filter(
+  const settlementIndexes = findIndexes(SETTLEMENT_HEADINGS);
+  const amountIndexes = findIndexes(AMOUNT_OR_PRICE_HEADINGS).filter(
     (index) => !settlementIndexes.includes(index),
   );
 
-  const [descriptionIndex] = findIndexes(DESCRIPTION).filter(
+  const [descriptionIndex] = findIndexes(DESCRIPTION_HEADINGS).filter(
     (index) => !amountIndexes.includes(index),
   );
   const [amountIndex] = amountIndexes;
-  const hasOneAmountColumn = amountIndexes.length === 1 && findIndexes(QUANTITY).length === 0;
+  const hasOneAmountColumn =
+    amountIndexes.length === 1 && findIndexes(QUANTITY_HEADINGS).length === 0;
   if (descriptionIndex === undefined || amountIndex === undefined || !hasOneAmountColumn)
     return undefined;
   return { descriptionIndex, amountIndex };
@@ -88,7 +90,7 @@ function findAmountPosition(
 ): ColumnLayout['amountPosition'] {
   const amountIndex = headings.findIndex(isAmountHeading);
   const trailingHeadings = headings.slice(amountIndex + 1);
-  if (trailingHeadings.some((word) => SETTLEMENT.has(word))) {
+  if (trailingHeadings.some((word) => SETTLEMENT_HEADINGS.has(word))) {
     return quantityIndex > descriptionIndex && quantityIndex < amountIndex ? 'second' : 'first';
   }
   return quantityIndex > amountIndex && !trailingHeadings.some(isAmountHeading)
@@ -112,11 +114,11 @@ function findHeadings(rows: string[]): string[] {
 
 function isTableHeader(headings: string[]): boolean {
   return (
-    headings.some((word) => DESCRIPTION.has(word) || QUANTITY.has(word)) &&
+    headings.some((word) => DESCRIPTION_HEADINGS.has(word) || QUANTITY_HEADINGS.has(word)) &&
     headings.some(isAmountHeading)
   );
 }
 
 function isAmountHeading(word: string): boolean {
-  return AMOUNT_OR_PRICE.has(word);
+  return AMOUNT_OR_PRICE_HEADINGS.has(word);
 }

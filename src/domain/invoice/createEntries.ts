@@ -7,7 +7,7 @@ import { type AmountColumn, type RowAmount, selectAmount } from './selectAmount'
 export type AmountRules = { amountColumn: AmountColumn; arePlainNumbersAmounts: boolean };
 
 /** A street, or a city with its postal code. */
-const ADDRESS =
+const POSTAL_ADDRESS =
   /\b(?:street|st|road|rd|avenue|ave|blvd|lane|drive|highway|hwy)\.?,|\b(?:suite|box) \d|, [a-z ]{2,24} \d{5}$/i;
 const SUMMARY_KINDS: LabelKind[] = ['total', 'subtotal', 'due', 'previousBalance'];
 
@@ -22,7 +22,7 @@ export function createEntries(rows: InvoiceRow[], rules: AmountRules): InvoiceEn
     const amount = selectAmount(row, getAmountColumn(row, rules)) ?? findLooseAmount(row, rules);
     if (amount === undefined) continue;
     const isIdentifier =
-      row.labelKind === 'metadata' || row.description === '' || ADDRESS.test(row.sourceText);
+      row.labelKind === 'metadata' || row.description === '' || POSTAL_ADDRESS.test(row.sourceText);
     if (amount.isPlainNumber && isIdentifier) continue;
 
     let kind = getEntryKind(row, amount, rules, [invoiceSumCents, sectionSumCents]);

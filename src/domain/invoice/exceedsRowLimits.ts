@@ -5,7 +5,7 @@ export const MAX_ROW_COUNT = 6 * MAX_LINES_PER_CLAIM;
 /** Dates, codes, doses, quantities and amounts all count. */
 export const MAX_NUMBER_COUNT = 10 * MAX_LINES_PER_CLAIM;
 
-/** Whether `text` holds far more than a claim does. It costs a fraction of reading the rows. */
+/** Whether `text` has too many rows or numbers. It is much faster than `readRows`. */
 export function exceedsRowLimits(text: string): boolean {
   return (
     hasMoreMatches(text, /\S[^\n\r\v\f\u0085\u2028\u2029]*/g, MAX_ROW_COUNT) ||

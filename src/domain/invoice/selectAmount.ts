@@ -77,7 +77,7 @@ function getAmountCells(cells: Token[]): Token[] {
   const hasOnlyDoses =
     cells[cells.length - 1]?.kind === 'number' && moneyCells.every((cell) => DOSE.test(cell.text));
   if (moneyCells.length === 0 || hasOnlyDoses) return cells.filter(isNumeric);
-  // An unreadable cell may have lost its currency sign, and must not give way to a unit price.
+  // An unreadable cell may have lost its currency sign, and a unit price must not replace it.
   const hasCurrency = moneyCells.some((cell) => cell.hasCurrency);
   return hasCurrency
     ? moneyCells.filter((cell) => cell.hasCurrency || cell.amountCents === undefined)

@@ -33,7 +33,7 @@ function hasContent(row: string): boolean {
   return /[^\s*=#~+:`-]/.test(row);
 }
 
-/** Drops each sentence between two others, so that pages of terms cost no time to read. */
+/** Drops each sentence between two others, so that pages of legal text are not tokenized. */
 function removeParagraphs(rows: string[]): string[] {
   const isSentence = rows.map((row) => !/\d/.test(row) && TEN_WORDS.test(row));
   return rows.filter(

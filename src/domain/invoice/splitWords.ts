@@ -4,12 +4,12 @@ export type Word = {
   isCellStart: boolean;
 };
 
-const MONTH =
+const MONTH_NAME =
   '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|(?:nov|dec)(?:ember)?)\\.?';
-const DAY = '\\d{1,2}(?:st|nd|rd|th)?';
-const GAP = ' {1,3}';
+const DAY_OF_MONTH = '\\d{1,2}(?:st|nd|rd|th)?';
+const WORD_SEPARATOR = ' {1,3}';
 const DATE_OR_TIME_WITH_SPACES = new RegExp(
-  `\\b(?:${DAY}${GAP}${MONTH},?${GAP}(?:20)?\\d\\d|${MONTH}${GAP}${DAY}(?:,?${GAP}20\\d\\d)?|\\d{1,2}:\\d\\d${GAP}[ap]m)(?![\\d.,]?\\d)`,
+  `\\b(?:${DAY_OF_MONTH}${WORD_SEPARATOR}${MONTH_NAME},?${WORD_SEPARATOR}(?:20)?\\d\\d|${MONTH_NAME}${WORD_SEPARATOR}${DAY_OF_MONTH}(?:,?${WORD_SEPARATOR}20\\d\\d)?|\\d{1,2}:\\d\\d${WORD_SEPARATOR}[ap]m)(?![\\d.,]?\\d)`,
   'gi',
 );
 /** `exam:65`, `exam$65` and `exam-65.00`. */

@@ -10,12 +10,12 @@ export type ParsedAmount =
   { ok: true; amountCents: number } | { ok: false; errorCode: AmountErrorCode };
 
 const MAX_TEXT_LENGTH = 64;
-const CURRENCY = new RegExp(CURRENCY_PATTERN, 'gi');
+const CURRENCY_MARK = new RegExp(CURRENCY_PATTERN, 'gi');
 /** Any other ISO 4217 code, or the rand's `R`. */
 const OTHER_CURRENCY = /\b(?:[A-Z]{3}|R)\b/;
 /** `250,-`, `250.-` and `250:-` are whole amounts in northern and central Europe, not negatives. */
 const WHOLE_AMOUNT_SUFFIX = /(\d)[.,:]--?/;
-const NUMBER = /[.,]?\d(?:[\d.,' ]*\d)?[.,]?/;
+const NUMBER_TEXT = /[.,]?\d(?:[\d.,' ]*\d)?[.,]?/;
 /** The text around the number, without currency and spaces, with `#` in the number's position. */
 const POSITIVE_FORMS = ['#', '+#'];
 const NEGATIVE_FORMS = ['-#', '#-', '(#)', '(-#)', '-(#)', '#cr'];
@@ -31,8 +31,8 @@ export function parseAmount(text: string, decimalSeparator: DecimalSeparator): P
   if (trimmedText === '') return { ok: false, errorCode: 'empty' };
   if (trimmedText.length > MAX_TEXT_LENGTH) return { ok: false, errorCode: 'notANumber' };
 
-  const signedText = trimmedText.replace(WHOLE_AMOUNT_SUFFIX, '$1').replace(CURRENCY, '\t');
-  const numberText = NUMBER.exec(signedText)?.[0];
+  const signedText = trimmedText.replace(WHOLE_AMOUNT_SUFFIX, '$1').replace(CURRENCY_MARK, '\t');
+  const numberText = NUMBER_TEXT.exec(signedText)?.[0];
   if (numberText === undefined) return { ok: false, errorCode: 'notANumber' };
 
   const form = signedText

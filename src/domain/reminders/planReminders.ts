@@ -22,7 +22,7 @@ const REMINDER_HOUR = 9;
 const ADVANCE_NOTICE_DAYS = 7;
 
 // These texts appear on the lock screen, so they are constants and never quote a record.
-const BODY = 'Open the claim to see the details.';
+const REMINDER_BODY = 'Open the claim to see the details.';
 const DUE_TODAY_TITLES: Record<DueItemKind, string> = {
   filingDeadline: 'Today is the last day to file a claim',
   appealDeadline: 'Today is the last day to appeal a claim',
@@ -40,7 +40,7 @@ function createReminder(item: DueItem, date: CalendarDate, title: string): Plann
     claimId: item.claimId,
     triggerAt: setHours(toLocalDate(date), REMINDER_HOUR),
     title,
-    body: BODY,
+    body: REMINDER_BODY,
   };
 }
 

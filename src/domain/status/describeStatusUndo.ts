@@ -4,7 +4,7 @@ import { CLAIM_STATUS_LABELS } from '../format/labels';
 import type { Claim } from '../records/claim';
 import type { StatusUndoPlan } from './planStatusUndo';
 
-/** Says what `plan` takes back from `claim`. */
+/** Describes the changes to `claim` that `plan` reverts. */
 export function describeStatusUndo(
   plan: StatusUndoPlan,
   claim: Claim,

@@ -8,7 +8,7 @@ import { createReminderTapSource } from './createReminderTapSource';
 const CHANNEL = { id: 'reminders', name: 'Reminders', sound: 'default' };
 
 async function scheduleReminder({ id, claimId, triggerAt, title, body }: Reminder): Promise<void> {
-  // The library throws on a past time, and a reminder can become due while it waits for its turn.
+  // The library throws on a past time, and a reminder can become due while it is queued.
   if (triggerAt.getTime() <= Date.now()) return;
   await notifee.createTriggerNotification(
     {

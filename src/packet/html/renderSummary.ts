@@ -5,7 +5,7 @@ import { splitUnallowedCents } from '../../domain/reconciliation/getBillBreakdow
 import { isDecidedStatus, type Reconciliation } from '../../domain/reconciliation/reconciliation';
 import type { PacketContent } from '../packetContent';
 import { html, type Html } from './html';
-import { listAmountsInQuestion } from './listAmountsInQuestion';
+import { listSummaryRows } from './listSummaryRows';
 import { renderAmountRow } from './renderAmountRow';
 import { renderFacts } from './renderFacts';
 
@@ -31,7 +31,7 @@ export function renderSummary(content: PacketContent): Html {
   const { reconciliation, policy, formatter } = content;
   const format = createFigureFormat(formatter, policy.currency);
   const { formatCents } = format;
-  const rows = listAmountsInQuestion(content, format);
+  const rows = listSummaryRows(content, format);
   return html`
     <section class="unbroken">
       <h2>${rows.length > 0 ? 'Amounts in question' : 'Amounts'}</h2>

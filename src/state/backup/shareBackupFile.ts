@@ -16,7 +16,7 @@ export async function shareBackupFile(
   const result = await shareDocument(context, file.document);
   if (!result.ok) return result;
 
-  // The export stands even if this write fails, as it does while the store is read-only.
+  // The export succeeds even if this write fails, as it does while the store is read-only.
   runTransaction(context, (transaction) => {
     if (transaction.getMeta().revision === file.revision) {
       transaction.updateMeta({ firstUnexportedChangeAt: undefined });

@@ -39,7 +39,7 @@ export async function deleteAllData(
   }
   const { fileStore, recordStore, logger, reminderScheduler } = context.services;
 
-  // Snapshots go first: one that outlived the records would be offered for recovery.
+  // Snapshots are deleted first: one that outlived the records would be offered for recovery.
   if (!tryDeletionStep(logger, () => fileStore.clearDirectory('snapshots'))) return WRITE_FAILED;
 
   // `eraseAll` can throw after it has removed the keys, while it overwrites the file.

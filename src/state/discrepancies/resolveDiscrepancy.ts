@@ -28,7 +28,7 @@ export function resolveDiscrepancy(
   });
 }
 
-/** Takes back the user's resolution of a claim's latest row, while the claim is still flagged. */
+/** Reverts the user's resolution of a claim's latest row, while the claim is still flagged. */
 export function reopenDiscrepancy(context: CommandContext, discrepancyId: string): CommandResult {
   return runTransaction(context, (transaction) => {
     const row = transaction.getRecord('discrepancies', discrepancyId);

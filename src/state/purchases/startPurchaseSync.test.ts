@@ -45,7 +45,7 @@ it('unlocks Pro for a purchase that completed while the app was in the backgroun
   expect(app.getIsPro()).toBe(true);
 });
 
-it('revokes Pro when the store answers without it', async () => {
+it('revokes Pro when the store reports no purchase', async () => {
   const app = await launchApp({ isPro: true, ownership: 'notOwned' });
 
   expect(app.getIsPro()).toBe(false);

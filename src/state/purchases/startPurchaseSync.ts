@@ -4,7 +4,7 @@ import { grantPro } from './grantPro';
 import { verifyEntitlement } from './verifyEntitlement';
 
 /**
- * Follows the store at launch, on each return to the foreground and when a pending purchase
+ * Syncs the entitlement at launch, on each return to the foreground and when a pending purchase
  * completes. Call it after the entitlement is loaded. Returns the function that stops it.
  */
 export function startPurchaseSync(context: CommandContext): () => void {

@@ -5,7 +5,7 @@ import { queryStore } from './callStore';
 import { grantPro } from './grantPro';
 import type { PurchaseStatus } from './purchaseStatus';
 
-/** Makes the entitlement match the store's answer, without a prompt. No answer changes nothing. */
+/** Sets the entitlement from the store's response, without a prompt. A failed query changes nothing. */
 export async function verifyEntitlement(context: CommandContext): Promise<PurchaseStatus> {
   const { store, services } = context;
   const entitlementBeforeQuery = store.get(entitlementAtom);
@@ -15,7 +15,7 @@ export async function verifyEntitlement(context: CommandContext): Promise<Purcha
 
   const entitlement = store.get(entitlementAtom);
   if (!entitlement.isPro) return ownership.status;
-  // A purchase that completed during the query is newer than the answer.
+  // A purchase that completed during the query is newer than the response.
   if (entitlement !== entitlementBeforeQuery) return 'owned';
 
   const verifiedAt = services.clock.getNow().toISOString();

@@ -15,7 +15,7 @@ export function stageEvent(transaction: Transaction, input: EventInput): Command
   if (error !== undefined) return rejectInput(error.message, error.fieldName);
 
   const isPayment = type === 'payment';
-  // A new due date reopens a task that was ticked off.
+  // A new due date reopens a task that was marked done.
   const isStillDone = previousEvent?.done === true && previousEvent.dueDate === dueDate;
   transaction.putRecord('timelineEvents', {
     id,

@@ -55,7 +55,7 @@ function describeDisputedLines(
 }
 
 /** Returns the payment difference and the disputed lines, with their total when both exist. */
-export function listAmountsInQuestion(content: PacketContent, format: FigureFormat): AmountRow[] {
+export function listSummaryRows(content: PacketContent, format: FigureFormat): AmountRow[] {
   const difference = describeDifference(content, format);
   const disputedLines = describeDisputedLines(content, format);
   const rows = [difference, disputedLines].filter((row) => row !== undefined);
