@@ -1,3 +1,4 @@
+import { removeAccents } from '../domain/text/removeAccents';
 import type { PacketRecords } from './packetContent';
 
 type PacketSubject = Pick<PacketRecords, 'pet' | 'claim'>;
@@ -10,8 +11,11 @@ export function getPacketTitle({ pet, claim }: PacketSubject): string {
 }
 
 function toAsciiWords(text: string): string[] {
-  const unaccentedText = text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
-  return unaccentedText.slice(0, MAX_FILE_NAME_PART_LENGTH).match(/[A-Za-z0-9]+/g) ?? [];
+  return (
+    removeAccents(text)
+      .slice(0, MAX_FILE_NAME_PART_LENGTH)
+      .match(/[A-Za-z0-9]+/g) ?? []
+  );
 }
 
 /** `Appeal-packet-Biscuit-2026-10-14.pdf`. The document viewer needs an ASCII file name. */

@@ -4,6 +4,9 @@ import { type CalendarDate, toLocalDate } from '../dates/calendarDate';
 import { formatMoney } from '../money/formatMoney';
 import type { DeviceLocale } from './deviceLocale';
 
+/** Formats an amount in a currency that the caller has chosen. */
+export type FormatCents = (amountCents: number) => string;
+
 /** Turns values into display text for one locale. */
 export type Formatter = {
   /** `$1,234.50` */

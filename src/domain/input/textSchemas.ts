@@ -1,11 +1,8 @@
 import { MAX_LABEL_LENGTH, MAX_NOTE_LENGTH } from '../inputLimits';
+import { trimToUndefined } from '../text/trimToUndefined';
 import { z } from '../zod';
 
 // Form schemas. Each takes the text of a field and outputs the value that a record stores.
-
-function toOptionalText(text: string): string | undefined {
-  return text === '' ? undefined : text;
-}
 
 const labelTextSchema = z
   .string()
@@ -14,11 +11,11 @@ const labelTextSchema = z
 
 const noteTextSchema = z.string().trim().max(MAX_NOTE_LENGTH, 'Use 10,000 characters or fewer');
 
-export const optionalLabelSchema = labelTextSchema.transform(toOptionalText);
+export const optionalLabelSchema = labelTextSchema.transform(trimToUndefined);
 
-export const optionalNoteSchema = noteTextSchema.transform(toOptionalText);
+export const optionalNoteSchema = noteTextSchema.transform(trimToUndefined);
 
-export const optionalDateSchema = z.string().transform(toOptionalText);
+export const optionalDateSchema = z.string().transform(trimToUndefined);
 
 export function createLabelSchema(emptyMessage: string): z.ZodString {
   return labelTextSchema.min(1, emptyMessage);

@@ -1,11 +1,10 @@
+import type { FormatCents } from '../format/formatter';
 import { LINE_DECISION_LABELS } from '../format/labels';
 import { MAX_NOTE_LENGTH } from '../inputLimits';
 import { describeLineReason } from './describeLineReason';
 import type { LineInput } from './lineInput';
 
 export type LineChange = { previousLine: LineInput; line: LineInput };
-
-type FormatCents = (amountCents: number) => string;
 
 /** Returns event summaries with the old and new decision of each line whose decision is replaced. */
 export function describeDecisionChanges(changes: LineChange[], formatCents: FormatCents): string[] {

@@ -1,13 +1,11 @@
+import type { FormatCents } from '../format/formatter';
 import { MAX_LINES_PER_CLAIM } from '../inputLimits';
 import type { LineError, LineInput } from './lineInput';
 
 export const EMPTY_DESCRIPTION_MESSAGE = 'Enter what the line is for';
 
 /** Checks the rules that involve several fields of a normalized `line`. */
-export function validateLine(
-  line: LineInput,
-  formatCents: (amountCents: number) => string,
-): LineError | undefined {
+export function validateLine(line: LineInput, formatCents: FormatCents): LineError | undefined {
   const { billedCents, allowedCents } = line;
   if (line.description === '') {
     return { fieldName: 'description', message: EMPTY_DESCRIPTION_MESSAGE };

@@ -17,7 +17,7 @@ export type PlannedReminder = {
 };
 
 /** iOS keeps only this many pending notifications. */
-export const MAX_REMINDER_COUNT = 64;
+const MAX_REMINDER_COUNT = 64;
 const REMINDER_HOUR = 9;
 const ADVANCE_NOTICE_DAYS = 7;
 

@@ -1,5 +1,6 @@
+import { removeAccents } from './removeAccents';
+
 const NON_ASCII = /[\u0080-\uffff]/;
-const COMBINING_MARKS = /[\u0300-\u036f]/g;
 /** Letters and punctuation that Unicode decomposition leaves unchanged. */
 const REPLACEMENTS: Record<string, string> = {
   ß: 'ss',
@@ -19,8 +20,8 @@ const REPLACED_CHARACTERS = new RegExp(`[${Object.keys(REPLACEMENTS).join('')}]`
 export function foldText(text: string): string {
   const lowerCaseText = text.toLowerCase();
   if (!NON_ASCII.test(lowerCaseText)) return lowerCaseText;
-  return lowerCaseText
-    .normalize('NFD')
-    .replace(COMBINING_MARKS, '')
-    .replace(REPLACED_CHARACTERS, (character) => REPLACEMENTS[character] ?? character);
+  return removeAccents(lowerCaseText).replace(
+    REPLACED_CHARACTERS,
+    (character) => REPLACEMENTS[character] ?? character,
+  );
 }

@@ -1,10 +1,11 @@
+import type { FormatCents } from '../../domain/format/formatter';
 import { html, type Html } from './html';
 
 export type AmountRow = { label: string; detail?: string; amountCents: number; isTotal?: boolean };
 
 export function renderAmountRow(
   { label, detail, amountCents, isTotal }: AmountRow,
-  formatCents: (amountCents: number) => string,
+  formatCents: FormatCents,
 ): Html {
   return html`<tbody class="${isTotal === true && 'total'}">
     <tr>

@@ -1,5 +1,5 @@
-import { LINE_DECISION_LABELS } from '../../domain/format/labels';
 import { describeLineReason } from '../../domain/lines/describeLineReason';
+import { getDecisionLabel } from '../../domain/lines/getDecisionLabel';
 import { createFigureFormat, type FigureFormat } from '../../domain/reconciliation/figureFormat';
 import { getAllowedCentsByLineId } from '../../domain/reconciliation/getAllowedCentsByLineId';
 import { isDiscountLine, isDisputedLine } from '../../domain/reconciliation/lineTotals';
@@ -7,13 +7,6 @@ import type { Reconciliation } from '../../domain/reconciliation/reconciliation'
 import type { InvoiceLine } from '../../domain/records/invoiceLine';
 import type { PacketContent } from '../packetContent';
 import { html, type Html } from './html';
-
-function getDecisionLabel(line: InvoiceLine, hasAllowedTotal: boolean): string {
-  if (isDiscountLine(line)) return 'Discount';
-  return line.decision === 'pending' && hasAllowedTotal
-    ? 'Not itemized'
-    : LINE_DECISION_LABELS[line.decision];
-}
 
 function renderNotes(line: InvoiceLine): Html | undefined {
   const reason = describeLineReason(line);

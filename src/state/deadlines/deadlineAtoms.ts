@@ -7,6 +7,7 @@ import {
   listDueFollowUps,
 } from '../../domain/deadlines/listDueItems';
 import { hasOpenDifference } from '../../domain/discrepancies/hasOpenDifference';
+import { wasAppealed } from '../../domain/lines/wasAppealed';
 import type { Reconciliation } from '../../domain/reconciliation/reconciliation';
 import type { Discrepancy } from '../../domain/records/discrepancy';
 import type { Policy } from '../../domain/records/policy';
@@ -33,7 +34,7 @@ function findDeadline(
 ): ClaimDeadline | undefined {
   return getClaimDeadline(policy, {
     reconciliation,
-    wasAppealed: events.some((event) => event.nextStatus === 'appealed'),
+    wasAppealed: wasAppealed(reconciliation.claim, events),
     hasOpenDifference: hasOpenDifference(reconciliation, rows),
   });
 }

@@ -7,6 +7,7 @@ import type { LineInput } from '../../domain/lines/lineInput';
 import { normalizeLine } from '../../domain/lines/normalizeLine';
 import { validateLine, validateLineCount } from '../../domain/lines/validateLine';
 import { wasAppealed } from '../../domain/lines/wasAppealed';
+import { createFigureFormat } from '../../domain/reconciliation/figureFormat';
 import type { CommandResult } from '../commandResult';
 import { RECORD_NOT_FOUND, rejectInput, SUCCESS } from '../commandResults';
 import type { Transaction } from '../transaction/transaction';
@@ -24,8 +25,7 @@ export function stageLines(
   const claim = transaction.getRecord('claims', claimId);
   const policy = claim && transaction.getRecord('policies', claim.policyId);
   if (claim === undefined || policy === undefined) return RECORD_NOT_FOUND;
-  const formatCents = (amountCents: number): string =>
-    formatter.formatMoney(amountCents, policy.currency);
+  const { formatCents } = createFigureFormat(formatter, policy.currency);
 
   const currentLines = transaction.listChildren('invoiceLines', claimId);
   const currentLinesById = new Map(currentLines.map((line) => [line.id, line]));

@@ -1,3 +1,4 @@
+import type { FormatCents } from '../../domain/format/formatter';
 import { describeDecisionChanges } from '../../domain/lines/describeDecisionChanges';
 import type { Claim } from '../../domain/records/claim';
 import type { TimelineEvent } from '../../domain/records/timelineEvent';
@@ -35,7 +36,7 @@ export function createPaidEvents(
   claim: Claim,
   input: StatusChangeInput,
   lineUpdates: LineUpdate[],
-  formatCents: (amountCents: number) => string,
+  formatCents: FormatCents,
 ): TimelineEvent[] {
   const { nextStatus, paidCents = 0, payee, decisionDate = transaction.today } = input;
   if (nextStatus !== 'paid') return [];

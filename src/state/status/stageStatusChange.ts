@@ -1,4 +1,5 @@
 import type { Formatter } from '../../domain/format/formatter';
+import { createFigureFormat } from '../../domain/reconciliation/figureFormat';
 import { applyStatusToClaim } from '../../domain/status/applyStatusToClaim';
 import { applyStatusToLines } from '../../domain/status/applyStatusToLines';
 import { createStatusUndoState } from '../../domain/status/createStatusUndoState';
@@ -32,9 +33,8 @@ export function stageStatusChange(
   const lines = transaction.listChildren('invoiceLines', claimId);
   const lineUpdates = applyStatusToLines(lines, claim.status, input);
   const stepEvents = createStepEvents(transaction, claim, input);
-  const paidEvents = createPaidEvents(transaction, claim, input, lineUpdates, (amountCents) =>
-    formatter.formatMoney(amountCents, policy.currency),
-  );
+  const { formatCents } = createFigureFormat(formatter, policy.currency);
+  const paidEvents = createPaidEvents(transaction, claim, input, lineUpdates, formatCents);
   const createdEvents = [...stepEvents, ...paidEvents];
   const undoState = createStatusUndoState(claim, lineUpdates, createdEvents);
 
