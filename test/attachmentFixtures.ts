@@ -1,25 +1,9 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
 
 import type { FileStore } from '../src/services/fileStore';
+import { JPEG_HEADER } from './fakes/photoFakes';
 
-/** The start marker and frame header of a 64 × 48 JPEG, which is all that pdf-lib reads. */
-export const JPEG_BYTES = Uint8Array.of(
-  0xff,
-  0xd8,
-  0xff,
-  0xc0,
-  0,
-  11,
-  8,
-  0,
-  48,
-  0,
-  64,
-  1,
-  1,
-  0x11,
-  0,
-);
+export const JPEG_BYTES = Uint8Array.from(JPEG_HEADER);
 
 /** Returns a PDF with one page of text, after `customize` has changed it. */
 export async function createPdfBytes(

@@ -4,13 +4,19 @@ import type { Discrepancy } from '../src/domain/records/discrepancy';
 import type { EvidenceItem } from '../src/domain/records/evidenceItem';
 import type { InvoiceLine } from '../src/domain/records/invoiceLine';
 import type { Pet } from '../src/domain/records/pet';
-import type { Policy } from '../src/domain/records/policy';
+import type { Policy, PolicyTerms, TermChange } from '../src/domain/records/policy';
 import type { TimelineEvent } from '../src/domain/records/timelineEvent';
 import { US_LOCALE } from './fakes/locales';
 
 // The defaults reference each other: a 1,000.00 covered line under a 250.00 deductible at 80%.
 
 const CREATED_AT = '2026-10-14T12:00:00.000Z';
+
+const TERMS: PolicyTerms = {
+  deductibleCents: 25_000,
+  ratePct: 80,
+  calculationOrder: 'deductibleFirst',
+};
 
 export const US_FORMATTER = createFormatter(US_LOCALE);
 
@@ -25,13 +31,15 @@ export function createPolicy(overrides: Partial<Policy> = {}): Policy {
     insurer: 'Harbor Pet Insurance',
     startDate: '2026-09-01',
     currency: 'USD',
-    deductibleCents: 25_000,
+    ...TERMS,
     deductibleBasis: 'policyYear',
-    ratePct: 80,
-    calculationOrder: 'deductibleFirst',
     termChanges: [],
     ...overrides,
   };
+}
+
+export function createTermChange(overrides: Partial<TermChange> = {}): TermChange {
+  return { effectiveDate: '2026-12-01', ...TERMS, ...overrides };
 }
 
 export function createClaim(overrides: Partial<Claim> = {}): Claim {

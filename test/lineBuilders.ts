@@ -1,23 +1,20 @@
 import type { Claim } from '../src/domain/records/claim';
 import type { InvoiceLine } from '../src/domain/records/invoiceLine';
 import { claimLinesAtom } from '../src/state/records/recordAtoms';
-import { createClaim, createLine, createPet, createPolicy } from './builders';
+import { createLine } from './builders';
+import { createClaimSeed } from './createClaimContext';
 import { createTestContext, type TestContext } from './createTestContext';
-import type { SeedOptions } from './seedRecords';
+import type { SeedRecords } from './seedRecords';
 
 /** Returns one pet, policy and claim, whose lines are `line-1`, `line-2` and so on. */
 export function createClaimRecords(
   lines: Partial<InvoiceLine>[],
   claim: Partial<Claim> = {},
-): NonNullable<SeedOptions['records']> {
-  return {
-    pets: [createPet()],
-    policies: [createPolicy()],
-    claims: [createClaim(claim)],
-    invoiceLines: lines.map((line, index) =>
-      createLine({ id: `line-${index + 1}`, sortIndex: index, ...line }),
-    ),
-  };
+): SeedRecords {
+  const invoiceLines = lines.map((line, index) =>
+    createLine({ id: `line-${index + 1}`, sortIndex: index, ...line }),
+  );
+  return createClaimSeed(claim, { records: { invoiceLines } }).records;
 }
 
 export function createLineContext(

@@ -2,23 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 
 import { NativeStackHost } from '../src/native/NativeStackHost';
-import {
-  createClaim,
-  createDiscrepancy,
-  createEvent,
-  createLine,
-  createPet,
-  createPolicy,
-} from './builders';
+import { createClaim, createDiscrepancy, createEvent, createLine } from './builders';
+import { createClaimSeed } from './createClaimContext';
 import { renderApp } from './renderApp';
 import { openClaim, pressControl, pressControls, typeText } from './userActions';
 
-const RECORDS = {
-  pets: [createPet()],
-  policies: [createPolicy()],
-  claims: [createClaim()],
-  invoiceLines: [createLine()],
-};
+const RECORDS = createClaimSeed().records;
 
 /** Launches the app, and records each part that renders: the stack host, or an entry by position. */
 async function renderProfiledApp() {
@@ -28,13 +17,13 @@ async function renderProfiledApp() {
     renderedParts.add('stack host');
     const profiledEntries = entries.map((entry, index) => {
       const id = index === entries.length - 1 ? 'top entry' : `covered entry ${index}`;
-      const profile = (children) => (
+      const wrapInProfiler = (children) => (
         <Profiler id={id} onRender={() => renderedParts.add(id)}>
           {children}
         </Profiler>
       );
-      const headerActions = entry.headerActions && profile(entry.headerActions);
-      return { ...entry, headerActions, content: profile(entry.content) };
+      const headerActions = entry.headerActions && wrapInProfiler(entry.headerActions);
+      return { ...entry, headerActions, content: wrapInProfiler(entry.content) };
     });
     return <NativeStackHost {...props} entries={profiledEntries} />;
   }

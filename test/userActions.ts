@@ -22,6 +22,10 @@ export async function pressControls(...names: (string | RegExp)[]) {
   for (const name of names) await pressControl(name);
 }
 
+export function getButton(name: string) {
+  return screen.getByRole('button', { name });
+}
+
 export async function typeText(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await flushUpdates();

@@ -59,9 +59,9 @@ export class PreviewPage {
   /** Goes from Home to a claim of the sample data. */
   async openClaim({
     petName = 'Biscuit',
-    claimTitle = 'Upset stomach' as string | RegExp,
+    claimTitle = 'Upset stomach',
     tab = '',
-  } = {}): Promise<void> {
+  }: { petName?: string; claimTitle?: string | RegExp; tab?: string } = {}): Promise<void> {
     await this.openPet(petName);
     await this.pressControl(claimTitle);
     if (tab !== '') await this.pressControl(tab);

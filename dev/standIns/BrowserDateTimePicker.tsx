@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { toCalendarDate, toLocalDate } from '../../src/domain/dates/calendarDate';
-import { toLocalDateTime, toTimeOfDay } from '../../src/domain/dates/timeOfDay';
+import { toCalendarDate } from '../../src/domain/dates/calendarDate';
+import { toTimeOfDay } from '../../src/domain/dates/timeOfDay';
 import type { DateTimePickerProps } from '../../src/services/dateTimePicker';
+import { parsePickerText } from '../../test/fakes/parsePickerText';
 
 export function BrowserDateTimePicker({
   mode,
@@ -13,7 +14,7 @@ export function BrowserDateTimePicker({
 }: DateTimePickerProps): ReactElement {
   function pickValue(text: string): void {
     if (text === '') return;
-    onChange(mode === 'date' ? toLocalDate(text) : toLocalDateTime(toCalendarDate(value), text));
+    onChange(parsePickerText(text, mode, value));
   }
 
   return (

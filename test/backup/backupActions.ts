@@ -4,14 +4,14 @@ import { restoreBackup } from '../../src/state/backup/restoreBackup';
 import type { TaskOptions, TaskResult } from '../../src/state/files/runFileTask';
 import type { TestContext } from '../createTestContext';
 
-export function getValue<Value>(result: TaskResult<Value>): Value {
+export function unwrapResult<Value>(result: TaskResult<Value>): Value {
   if (!result.ok) throw new Error(`expected success, received ${JSON.stringify(result)}`);
   return result.value;
 }
 
 export async function exportBytes(context: TestContext, kind: BackupKind): Promise<Uint8Array> {
   const { fileStore } = context.services;
-  const { document } = getValue(await createBackupFile(context, kind));
+  const { document } = unwrapResult(await createBackupFile(context, kind));
   const content = await fileStore.readBytes(document.uri);
   fileStore.deleteFile(document.uri);
   return content;
@@ -32,7 +32,7 @@ export async function restoreContent(
   return result.ok ? restoreBackup(context, result.value, options) : result;
 }
 
-export function readAttachments({ services }: TestContext): Record<string, unknown> {
+export function readAttachments({ services }: TestContext): Record<string, Uint8Array | undefined> {
   const { fileStore } = services;
   return Object.fromEntries(
     fileStore

@@ -1,3 +1,4 @@
+import { writeAttachment } from '../attachmentFixtures';
 import { createTestContext, type TestContext } from '../createTestContext';
 import {
   createClaim,
@@ -136,7 +137,7 @@ export function writeAttachments(
   attachments: Record<string, Uint8Array> = FULL_ATTACHMENTS,
 ): void {
   for (const [uri, content] of Object.entries(attachments)) {
-    fileStore.writeFile(fileStore.getFileUri('attachments', uri), content);
+    writeAttachment(fileStore, uri, content);
   }
 }
 

@@ -61,8 +61,8 @@ export type FakeImageProcessor = ImageProcessor & {
   unreadableUris: string[];
 };
 
-/** The start marker and the frame header of a 64 by 48 pixel JPEG. */
-const JPEG_HEADER = [0xff, 0xd8, 0xff, 0xc0, 0, 11, 8, 0, 48, 0, 64, 1, 1, 0x11, 0];
+/** The start marker and frame header of a 64 × 48 JPEG, which is all that pdf-lib reads. */
+export const JPEG_HEADER = [0xff, 0xd8, 0xff, 0xc0, 0, 11, 8, 0, 48, 0, 64, 1, 1, 0x11, 0];
 
 /** Writes a JPEG header followed by `sourceUri`, so that each copy has distinct bytes. */
 export function createFakeImageProcessor(

@@ -6,7 +6,7 @@ import { createListenerSet } from './createListenerSet';
 
 export type FakeClock = Clock & { now: Date };
 
-/** Stands still at `now`, which defaults to noon local time on 2027-01-10. */
+/** Always returns `now`, which defaults to noon local time on 2027-01-10. */
 export function createFakeClock(now = new Date(2027, 0, 10, 12)): FakeClock {
   const clock: FakeClock = { now, getNow: () => new Date(clock.now) };
   return clock;

@@ -12,7 +12,7 @@ import { STORE_COMMAND_CASES } from './storeCommandCases';
 const COMMAND_CASES = { ...RECORD_COMMAND_CASES, ...STORE_COMMAND_CASES };
 const PROJECT_DIRECTORY = path.join(__dirname, '../..');
 
-function relaunch({ services }) {
+function relaunchApp({ services }) {
   const context = launchContext(services);
   deleteUnusedAttachments(context);
   return context;
@@ -27,9 +27,9 @@ async function runAllFaults(commandCase) {
     const { context, injector, result } = await runWithFault(commandCase, fault);
     const memoryState = captureState(context);
     const stateDuringFault =
-      fault.kind === 'fullDisk' ? captureState(relaunch(context)) : undefined;
+      fault.kind === 'fullDisk' ? captureState(relaunchApp(context)) : undefined;
     injector.setFault(undefined);
-    const storedState = captureState(relaunch(context));
+    const storedState = captureState(relaunchApp(context));
     const fileNames = context.services.fileStore.listFileNames('attachments');
     const hasSnapshot = context.services.fileStore.listFileNames('snapshots').length > 0;
     runs.push({
@@ -106,10 +106,10 @@ it('recovers the old state when the rollback at launch is itself interrupted at 
       writeIndex: commitIndex,
     });
     injector.setFault({ kind: 'kill', writeIndex });
-    relaunch(context);
+    relaunchApp(context);
     injector.setFault(undefined);
 
-    expect(captureState(relaunch(context))).toEqual(previousState);
+    expect(captureState(relaunchApp(context))).toEqual(previousState);
   }
 });
 

@@ -30,7 +30,7 @@ import { deleteEvent, restoreEvent } from '../../src/state/timeline/deleteEvent'
 import { logCall } from '../../src/state/timeline/logCall';
 import { saveEvent } from '../../src/state/timeline/saveEvent';
 import { setEventDone } from '../../src/state/timeline/setEventDone';
-import { getValue } from '../backup/backupActions';
+import { unwrapResult } from '../backup/backupActions';
 import { writeAttachments } from '../backup/createFullContext';
 import {
   createClaim,
@@ -89,7 +89,7 @@ export const RECORD_COMMAND_CASES: CommandCases = {
   addLines: (context) => () => addLines(context, NEW_LINES),
   decideLines: (context) => () => decideLines(context, { ...LINE_SELECTION, decision: 'denied' }),
   coverPendingLines: (context) => {
-    getValue(addLines(context, NEW_LINES));
+    unwrapResult(addLines(context, NEW_LINES));
     return () => coverPendingLines(context, 'claim-1');
   },
   'moveLines to a new claim': (context) => () =>
@@ -100,7 +100,7 @@ export const RECORD_COMMAND_CASES: CommandCases = {
     }),
   deleteLines: (context) => () => deleteLines(context, LINE_SELECTION),
   restoreLines: (context) => {
-    const deletedLines = getValue(deleteLines(context, LINE_SELECTION));
+    const deletedLines = unwrapResult(deleteLines(context, LINE_SELECTION));
     return () => restoreLines(context, deletedLines);
   },
 
@@ -115,7 +115,7 @@ export const RECORD_COMMAND_CASES: CommandCases = {
 
   changeClaimStatus: (context) => () => changeClaimStatus(context, 'claim-2', DENIAL),
   undoStatusChange: (context) => {
-    getValue(changeClaimStatus(context, 'claim-2', DENIAL));
+    unwrapResult(changeClaimStatus(context, 'claim-2', DENIAL));
     const event = context.store.get(claimEventsAtom('claim-2')).find(({ undoState }) => undoState);
     return () => undoStatusChange(context, event?.id ?? '');
   },
@@ -132,12 +132,12 @@ export const RECORD_COMMAND_CASES: CommandCases = {
   setEventDone: (context) => () => setEventDone(context, 'task-1', true),
   deleteEvent: (context) => () => deleteEvent(context, 'payment-1'),
   restoreEvent: (context) => {
-    const event = getValue(deleteEvent(context, 'payment-1'));
+    const event = unwrapResult(deleteEvent(context, 'payment-1'));
     return () => restoreEvent(context, event);
   },
   resolveDiscrepancy: (context) => () => resolveDiscrepancy(context, 'discrepancy-1', 'Explained'),
   reopenDiscrepancy: (context) => {
-    getValue(resolveDiscrepancy(context, 'discrepancy-1', 'Explained'));
+    unwrapResult(resolveDiscrepancy(context, 'discrepancy-1', 'Explained'));
     return () => reopenDiscrepancy(context, 'discrepancy-1');
   },
 

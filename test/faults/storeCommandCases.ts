@@ -15,7 +15,7 @@ import { keepOlderData } from '../../src/state/recovery/keepOlderData';
 import { restoreSnapshot } from '../../src/state/recovery/restoreSnapshot';
 import { takeSnapshot } from '../../src/state/recovery/takeSnapshot';
 import { disableReminders, enableReminders } from '../../src/state/reminders/reminderSetting';
-import { exportBytes, getValue, restoreContent } from '../backup/backupActions';
+import { exportBytes, unwrapResult, restoreContent } from '../backup/backupActions';
 import { writeAttachments } from '../backup/createFullContext';
 import { createPet } from '../builders';
 import type { TestContext } from '../createTestContext';
@@ -29,13 +29,13 @@ function damageKey(context: TestContext, key: string, value: string): void {
 
 function replacePhoto(context: TestContext): void {
   writeAttachments(context.services, { 'new.jpg': Uint8Array.of(7, 8, 9) });
-  getValue(savePet(context, createPet({ photoUri: 'new.jpg' })));
+  unwrapResult(savePet(context, createPet({ photoUri: 'new.jpg' })));
 }
 
 /** Leaves the store one revision behind the newest snapshot. */
 async function revertBehindSnapshot(context: TestContext): Promise<void> {
   const metaText = context.services.recordStore.values.get('meta') ?? '';
-  getValue(dismissExportOffer(context));
+  unwrapResult(dismissExportOffer(context));
   await takeSnapshot(context);
   damageKey(context, 'meta', metaText);
 }
@@ -51,7 +51,7 @@ function createRestoreCase(changeStore: (context: TestContext) => void): Command
 /** The commands that change settings, files or the store as a whole. */
 export const STORE_COMMAND_CASES: CommandCases = {
   'acceptDisclaimer on a fresh install': async (context) => {
-    getValue(await deleteAllData(context, 'DELETE'));
+    unwrapResult(await deleteAllData(context, 'DELETE'));
     return () => acceptDisclaimer(context);
   },
   storeEntitlement: (context) => () => storeEntitlement(context, FREE_ENTITLEMENT),
@@ -61,7 +61,7 @@ export const STORE_COMMAND_CASES: CommandCases = {
   },
   enableReminders: (context) => () => enableReminders(context),
   disableReminders: async (context) => {
-    getValue(await enableReminders(context));
+    unwrapResult(await enableReminders(context));
     return () => disableReminders(context);
   },
   dismissExportOffer: (context) => () => dismissExportOffer(context),
@@ -75,7 +75,7 @@ export const STORE_COMMAND_CASES: CommandCases = {
 
   createBackupFile: (context) => () => createBackupFile(context, 'withAttachments'),
   shareBackupFile: async (context) => {
-    const file = getValue(await createBackupFile(context, 'recordsOnly'));
+    const file = unwrapResult(await createBackupFile(context, 'recordsOnly'));
     // The share succeeds even when its time cannot be stored, so the result is not compared.
     return async () => void (await shareBackupFile(context, file));
   },
@@ -89,7 +89,7 @@ export const STORE_COMMAND_CASES: CommandCases = {
   takeSnapshot: async (context) => {
     for (const name of ['Maple', 'Olive']) {
       await takeSnapshot(context);
-      getValue(savePet(context, createPet({ name, photoUri: 'photo.jpg' })));
+      unwrapResult(savePet(context, createPet({ name, photoUri: 'photo.jpg' })));
     }
     return () => takeSnapshot(context);
   },

@@ -5,7 +5,7 @@ import {
   createPolicy,
   US_FORMATTER,
 } from '../../../test/builders';
-import { reconcileClaims } from '../reconciliation/reconcileClaims';
+import { reconcileLastClaim } from '../../../test/reconciliation/createPolicyRecords';
 import type { ClaimStatus } from '../records/claim';
 import { getClaimHeadline } from './getClaimHeadline';
 import { getClaimSummary } from './getClaimSummary';
@@ -14,12 +14,12 @@ import { getNextAction } from './getNextAction';
 function createInput(status: ClaimStatus, { lines = [createLine()], paidCents = 0 } = {}) {
   const claim = createClaim({ status, submittedDate: '2027-01-01' });
   const events = paidCents > 0 ? [createPayment(paidCents)] : [];
-  const reconciliation = reconcileClaims({
+  const reconciliation = reconcileLastClaim({
     policy: createPolicy(),
     claims: [claim],
     lines,
     events,
-  }).get(claim.id)!;
+  });
   return {
     reconciliation,
     hasOpenDifference: reconciliation.isFlagged,

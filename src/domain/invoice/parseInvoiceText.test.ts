@@ -217,7 +217,7 @@ describe('ambiguous amounts', () => {
 
 describe('other text', () => {
   it('finds no lines in a message without amounts', () => {
-    expect(parseRows('Hi Sam,', 'Your invoice is attached.').lines).toEqual([]);
+    expect(parseRows('Hello,', 'Your invoice is attached.').lines).toEqual([]);
   });
 
   it('refuses text over the limit', () => {

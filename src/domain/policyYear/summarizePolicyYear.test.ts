@@ -1,9 +1,10 @@
+import { createTermChange } from '../../../test/builders';
 import { createPolicyRecords } from '../../../test/reconciliation/createPolicyRecords';
 import { reconcileClaims } from '../reconciliation/reconcileClaims';
 import { summarizePolicyYear } from './summarizePolicyYear';
 
 /** Each entry is a paid claim with one covered line of `billedCents`, plus any claim overrides. */
-function summarize(policyOverrides, entries, { yearIndex = 0, today = '2027-01-10' } = {}) {
+function summarizeClaims(policyOverrides, entries, { yearIndex = 0, today = '2027-01-10' } = {}) {
   const records = createPolicyRecords(
     policyOverrides,
     entries.map(({ billedCents, ...claim }) => ({
@@ -15,16 +16,9 @@ function summarize(policyOverrides, entries, { yearIndex = 0, today = '2027-01-1
   return summarizePolicyYear(records.policy, reconcileClaims(records), yearIndex, today);
 }
 
-const createTermChange = (overrides) => ({
-  deductibleCents: 25_000,
-  ratePct: 80,
-  calculationOrder: 'deductibleFirst',
-  ...overrides,
-});
-
 describe('totals', () => {
   it('adds the bills and payments of sent claims only', () => {
-    const summary = summarize({}, [
+    const summary = summarizeClaims({}, [
       { billedCents: 100_000, paidCents: 55_000 },
       { billedCents: 20_000, status: 'pending' },
       { billedCents: 7000, status: 'draft' },
@@ -34,7 +28,9 @@ describe('totals', () => {
   });
 
   it('includes a draft that has a payment', () => {
-    const summary = summarize({}, [{ billedCents: 100_000, paidCents: 60_000, status: 'draft' }]);
+    const summary = summarizeClaims({}, [
+      { billedCents: 100_000, paidCents: 60_000, status: 'draft' },
+    ]);
 
     expect(summary).toMatchObject({ billedCents: 100_000, paidCents: 60_000 });
   });
@@ -42,7 +38,7 @@ describe('totals', () => {
   it('counts the claims by status', () => {
     const statuses = ['paid', 'paid', 'denied', 'draft'];
 
-    const summary = summarize(
+    const summary = summarizeClaims(
       {},
       statuses.map((status) => ({ billedCents: 100, status })),
     );
@@ -56,18 +52,18 @@ describe('totals', () => {
       { billedCents: 200, treatmentDate: '2027-09-01' },
     ];
 
-    expect(summarize({}, entries, { yearIndex: 0 }).billedCents).toBe(100);
-    expect(summarize({}, entries, { yearIndex: 1 }).billedCents).toBe(200);
+    expect(summarizeClaims({}, entries, { yearIndex: 0 }).billedCents).toBe(100);
+    expect(summarizeClaims({}, entries, { yearIndex: 1 }).billedCents).toBe(200);
   });
 
   it('reports a draft that uses the deductible', () => {
-    expect(summarize({}, [{ billedCents: 100, status: 'draft' }]).hasDraftUsage).toBe(true);
+    expect(summarizeClaims({}, [{ billedCents: 100, status: 'draft' }]).hasDraftUsage).toBe(true);
   });
 });
 
 describe('monthly payments', () => {
   it('adds payments in the month of their treatment', () => {
-    const { monthlyPayments } = summarize({}, [
+    const { monthlyPayments } = summarizeClaims({}, [
       { billedCents: 100_000, paidCents: 55_000, treatmentDate: '2026-12-01' },
       { billedCents: 100_000, paidCents: 1000, treatmentDate: '2026-12-31' },
     ]);
@@ -82,13 +78,13 @@ describe('monthly payments', () => {
     [13, { startDate: '2026-09-15' }],
     [3, { startDate: '2026-09-15', endDate: '2026-11-01' }],
   ])('has %i months for a policy with %j', (monthCount, policyOverrides) => {
-    expect(summarize(policyOverrides, []).monthlyPayments).toHaveLength(monthCount);
+    expect(summarizeClaims(policyOverrides, []).monthlyPayments).toHaveLength(monthCount);
   });
 });
 
 describe('annual deductible', () => {
   it('shows the part that is met', () => {
-    const { deductible } = summarize({}, [{ billedCents: 10_000 }]).balances;
+    const { deductible } = summarizeClaims({}, [{ billedCents: 10_000 }]).balances;
 
     expect(deductible).toEqual({
       amountCents: 25_000,
@@ -99,7 +95,7 @@ describe('annual deductible', () => {
   });
 
   it('gives the date of the claim that met it', () => {
-    const { deductible } = summarize({}, [
+    const { deductible } = summarizeClaims({}, [
       { billedCents: 10_000, treatmentDate: '2026-10-01' },
       { billedCents: 20_000, treatmentDate: '2026-11-01' },
       { billedCents: 20_000, treatmentDate: '2026-12-01' },
@@ -109,7 +105,7 @@ describe('annual deductible', () => {
   });
 
   it('continues from an override', () => {
-    const { deductible } = summarize({}, [
+    const { deductible } = summarizeClaims({}, [
       { billedCents: 4000, deductibleRemainingOverrideCents: 10_000 },
     ]).balances;
 
@@ -117,7 +113,7 @@ describe('annual deductible', () => {
   });
 
   it('keeps a remainder that an override raised above the policy amount', () => {
-    const { deductible } = summarize({}, [
+    const { deductible } = summarizeClaims({}, [
       { billedCents: 4000, deductibleRemainingOverrideCents: 40_000 },
     ]).balances;
 
@@ -125,7 +121,7 @@ describe('annual deductible', () => {
   });
 
   it('is unused by a waived claim', () => {
-    const { deductible } = summarize({}, [
+    const { deductible } = summarizeClaims({}, [
       { billedCents: 50_000, isDeductibleWaived: true },
     ]).balances;
 
@@ -140,7 +136,7 @@ describe('annual deductible', () => {
       createTermChange({ effectiveDate: '2027-03-01', deductibleCents: 40_000 }),
     ];
 
-    expect(summarize({ termChanges }, [], { today }).balances.deductible.amountCents).toBe(
+    expect(summarizeClaims({ termChanges }, [], { today }).balances.deductible.amountCents).toBe(
       amountCents,
     );
   });
@@ -150,7 +146,7 @@ describe('annual deductible', () => {
       createTermChange({ effectiveDate: '2027-09-01', deductibleCents: 40_000 }),
     ];
 
-    const summary = summarize({ termChanges }, [], { today: '2028-01-10' });
+    const summary = summarizeClaims({ termChanges }, [], { today: '2028-01-10' });
 
     expect(summary.balances.deductible.amountCents).toBe(25_000);
   });
@@ -158,11 +154,11 @@ describe('annual deductible', () => {
 
 describe('annual limit', () => {
   it('is absent from a policy without one', () => {
-    expect(summarize({}, []).balances.annualLimit).toBeUndefined();
+    expect(summarizeClaims({}, []).balances.annualLimit).toBeUndefined();
   });
 
   it('is used by the expected amount, not the paid amount', () => {
-    const { annualLimit } = summarize({ annualLimitCents: 1_000_000 }, [
+    const { annualLimit } = summarizeClaims({ annualLimitCents: 1_000_000 }, [
       { billedCents: 100_000, paidCents: 55_000 },
     ]).balances;
 
@@ -170,7 +166,7 @@ describe('annual limit', () => {
   });
 
   it('continues from an override', () => {
-    const { annualLimit } = summarize({ annualLimitCents: 1_000_000 }, [
+    const { annualLimit } = summarizeClaims({ annualLimitCents: 1_000_000 }, [
       { billedCents: 100_000, annualLimitRemainingOverrideCents: 70_000 },
     ]).balances;
 
@@ -183,7 +179,7 @@ describe('per-condition terms', () => {
   const ALLERGY = { condition: 'Allergy', billedCents: 100_000, treatmentDate: '2026-10-01' };
 
   it('gives each condition its own deductible, the latest condition first', () => {
-    const { conditions } = summarize({ deductibleBasis: 'perCondition' }, [
+    const { conditions } = summarizeClaims({ deductibleBasis: 'perCondition' }, [
       { condition: 'Allergy', billedCents: 5000, treatmentDate: '2026-10-01' },
       { condition: 'Limp', billedCents: 1000, treatmentDate: '2026-11-01' },
       { condition: ' allergy ', billedCents: 7000, treatmentDate: '2026-12-01' },
@@ -196,13 +192,17 @@ describe('per-condition terms', () => {
   });
 
   it('omits the conditions of earlier years when every term resets', () => {
-    const summary = summarize({ deductibleBasis: 'perCondition' }, [ALLERGY], SECOND_YEAR);
+    const summary = summarizeClaims({ deductibleBasis: 'perCondition' }, [ALLERGY], SECOND_YEAR);
 
     expect(summary.balances.conditions).toEqual([]);
   });
 
   it('carries a lifetime deductible into later years', () => {
-    const summary = summarize({ deductibleBasis: 'perConditionLifetime' }, [ALLERGY], SECOND_YEAR);
+    const summary = summarizeClaims(
+      { deductibleBasis: 'perConditionLifetime' },
+      [ALLERGY],
+      SECOND_YEAR,
+    );
 
     expect(summary.balances.conditions).toMatchObject([
       { deductible: { remainingCents: 0, metDate: '2026-10-01' } },
@@ -215,7 +215,7 @@ describe('per-condition terms', () => {
     ];
     const policy = { deductibleBasis: 'perConditionLifetime', termChanges };
 
-    const summary = summarize(policy, [ALLERGY], SECOND_YEAR);
+    const summary = summarizeClaims(policy, [ALLERGY], SECOND_YEAR);
 
     expect(summary.balances.conditions).toMatchObject([
       { deductible: { usedCents: 25_000, amountCents: 25_000 } },
@@ -223,7 +223,9 @@ describe('per-condition terms', () => {
   });
 
   it('lists no condition for a deductible of 0', () => {
-    const summary = summarize({ deductibleBasis: 'perCondition', deductibleCents: 0 }, [ALLERGY]);
+    const summary = summarizeClaims({ deductibleBasis: 'perCondition', deductibleCents: 0 }, [
+      ALLERGY,
+    ]);
 
     expect(summary.balances.conditions).toEqual([]);
   });
@@ -231,7 +233,7 @@ describe('per-condition terms', () => {
   it('carries a lifetime limit into later years', () => {
     const conditionLimit = { amountCents: 200_000, basis: 'perConditionLifetime' };
 
-    const summary = summarize({ conditionLimit }, [ALLERGY], SECOND_YEAR);
+    const summary = summarizeClaims({ conditionLimit }, [ALLERGY], SECOND_YEAR);
 
     expect(summary.balances.conditions).toMatchObject([{ limit: { remainingCents: 140_000 } }]);
   });
@@ -242,7 +244,7 @@ describe('per-condition terms', () => {
       { ...ALLERGY, treatmentDate: '2027-10-01' },
     ];
 
-    const summary = summarize({ deductibleBasis: 'perConditionLifetime' }, entries, {
+    const summary = summarizeClaims({ deductibleBasis: 'perConditionLifetime' }, entries, {
       today: '2028-01-10',
     });
 

@@ -8,14 +8,14 @@ import type { Policy } from '../records/policy';
 import { describeMathSteps } from './describeMathSteps';
 import type { MathStep } from './mathStep';
 
-function describeLast(policy: Partial<Policy>, ...claims: ClaimSpec[]) {
+function describeLastClaim(policy: Partial<Policy>, ...claims: ClaimSpec[]) {
   return describeMathSteps(reconcileLastClaim(createPolicyRecords(policy, claims)), USD_FORMAT);
 }
 
 test('gives each step its formula with the real numbers', () => {
   const lines: ClaimSpec['lines'] = [100_000, { billedCents: 11_200, decision: 'denied' }];
 
-  const steps = describeLast({ annualLimitCents: 1_000_000 }, { lines, paidCents: 55_000 });
+  const steps = describeLastClaim({ annualLimitCents: 1_000_000 }, { lines, paidCents: 55_000 });
 
   expect(steps.map(({ label, formula, amountCents }) => [label, formula, amountCents])).toEqual([
     ['Billed', '2 invoice lines', 111_200],
@@ -30,7 +30,7 @@ test('gives each step its formula with the real numbers', () => {
 });
 
 test('puts the rate before the deductible when the terms do', () => {
-  const steps = describeLast({ calculationOrder: 'rateFirst' }, {});
+  const steps = describeLastClaim({ calculationOrder: 'rateFirst' }, {});
 
   expect(steps.slice(2, 4).map(({ formula }) => formula)).toEqual([
     '$1,000.00 × 80%',
@@ -73,15 +73,20 @@ test.each<[MathStep['kind'], string, Partial<Policy>, ClaimSpec[]]>([
   ],
   ['expected', 'Without 1 pending line', {}, [{ lines: [{ decision: 'pending' }] }]],
 ])('describes the %s step as "%s"', (kind, formula, policy, claims) => {
-  expect(describeLast(policy, ...claims).find((step) => step.kind === kind)?.formula).toBe(formula);
+  expect(describeLastClaim(policy, ...claims).find((step) => step.kind === kind)?.formula).toBe(
+    formula,
+  );
 });
 
 test('states no difference before a decision', () => {
-  expect(describeLast({}, {}).at(-1)).toMatchObject({ kind: 'difference', amountCents: undefined });
+  expect(describeLastClaim({}, {}).at(-1)).toMatchObject({
+    kind: 'difference',
+    amountCents: undefined,
+  });
 });
 
 test('states no difference for a payment while every line is pending', () => {
-  const steps = describeLast({}, { lines: [{ decision: 'pending' }], paidCents: 55_000 });
+  const steps = describeLastClaim({}, { lines: [{ decision: 'pending' }], paidCents: 55_000 });
 
   expect(steps.at(-1)).toMatchObject({
     formula: 'Known once the lines are decided',
@@ -90,13 +95,13 @@ test('states no difference for a payment while every line is pending', () => {
 });
 
 test('states no amount for an annual limit that the policy does not have', () => {
-  const step = describeLast({}, {}).find(({ kind }) => kind === 'annualLimit');
+  const step = describeLastClaim({}, {}).find(({ kind }) => kind === 'annualLimit');
 
   expect(step?.amountCents).toBeUndefined();
 });
 
 test('labels the expected amount as provisional while a line is pending', () => {
-  const steps = describeLast({}, { lines: [{ decision: 'pending' }] });
+  const steps = describeLastClaim({}, { lines: [{ decision: 'pending' }] });
 
   expect(steps.find(({ kind }) => kind === 'expected')?.label).toBe('Expected so far');
 });

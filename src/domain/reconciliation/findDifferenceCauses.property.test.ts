@@ -31,7 +31,7 @@ function createInvoiceArbitrary(stepCents: number, minLineCount = 3, maxLineCoun
   const lineArbitrary = fc.record({
     billedCents: fc
       .integer({ min: 1000 / stepCents, max: 40_000 / stepCents })
-      .map((n) => n * stepCents),
+      .map((stepCount) => stepCount * stepCents),
     decision: fc.constantFrom<LineDecision>(
       'covered',
       'covered',

@@ -1,35 +1,26 @@
-import { createEvent, createPayment } from '../../../test/builders';
+import { createEvent, createPayment, createTermChange } from '../../../test/builders';
 import {
   type ClaimSpec,
   createPolicyRecords,
   reconcileLastClaim,
 } from '../../../test/reconciliation/createPolicyRecords';
-import type { Policy, TermChange } from '../records/policy';
+import type { Policy } from '../records/policy';
 import { reconcileClaims } from './reconcileClaims';
 
-function reconcileLast(policy: Partial<Policy>, ...claims: ClaimSpec[]) {
+function getLastReconciliation(policy: Partial<Policy>, ...claims: ClaimSpec[]) {
   return reconcileLastClaim(createPolicyRecords(policy, claims));
-}
-
-function createTermChange(overrides: Partial<TermChange>): TermChange {
-  const terms = {
-    deductibleCents: 25_000,
-    ratePct: 80,
-    calculationOrder: 'deductibleFirst',
-  } as const;
-  return { effectiveDate: '2026-12-01', ...terms, ...overrides };
 }
 
 describe('the formula', () => {
   test('takes the deductible and then applies the rate', () => {
-    expect(reconcileLast({}, {})).toMatchObject({
+    expect(getLastReconciliation({}, {})).toMatchObject({
       deductibleAppliedCents: 25_000,
       expectedCents: 60_000,
     });
   });
 
   test('applies the rate and then takes the deductible when the order is rateFirst', () => {
-    expect(reconcileLast({ calculationOrder: 'rateFirst' }, {}).expectedCents).toBe(55_000);
+    expect(getLastReconciliation({ calculationOrder: 'rateFirst' }, {}).expectedCents).toBe(55_000);
   });
 
   test.each([
@@ -38,7 +29,7 @@ describe('the formula', () => {
     [1001, 70, 701],
     [1002, 70, 701],
   ])('rounds %i cents at %d percent half-up to %i', (billedCents, ratePct, expectedCents) => {
-    const result = reconcileLast({ deductibleCents: 0, ratePct }, { lines: [billedCents] });
+    const result = getLastReconciliation({ deductibleCents: 0, ratePct }, { lines: [billedCents] });
 
     expect(result.expectedCents).toBe(expectedCents);
   });
@@ -57,7 +48,7 @@ describe('the formula', () => {
     ['denied', true],
     ['appealed', true],
   ] as const)('sets isFlagged of a %s claim with a difference to %s', (status, isFlagged) => {
-    expect(reconcileLast({}, { status, paidCents: 59_999 }).isFlagged).toBe(isFlagged);
+    expect(getLastReconciliation({}, { status, paidCents: 59_999 }).isFlagged).toBe(isFlagged);
   });
 });
 
@@ -70,44 +61,46 @@ describe('the allowed amount', () => {
       { billedCents: 30, decision: 'pending' },
     ];
 
-    expect(reconcileLast({}, { lines })).toMatchObject({
+    expect(getLastReconciliation({}, { lines })).toMatchObject({
       billedCents: 15_730,
       allowedCents: 12_000,
     });
   });
 
-  test('takes off the same share of a discount as is allowed of the charges', () => {
+  test('subtracts the same share of a discount as is allowed of the charges', () => {
     const lines: ClaimSpec['lines'] = [
       75_000,
       { billedCents: 25_000, decision: 'denied' },
       -10_000,
     ];
 
-    expect(reconcileLast({}, { lines }).allowedCents).toBe(67_500);
+    expect(getLastReconciliation({}, { lines }).allowedCents).toBe(67_500);
   });
 
-  test('takes off the typed allowed amount of a discount', () => {
+  test('subtracts the typed allowed amount of a discount', () => {
     const lines: ClaimSpec['lines'] = [
       75_000,
       { billedCents: 25_000, decision: 'denied' },
       { billedCents: -10_000, allowedCents: -1000 },
     ];
 
-    expect(reconcileLast({}, { lines }).allowedCents).toBe(74_000);
+    expect(getLastReconciliation({}, { lines }).allowedCents).toBe(74_000);
   });
 
   test('is 0 when the discounts exceed the charges', () => {
-    expect(reconcileLast({}, { lines: [1000, -2000] }).allowedCents).toBe(0);
+    expect(getLastReconciliation({}, { lines: [1000, -2000] }).allowedCents).toBe(0);
   });
 
   test('caps an override at the billed total', () => {
-    expect(reconcileLast({}, { allowedTotalOverrideCents: 200_000 }).allowedCents).toBe(100_000);
+    expect(getLastReconciliation({}, { allowedTotalOverrideCents: 200_000 }).allowedCents).toBe(
+      100_000,
+    );
   });
 });
 
 describe('the deductible', () => {
   test('is used up by an earlier draft', () => {
-    const result = reconcileLast({}, { status: 'draft', lines: [10_000] }, {});
+    const result = getLastReconciliation({}, { status: 'draft', lines: [10_000] }, {});
 
     expect(result.deductibleAppliedCents).toBe(15_000);
   });
@@ -129,7 +122,7 @@ describe('the deductible', () => {
   ] as const)(
     'with basis %s, after an otitis claim, applies to "%s" on %s with %i cents',
     (deductibleBasis, condition, treatmentDate, appliedCents) => {
-      const result = reconcileLast(
+      const result = getLastReconciliation(
         { deductibleBasis },
         { condition: 'Otitis' },
         { condition, treatmentDate },
@@ -140,15 +133,17 @@ describe('the deductible', () => {
   );
 
   test('is not taken from a waived claim', () => {
-    expect(reconcileLast({}, { isDeductibleWaived: true }).expectedCents).toBe(80_000);
+    expect(getLastReconciliation({}, { isDeductibleWaived: true }).expectedCents).toBe(80_000);
   });
 
   test('is not used up by a waived claim', () => {
-    expect(reconcileLast({}, { isDeductibleWaived: true }, {}).deductibleAppliedCents).toBe(25_000);
+    expect(getLastReconciliation({}, { isDeductibleWaived: true }, {}).deductibleAppliedCents).toBe(
+      25_000,
+    );
   });
 
   test('continues from an override that exceeds the amount of the policy', () => {
-    const result = reconcileLast(
+    const result = getLastReconciliation(
       {},
       { deductibleRemainingOverrideCents: 40_000, lines: [10_000] },
       {},
@@ -165,7 +160,7 @@ describe('the deductible', () => {
     (deductibleBasis, cents) => {
       const termChanges = [createTermChange({ deductibleCents: 40_000 })];
 
-      const result = reconcileLast(
+      const result = getLastReconciliation(
         { deductibleBasis, termChanges },
         {},
         { treatmentDate: '2026-12-01' },
@@ -178,13 +173,13 @@ describe('the deductible', () => {
 
 describe('the limits', () => {
   test('caps the expected amount at the remaining annual limit', () => {
-    expect(reconcileLast({ annualLimitCents: 100_000 }, { paidCents: 1 }, {}).expectedCents).toBe(
-      40_000,
-    );
+    expect(
+      getLastReconciliation({ annualLimitCents: 100_000 }, { paidCents: 1 }, {}).expectedCents,
+    ).toBe(40_000);
   });
 
   test('continues from an annual limit override', () => {
-    const result = reconcileLast(
+    const result = getLastReconciliation(
       { annualLimitCents: 500_000 },
       { annualLimitRemainingOverrideCents: 70_000 },
       {},
@@ -194,7 +189,9 @@ describe('the limits', () => {
   });
 
   test('ignores an annual limit override when the terms have no limit', () => {
-    expect(reconcileLast({}, { annualLimitRemainingOverrideCents: 0 }).expectedCents).toBe(60_000);
+    expect(getLastReconciliation({}, { annualLimitRemainingOverrideCents: 0 }).expectedCents).toBe(
+      60_000,
+    );
   });
 
   test.each([
@@ -205,7 +202,7 @@ describe('the limits', () => {
     (basis, expectedCents) => {
       const conditionLimit = { amountCents: 70_000, basis };
 
-      const result = reconcileLast({ conditionLimit }, {}, { treatmentDate: '2027-09-01' });
+      const result = getLastReconciliation({ conditionLimit }, {}, { treatmentDate: '2027-09-01' });
 
       expect(result.expectedCents).toBe(expectedCents);
     },
@@ -218,5 +215,7 @@ test.each([
 ])('uses the terms in effect on %s', (treatmentDate, expectedCents) => {
   const termChanges = [createTermChange({ ratePct: 90 })];
 
-  expect(reconcileLast({ termChanges }, { treatmentDate }).expectedCents).toBe(expectedCents);
+  expect(getLastReconciliation({ termChanges }, { treatmentDate }).expectedCents).toBe(
+    expectedCents,
+  );
 });

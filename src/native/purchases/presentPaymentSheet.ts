@@ -18,18 +18,18 @@ export function presentPaymentSheet(): Promise<PaymentSheetResult> {
     const updateSubscription = purchaseUpdatedListener(settleWithPurchase);
     const errorSubscription = purchaseErrorListener(settleWithError);
 
-    function settle(result: PaymentSheetResult): void {
+    function settleWithResult(result: PaymentSheetResult): void {
       updateSubscription.remove();
       errorSubscription.remove();
       resolve(result);
     }
 
     function settleWithPurchase(purchase: Purchase): void {
-      if (purchase.productId === PRO_PRODUCT_ID) settle({ ok: true, purchase });
+      if (purchase.productId === PRO_PRODUCT_ID) settleWithResult({ ok: true, purchase });
     }
 
     function settleWithError(error: unknown): void {
-      settle({ ok: false, error });
+      settleWithResult({ ok: false, error });
     }
 
     requestPurchase({

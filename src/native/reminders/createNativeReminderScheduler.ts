@@ -49,8 +49,8 @@ export function createNativeReminderScheduler(logger: Logger): ReminderScheduler
     },
     // Replacements run in sequence: interleaved, an older one would schedule a deleted reminder.
     replaceReminders: (reminders) => {
-      const replace = (): Promise<void> => applyReminders(reminders);
-      lastReplacement = lastReplacement.then(replace, replace);
+      const runReplacement = (): Promise<void> => applyReminders(reminders);
+      lastReplacement = lastReplacement.then(runReplacement, runReplacement);
       return lastReplacement;
     },
     ...createReminderTapSource(logger),

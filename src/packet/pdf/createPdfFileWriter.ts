@@ -20,17 +20,17 @@ export type PdfFileWriter = {
 
 type Serializable = Pick<PDFObject, 'sizeInBytes' | 'copyBytesInto'>;
 
-function serialize(value: Serializable): Uint8Array {
+function serializeValue(value: Serializable): Uint8Array {
   const bytes = new Uint8Array(value.sizeInBytes());
   value.copyBytesInto(bytes, 0);
   return bytes;
 }
 
 function listObjectChunks(object: PDFObject): (Uint8Array | string)[] {
-  if (!(object instanceof PDFRawStream)) return [serialize(object)];
-  // `serialize` would copy the contents byte by byte, which is slow on Hermes.
+  if (!(object instanceof PDFRawStream)) return [serializeValue(object)];
+  // `serializeValue` would copy the contents byte by byte, which is slow on Hermes.
   object.updateDict();
-  return [serialize(object.dict), '\nstream\n', object.getContents(), '\nendstream'];
+  return [serializeValue(object.dict), '\nstream\n', object.getContents(), '\nendstream'];
 }
 
 /**
@@ -86,11 +86,11 @@ export function createPdfFileWriter(document: PDFDocument, fileWriter: FileWrite
     const { Root, Info } = context.trailerInfo;
     const trailerEntries = context.obj({ Size: context.largestObjectNumber + 1, Root, Info });
     const trailer = PDFTrailer.forLastCrossRefSectionOffset(endOffset);
-    addChunks(serialize(crossReferences), serialize(PDFTrailerDict.of(trailerEntries)));
-    addChunks('\n', serialize(trailer), '\n');
+    addChunks(serializeValue(crossReferences), serializeValue(PDFTrailerDict.of(trailerEntries)));
+    addChunks('\n', serializeValue(trailer), '\n');
     writeChunks();
   }
 
-  addChunks(serialize(context.header), '\n');
+  addChunks(serializeValue(context.header), '\n');
   return { writeStreams, finishFile };
 }

@@ -2,7 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createClaimRecords } from '../../../test/lineBuilders';
 import { renderApp } from '../../../test/renderApp';
-import { flushUpdates, openClaim, pressControl, typeText } from '../../../test/userActions';
+import {
+  flushUpdates,
+  getButton,
+  openClaim,
+  pressControl,
+  typeText,
+} from '../../../test/userActions';
 import type { InvoiceLine } from '../../domain/records/invoiceLine';
 
 async function enterNewLine(amountText: string, description: string) {
@@ -18,10 +24,6 @@ async function openStoredLine(line: Partial<InvoiceLine>) {
   await renderApp({ records: createClaimRecords([{ description: 'Exam', ...line }]) });
   await openClaim();
   await pressControl('Exam');
-}
-
-function getRow(description: string) {
-  return screen.getByRole('button', { name: description });
 }
 
 test('saves a line and clears the form for another', async () => {
@@ -61,7 +63,7 @@ test('saves a discount as a negative amount', async () => {
 
   await pressControl('Save line');
 
-  expect(getRow('Loyalty')).toHaveTextContent(/−\$10\.00/);
+  expect(getButton('Loyalty')).toHaveTextContent(/−\$10\.00/);
 });
 
 test('points to the Discount switch for a negative amount', async () => {
@@ -77,7 +79,7 @@ test('keeps the allowed part of a discount when it is saved unchanged', async ()
 
   await pressControl('Save line');
 
-  expect(getRow('Exam')).toHaveTextContent(/Counted −\$4\.00/);
+  expect(getButton('Exam')).toHaveTextContent(/Counted −\$4\.00/);
 });
 
 test('refuses an allowed amount above the billed amount', async () => {
@@ -96,7 +98,7 @@ test('drops the allowed amount and reason of a partial line that becomes covered
 
   await pressControl('Save line');
 
-  expect(getRow('Exam')).toHaveTextContent('Exam$1,000.00Covered');
+  expect(getButton('Exam')).toHaveTextContent('Exam$1,000.00Covered');
 });
 
 test('questions a denied line', async () => {
@@ -106,7 +108,7 @@ test('questions a denied line', async () => {
 
   await pressControl('Save line');
 
-  expect(getRow('Exam')).toHaveTextContent(/Questioned/);
+  expect(getButton('Exam')).toHaveTextContent(/Questioned/);
 });
 
 test('brings a deleted line back with Undo', async () => {
@@ -115,7 +117,7 @@ test('brings a deleted line back with Undo', async () => {
 
   await pressControl('Undo');
 
-  expect(getRow('Exam')).toBeOnTheScreen();
+  expect(getButton('Exam')).toBeOnTheScreen();
 });
 
 test('keeps the form open when the write fails', async () => {

@@ -1,13 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import {
-  createClaim,
-  createEvent,
-  createEvidenceItem,
-  createLine,
-  createPet,
-  createPolicy,
-} from '../../../test/builders';
+import { createClaim, createEvent, createEvidenceItem, createLine } from '../../../test/builders';
+import { createClaimSeed } from '../../../test/createClaimContext';
 import { readStampedTexts } from '../../../test/readStampedTexts';
 import { renderApp } from '../../../test/renderApp';
 import { flushUpdates, openClaim, pressControl, typeText } from '../../../test/userActions';
@@ -18,17 +12,18 @@ const MISSING_PDF_ITEM = createEvidenceItem({
 });
 
 async function openPacketTab({ isPro = true, ...records } = {}) {
-  const app = await renderApp({
-    isPro,
-    records: {
-      pets: [createPet()],
-      policies: [createPolicy()],
-      claims: [createClaim({ status: 'pending' })],
-      invoiceLines: [createLine()],
-      timelineEvents: [createEvent({ type: 'call', summary: 'Asked for the calculation' })],
-      ...records,
-    },
-  });
+  const app = await renderApp(
+    createClaimSeed(
+      { status: 'pending' },
+      {
+        isPro,
+        records: {
+          timelineEvents: [createEvent({ type: 'call', summary: 'Asked for the calculation' })],
+          ...records,
+        },
+      },
+    ),
+  );
   await openClaim({ tab: 'Packet' });
   return app;
 }

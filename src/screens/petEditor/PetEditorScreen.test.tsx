@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createClaim, createLine, createPet, createPolicy } from '../../../test/builders';
+import { createClaimSeed } from '../../../test/createClaimContext';
 import { readStoredRecords } from '../../../test/readStoredRecords';
 import { renderApp } from '../../../test/renderApp';
 import {
@@ -18,14 +18,7 @@ async function openNewPetForm(options = {}) {
 }
 
 async function openStoredPetForm() {
-  const app = await renderApp({
-    records: {
-      pets: [createPet()],
-      policies: [createPolicy()],
-      claims: [createClaim()],
-      invoiceLines: [createLine()],
-    },
-  });
+  const app = await renderApp(createClaimSeed());
   await pressControl('Biscuit');
   await pressControl('Edit pet');
   return app;

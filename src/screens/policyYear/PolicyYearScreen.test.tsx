@@ -1,12 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  createClaim,
-  createLine,
-  createPayment,
-  createPet,
-  createPolicy,
-} from '../../../test/builders';
+import { createPayment, createPet, createPolicy } from '../../../test/builders';
+import { createClaimSeed } from '../../../test/createClaimContext';
 import {
   createPolicyRecords,
   toSeedOptions,
@@ -15,17 +10,14 @@ import { renderApp } from '../../../test/renderApp';
 import { openClaim, pressControl } from '../../../test/userActions';
 
 async function openPolicyYear({ isPro = true, policy = {}, records = {} } = {}) {
-  await renderApp({
-    isPro,
-    records: {
-      pets: [createPet()],
-      policies: [createPolicy({ annualLimitCents: 1_000_000, ...policy })],
-      claims: [createClaim({ status: 'paid' })],
-      invoiceLines: [createLine()],
-      timelineEvents: [createPayment(55_000)],
-      ...records,
-    },
-  });
+  const policies = [createPolicy({ annualLimitCents: 1_000_000, ...policy })];
+  const timelineEvents = [createPayment(55_000)];
+  await renderApp(
+    createClaimSeed(
+      { status: 'paid' },
+      { isPro, records: { policies, timelineEvents, ...records } },
+    ),
+  );
   await pressControl(/^Biscuit/);
   await pressControl(/^Policy year/);
 }

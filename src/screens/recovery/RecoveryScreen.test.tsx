@@ -13,7 +13,7 @@ function createDevice() {
   return createTestContext({ records: { pets: [createPet()] }, meta: { revision: 5 } });
 }
 
-async function launchUnreadable({ services } = createDevice()) {
+async function launchUnreadableStore({ services } = createDevice()) {
   services.recordStore.setString('claims', '{"cut');
   await renderApp({ services });
   return services;
@@ -28,7 +28,7 @@ async function launchWithMeta(services: FakeServices, patch: object) {
 test('restores the snapshot of an unreadable store', async () => {
   const device = createDevice();
   await takeSnapshot(device);
-  const services = await launchUnreadable(device);
+  const services = await launchUnreadableStore(device);
 
   await pressControl('Restore this copy');
   await pressDialogButton(services, 'Restore');
@@ -38,7 +38,7 @@ test('restores the snapshot of an unreadable store', async () => {
 
 test('restores a backup file when there is no snapshot', async () => {
   const content = await exportBytes(createDevice(), 'recordsOnly');
-  const services = await launchUnreadable();
+  const services = await launchUnreadableStore();
   services.documentPicker.nextDocument = { name: 'backup.json', content };
   await pressControl('Restore backup');
   await pressControl('Choose backup file');
@@ -51,7 +51,7 @@ test('restores a backup file when there is no snapshot', async () => {
 });
 
 test('shares the raw data', async () => {
-  const { shareSheet } = await launchUnreadable();
+  const { shareSheet } = await launchUnreadableStore();
 
   await pressControl('Export raw data');
 
@@ -63,7 +63,7 @@ test('shares the raw data', async () => {
 });
 
 test('opens the records when a second attempt can read them', async () => {
-  const { recordStore } = await launchUnreadable();
+  const { recordStore } = await launchUnreadableStore();
   recordStore.setString('claims', '{}');
 
   await pressControl('Try again');
@@ -72,7 +72,7 @@ test('opens the records when a second attempt can read them', async () => {
 });
 
 test('starts over through Delete all data', async () => {
-  await launchUnreadable();
+  await launchUnreadableStore();
   await pressControl('Delete all data');
   await typeText('Type DELETE to confirm', 'DELETE');
 

@@ -6,7 +6,7 @@ import { createClaimRecords } from '../../../test/lineBuilders';
 import { renderApp } from '../../../test/renderApp';
 import { pressControl, typeText } from '../../../test/userActions';
 
-async function searchFor(query: string) {
+async function enterSearchQuery(query: string) {
   const claims = [
     createClaim(),
     createClaim({ id: 'claim-2', condition: 'Limping', treatmentDate: '2026-12-01' }),
@@ -21,26 +21,26 @@ function getResults() {
 }
 
 test('lists the latest claim first before anything is typed', async () => {
-  await searchFor('');
+  await enterSearchQuery('');
 
   expect(getResults()[0]).toHaveTextContent(/^Limping/);
 });
 
 test('shows only the matching claim, with the line that matched', async () => {
-  await searchFor('RONTGEN');
+  await enterSearchQuery('RONTGEN');
 
   expect(getResults()).toHaveLength(1);
   expect(getResults()[0]).toHaveTextContent(/^Upset stomach.*Röntgen/);
 });
 
 test('announces the number of results', async () => {
-  await searchFor('upset');
+  await enterSearchQuery('upset');
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('1 claim found');
 });
 
 test('opens a result', async () => {
-  await searchFor('upset');
+  await enterSearchQuery('upset');
 
   await pressControl('Upset stomach');
 
@@ -48,7 +48,7 @@ test('opens a result', async () => {
 });
 
 test('says when no claim matches', async () => {
-  await searchFor('acupuncture');
+  await enterSearchQuery('acupuncture');
 
   expect(screen.getByText('No claim matches')).toBeOnTheScreen();
 });

@@ -1,3 +1,4 @@
+import { writeAttachment } from '../../../test/attachmentFixtures';
 import { createClaim, createEvidenceItem, createPet, createPolicy } from '../../../test/builders';
 import { createTestContext, launchContext } from '../../../test/createTestContext';
 import { deleteClaim } from '../claims/deleteClaim';
@@ -20,9 +21,7 @@ function createContext() {
       evidenceItems: [createEvidenceItem({ imageUris: ['invoice.jpg'], pdfAttachments })],
     },
   });
-  const { fileStore } = context.services;
-  for (const name of FILE_NAMES)
-    fileStore.writeFile(fileStore.getFileUri('attachments', name), name);
+  for (const name of FILE_NAMES) writeAttachment(context.services.fileStore, name, name);
   return context;
 }
 

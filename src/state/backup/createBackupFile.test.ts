@@ -1,6 +1,6 @@
 import { unzipSync } from 'fflate';
 
-import { exportBytes, exportText, getValue } from '../../../test/backup/backupActions';
+import { exportBytes, exportText, unwrapResult } from '../../../test/backup/backupActions';
 import {
   createFullContext,
   FULL_ATTACHMENTS,
@@ -20,7 +20,7 @@ test.each([
   ['withAttachments', 'pet-claims-backup-2027-01-10.zip', 'application/zip'],
   ['recordsOnly', 'pet-claims-backup-2027-01-10.json', 'application/json'],
 ] as const)('names a %s backup %s', async (kind, title, mimeType) => {
-  const { document } = getValue(await createBackupFile(createFullContext(), kind));
+  const { document } = unwrapResult(await createBackupFile(createFullContext(), kind));
 
   expect(document).toEqual({ uri: `file:///app/temporary/${title}`, title, mimeType });
 });

@@ -1,4 +1,4 @@
-import { exportBytes, exportText, getValue } from '../../../test/backup/backupActions';
+import { exportBytes, exportText, unwrapResult } from '../../../test/backup/backupActions';
 import { createFullContext, writeAttachments } from '../../../test/backup/createFullContext';
 import { createTestContext } from '../../../test/createTestContext';
 import { MAX_BACKUP_JSON_BYTES } from '../../domain/inputLimits';
@@ -14,7 +14,7 @@ function createPickingContext(content: string | Uint8Array) {
 test('says what an archive holds', async () => {
   const context = createPickingContext(await exportBytes(createFullContext(), 'withAttachments'));
 
-  expect(getValue(await pickBackup(context))).toMatchObject({
+  expect(unwrapResult(await pickBackup(context))).toMatchObject({
     records: { petNames: ['Crème Brûlée 🐶'], policyCount: 1, claimCount: 2 },
     attachmentCount: 3,
     missingAttachmentCount: 0,
@@ -25,13 +25,13 @@ test('counts the attachments that neither the file nor the device has', async ()
   const context = createPickingContext(await exportText(createFullContext()));
   writeAttachments(context.services, { 'photo.jpg': new Uint8Array(1) });
 
-  expect(getValue(await pickBackup(context)).missingAttachmentCount).toBe(2);
+  expect(unwrapResult(await pickBackup(context)).missingAttachmentCount).toBe(2);
 });
 
 test('leaves no file after the inspected backup is discarded', async () => {
   const context = createPickingContext(await exportBytes(createFullContext(), 'withAttachments'));
 
-  discardInspectedBackup(context, getValue(await pickBackup(context)));
+  discardInspectedBackup(context, unwrapResult(await pickBackup(context)));
 
   expect(context.services.fileStore.files.size).toBe(0);
 });

@@ -2,7 +2,7 @@ import {
   captureDevice,
   exportBytes,
   exportText,
-  getValue,
+  unwrapResult,
   readAttachments,
   restoreContent,
 } from '../../../test/backup/backupActions';
@@ -59,7 +59,7 @@ test.each([0, 256 * 1024, 256 * 1024 + 1, 700_000])(
 
     await restoreContent(context, await exportBytes(source, 'withAttachments'));
 
-    expect(Buffer.compare(readAttachments(context)['photo.jpg'] as Uint8Array, content)).toBe(0);
+    expect(Buffer.compare(readAttachments(context)['photo.jpg'], content)).toBe(0);
   },
 );
 
@@ -197,7 +197,7 @@ test.each(['recordStore', 'fileStore'] as const)(
     const context = createOtherContext('photo.jpg');
     const expectedDevice = captureDevice(context);
     context.services.documentPicker.nextDocument = { name: 'backup.zip', content: archive };
-    const inspected = getValue(await pickBackup(context));
+    const inspected = unwrapResult(await pickBackup(context));
     context.services[serviceName].isDiskFull = true;
 
     const result = await restoreBackup(context, inspected);

@@ -1,4 +1,4 @@
-import { getValue } from '../../../test/backup/backupActions';
+import { unwrapResult } from '../../../test/backup/backupActions';
 import { createPet } from '../../../test/builders';
 import { createTestContext } from '../../../test/createTestContext';
 import { SUCCESS } from '../commandResults';
@@ -11,7 +11,7 @@ const CHANGED_AT = '2026-12-01T00:00:00.000Z';
 
 async function createContextWithFile() {
   const context = createTestContext({ meta: { firstUnexportedChangeAt: CHANGED_AT } });
-  return { context, file: getValue(await createBackupFile(context, 'recordsOnly')) };
+  return { context, file: unwrapResult(await createBackupFile(context, 'recordsOnly')) };
 }
 
 test('records the export after the share sheet closes', async () => {

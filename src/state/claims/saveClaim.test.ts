@@ -128,7 +128,7 @@ describe('on the free tier, with one sent claim', () => {
     expect(getClaim(context)).toBeUndefined();
   });
 
-  it('allows the sent claim to move on', () => {
+  it('allows a further status change of the sent claim', () => {
     expect(
       saveClaim(createLimitedContext(), { ...INPUT, id: 'claim-2', status: 'pending' }),
     ).toEqual(SUCCESS);

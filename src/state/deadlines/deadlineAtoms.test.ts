@@ -7,7 +7,7 @@ import {
   createPolicy,
 } from '../../../test/builders';
 import { createClaimContext } from '../../../test/createClaimContext';
-import type { SeedOptions } from '../../../test/seedRecords';
+import type { SeedRecords } from '../../../test/seedRecords';
 import type { Claim } from '../../domain/records/claim';
 import { dueItemsAtom } from './deadlineAtoms';
 
@@ -17,7 +17,7 @@ const DENIED = { status: 'denied', decisionDate: '2026-12-23' } as const;
 const APPEAL_DEADLINE = ['2027-01-22 Last day to appeal'];
 const APPEAL_EVENT = createEvent({ type: 'statusChange', nextStatus: 'appealed' });
 
-function listDueItemTexts(claim: Partial<Claim>, records: SeedOptions['records'] = {}) {
+function listDueItemTexts(claim: Partial<Claim>, records: SeedRecords = {}) {
   const { store } = createClaimContext(claim, { records: { policies: [POLICY], ...records } });
   return store.get(dueItemsAtom).map((item) => `${item.dueDate} ${item.title}`);
 }

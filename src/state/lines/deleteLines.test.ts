@@ -12,7 +12,7 @@ describe('deleteLines', () => {
 });
 
 describe('restoreLines', () => {
-  it('puts a deleted line back as it was, in its position', () => {
+  it('restores a deleted line unchanged, at its position', () => {
     const context = createLineContext([{}, { decision: 'denied', reasonCode: 'E4' }, {}]);
     const originalLines = getLines(context);
     deleteLines(context, { claimId: 'claim-1', lineIds: ['line-2'] });

@@ -21,7 +21,7 @@ export function deleteLines(
   });
 }
 
-/** Puts deleted lines back in their earlier positions. */
+/** Restores deleted lines at their earlier positions. */
 export function restoreLines(
   context: CommandContext,
   { claimId, lines }: DeletedLines,

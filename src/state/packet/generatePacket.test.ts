@@ -1,28 +1,13 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
 
 import { createPdfBytes, JPEG_BYTES, writeAttachment } from '../../../test/attachmentFixtures';
-import {
-  createClaim,
-  createEvidenceItem,
-  createLine,
-  createPet,
-  createPolicy,
-} from '../../../test/builders';
-import { createTestContext } from '../../../test/createTestContext';
+import { createEvidenceItem, createPet } from '../../../test/builders';
+import { createClaimContext } from '../../../test/createClaimContext';
 import { generatePacket } from './generatePacket';
 import { savePacketOptions } from './savePacketOptions';
 
 function createContext({ isPro = true, ...records } = {}) {
-  return createTestContext({
-    isPro,
-    records: {
-      pets: [createPet()],
-      policies: [createPolicy()],
-      claims: [createClaim()],
-      invoiceLines: [createLine()],
-      ...records,
-    },
-  });
+  return createClaimContext({}, { isPro, records });
 }
 
 function createContextWithImages(imageCount) {
@@ -94,7 +79,7 @@ it('leaves no file when it is cancelled during the printing', async () => {
   expect(fileStore.listFileNames('temporary')).toEqual([]);
 });
 
-it('fails when the disk fills up, and does not blame an attachment', async () => {
+it('fails when the disk fills up, and reports no failed attachment', async () => {
   const context = createContextWithImages(2);
   const result = await generatePacket(context, 'claim-1', {
     onProgress: () => (context.services.fileStore.isDiskFull = true),

@@ -1,11 +1,10 @@
-import { createClaim, createPet, createPolicy } from '../../../test/builders';
-import { createTestContext, launchContext } from '../../../test/createTestContext';
+import { createClaimContext } from '../../../test/createClaimContext';
+import { launchContext } from '../../../test/createTestContext';
 import { claimAtom } from '../records/recordAtoms';
 import { savePacketOptions } from './savePacketOptions';
 
 function createContext({ isPro = true } = {}) {
-  const records = { pets: [createPet()], policies: [createPolicy()], claims: [createClaim()] };
-  return createTestContext({ isPro, records });
+  return createClaimContext({}, { isPro });
 }
 
 it('keeps the cover note across a launch', () => {

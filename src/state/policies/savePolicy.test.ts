@@ -1,5 +1,5 @@
-import { createClaim, createLine, createPet, createPolicy } from '../../../test/builders';
-import { createTestContext } from '../../../test/createTestContext';
+import { createClaim, createLine, createPolicy } from '../../../test/builders';
+import { createClaimContext } from '../../../test/createClaimContext';
 import { requirePro, SUCCESS } from '../commandResults';
 import { reconciliationAtom } from '../records/reconciliationAtoms';
 import { policyAtom } from '../records/recordAtoms';
@@ -15,14 +15,8 @@ const RENEWAL = {
 
 function createContext(policyOverrides = {}, claims = [createClaim()]) {
   const invoiceLines = claims.length === 0 ? [] : [createLine()];
-  return createTestContext({
-    records: {
-      pets: [createPet()],
-      policies: [createPolicy(policyOverrides)],
-      claims,
-      invoiceLines,
-    },
-  });
+  const policies = [createPolicy(policyOverrides)];
+  return createClaimContext({}, { records: { policies, claims, invoiceLines } });
 }
 
 function getPolicy({ store }) {

@@ -34,25 +34,25 @@ async function createDevice() {
 
 type Device = Awaited<ReturnType<typeof createDevice>>;
 
-function launchUnreadable({ services }: Device) {
+function launchUnreadableStore({ services }: Device) {
   services.recordStore.setString('claims', '{"claim-1":');
   return launchContext(services);
 }
 
-function launchOlder({ services, firstValues }: Device) {
+function launchOlderStore({ services, firstValues }: Device) {
   firstValues.forEach((value, key) => services.recordStore.setString(key, value));
   return launchContext(services);
 }
 
-function launchErased({ services }: Device) {
+function launchErasedStore({ services }: Device) {
   services.recordStore.eraseAll();
   return launchContext(services);
 }
 
 test.each([
-  ['unreadable', launchUnreadable],
-  ['older', launchOlder],
-  ['erased', launchErased],
+  ['unreadable', launchUnreadableStore],
+  ['older', launchOlderStore],
+  ['erased', launchErasedStore],
 ])('the snapshot restores the records and files of an %s store', async (_name, launch) => {
   const device = await createDevice();
   const context = launch(device);
@@ -64,7 +64,7 @@ test.each([
 });
 
 test('the snapshot restores the settings under a new revision', async () => {
-  const context = launchUnreadable(await createDevice());
+  const context = launchUnreadableStore(await createDevice());
 
   restoreSnapshot(context, inspectSnapshot(context));
 
@@ -72,21 +72,21 @@ test('the snapshot restores the settings under a new revision', async () => {
 });
 
 test('the earlier snapshot is offered when the newest is damaged', async () => {
-  const context = launchUnreadable(await createDevice());
+  const context = launchUnreadableStore(await createDevice());
   context.services.fileStore.writeFile('file:///app/snapshots/snapshot-2.json', '{');
 
   expect(inspectSnapshot(context).records.petNames).toEqual(['Crème Brûlée 🐶']);
 });
 
 test('a snapshot that is no newer than a readable store is not offered', async () => {
-  const context = launchOlder(await createDevice());
+  const context = launchOlderStore(await createDevice());
   context.services.fileStore.writeFile('file:///app/snapshots/snapshot-2.json', '{');
 
   expect(inspectSnapshot(context)).toBeUndefined();
 });
 
 test('a failed restore leaves the unreadable store as it was', async () => {
-  const context = launchUnreadable(await createDevice());
+  const context = launchUnreadableStore(await createDevice());
   const expectedDevice = captureDevice(context);
   context.services.recordStore.isDiskFull = true;
 
@@ -95,7 +95,7 @@ test('a failed restore leaves the unreadable store as it was', async () => {
 });
 
 test('keeping the older data ends recovery for later launches too', async () => {
-  const context = launchOlder(await createDevice());
+  const context = launchOlderStore(await createDevice());
 
   keepOlderData(context);
 
@@ -105,7 +105,7 @@ test('keeping the older data ends recovery for later launches too', async () => 
 });
 
 test('the raw export holds the damaged value, the snapshots and the attachments', async () => {
-  const context = launchUnreadable(await createDevice());
+  const context = launchUnreadableStore(await createDevice());
 
   await exportRawData(context);
 

@@ -9,7 +9,7 @@ import { runTransaction } from '../transaction/runTransaction';
 import { startSnapshots } from './startSnapshots';
 import { takeSnapshot } from './takeSnapshot';
 
-function savePet(context: TestContext, name: string) {
+function renamePet(context: TestContext, name: string) {
   runTransaction(context, (transaction) => {
     transaction.putRecord('pets', createPet({ name }));
     return SUCCESS;
@@ -33,7 +33,7 @@ test.each([
   async (state, expectedNames) => {
     const context = createTestContext();
     startSnapshots(context);
-    savePet(context, 'Biscuit');
+    renamePet(context, 'Biscuit');
 
     await emitState(context, state);
 
@@ -43,7 +43,7 @@ test.each([
 
 test('takes none after it is stopped', async () => {
   const context = createTestContext();
-  savePet(context, 'Biscuit');
+  renamePet(context, 'Biscuit');
   startSnapshots(context)();
 
   await emitState(context, 'background');
@@ -61,7 +61,7 @@ test('takes none on a fresh install', async () => {
 
 test('writes nothing when nothing changed since the last snapshot', async () => {
   const context = createTestContext();
-  savePet(context, 'Biscuit');
+  renamePet(context, 'Biscuit');
   await takeSnapshot(context);
   const writeFile = jest.spyOn(context.services.fileStore, 'writeFile');
 
@@ -74,7 +74,7 @@ test('keeps the last two, by numeric revision', async () => {
   const context = createTestContext({ meta: { revision: 7 } });
 
   for (const name of ['A', 'B', 'C']) {
-    savePet(context, name);
+    renamePet(context, name);
     await takeSnapshot(context);
   }
 
@@ -83,9 +83,9 @@ test('keeps the last two, by numeric revision', async () => {
 
 test('keeps only the earlier snapshot when the rename fails', async () => {
   const context = createTestContext();
-  savePet(context, 'A');
+  renamePet(context, 'A');
   await takeSnapshot(context);
-  savePet(context, 'B');
+  renamePet(context, 'B');
   jest.spyOn(context.services.fileStore, 'moveFile').mockRejectedValue(new Error('rename failed'));
 
   await takeSnapshot(context);

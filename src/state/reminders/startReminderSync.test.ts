@@ -73,7 +73,7 @@ test('reschedules once for several edits', async () => {
   expect(replaceSpy.mock.calls).toMatchObject([[[{ triggerAt: new Date(2027, 0, 22, 9) }]]]);
 });
 
-test('leaves the scheduler alone when an edit changes no reminder', async () => {
+test('does not call the scheduler when an edit changes no reminder', async () => {
   const { context, replaceSpy } = await startSync();
 
   saveEvent(context, { ...FOLLOW_UP, summary: 'Call again' });

@@ -19,7 +19,7 @@ const PAID: StatusChangeInput = { ...DATES, nextStatus: 'paid', paidCents: 100 }
 /** Returns the id of the event that undoes the change. */
 function applyChange(context: TestContext, input: StatusChangeInput) {
   changeClaimStatus(context, 'claim-1', input);
-  return findLatestStatusChange(context.store.get(claimEventsAtom('claim-1')))!.id;
+  return findLatestStatusChange(context.store.get(claimEventsAtom('claim-1'))).id;
 }
 
 test('returns a skipped draft to its earlier values after a relaunch', () => {
@@ -106,7 +106,7 @@ test.each<Partial<EventInput>>([
   const context = createClaimContext();
   const eventId = applyChange(context, PAID);
   const events = context.store.get(claimEventsAtom('claim-1'));
-  const payment = events.find(({ type }) => type === 'payment')!;
+  const payment = events.find(({ type }) => type === 'payment');
   saveEvent(context, { ...payment, type: 'payment', ...changes });
 
   undoStatusChange(context, eventId);

@@ -84,7 +84,7 @@ describe('deleteEvent', () => {
     expect(context.store.get(reconciliationAtom('claim-1'))?.paidCents).toBe(0);
   });
 
-  test('returns the event that restoreEvent puts back', () => {
+  test('returns the event that restoreEvent restores', () => {
     const payment = createPayment(40_000);
     const context = createContext(payment);
     const result = deleteEvent(context, 'payment-1');
@@ -101,7 +101,7 @@ describe('deleteEvent', () => {
   });
 });
 
-test('setEventDone ticks a follow-up off', () => {
+test('setEventDone marks a follow-up done', () => {
   const context = createContext(createEvent({ type: 'followUp' }));
 
   setEventDone(context, 'event-1', true);

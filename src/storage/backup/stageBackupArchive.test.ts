@@ -72,7 +72,7 @@ test('restores a deflated file of many chunks', async () => {
 
   await restoreContent(context, zipSync({ ...entries, 'attachments/photo.jpg': content }));
 
-  expect(Buffer.compare(readAttachments(context)['photo.jpg'] as Uint8Array, content)).toBe(0);
+  expect(Buffer.compare(readAttachments(context)['photo.jpg'], content)).toBe(0);
 });
 
 test.each([

@@ -4,7 +4,7 @@ import { createClaim, createPet, createPolicy } from '../../../../test/builders'
 import { interceptBackButton } from '../../../../test/interceptBackButton';
 import { createClaimRecords } from '../../../../test/lineBuilders';
 import { renderApp } from '../../../../test/renderApp';
-import { openClaim, pressControl, typeText } from '../../../../test/userActions';
+import { getButton, openClaim, pressControl, typeText } from '../../../../test/userActions';
 
 const PENDING_LINES = [
   { description: 'Exam', billedCents: 5800, decision: 'pending' },
@@ -23,10 +23,6 @@ async function selectLines(...descriptions: string[]) {
   for (const description of descriptions) await pressControl(description);
 }
 
-function getRow(description: string) {
-  return screen.getByRole('button', { name: description });
-}
-
 describe('the list', () => {
   it('shows a line’s decision, allowed amount and reason', async () => {
     await openLines(
@@ -41,7 +37,7 @@ describe('the list', () => {
       ]),
     );
 
-    expect(getRow('Emergency treatment')).toHaveTextContent(
+    expect(getButton('Emergency treatment')).toHaveTextContent(
       /Partial.*Questioned.*Allowed \$150\.00.*R2 · “Too high”/,
     );
   });
@@ -49,7 +45,7 @@ describe('the list', () => {
   it('labels an undecided line “Not itemized” under an allowed total', async () => {
     await openLines(createClaimRecords([PENDING_LINES[0]], { allowedTotalOverrideCents: 5000 }));
 
-    expect(getRow('Exam')).toHaveTextContent(/Not itemized/);
+    expect(getButton('Exam')).toHaveTextContent(/Not itemized/);
   });
 
   it('renders only the first rows of a full claim', async () => {
@@ -72,7 +68,7 @@ describe('the list', () => {
 
     await pressControl('Undo');
 
-    expect(getRow('Exam')).toHaveTextContent(/Pending/);
+    expect(getButton('Exam')).toHaveTextContent(/Pending/);
   });
 
   it('keeps a later denial when marking lines covered is undone', async () => {
@@ -82,7 +78,7 @@ describe('the list', () => {
 
     await pressControl('Undo');
 
-    expect(getRow('Exam')).toHaveTextContent(/Denied/);
+    expect(getButton('Exam')).toHaveTextContent(/Denied/);
   });
 });
 
@@ -90,7 +86,7 @@ describe('selection', () => {
   it('starts with a long press on a line', async () => {
     await openLines();
 
-    fireEvent(getRow('Exam'), 'longPress');
+    fireEvent(getButton('Exam'), 'longPress');
 
     expect(screen.getByText('1 line · $58.00 selected')).toBeOnTheScreen();
   });
@@ -114,8 +110,8 @@ describe('selection', () => {
 
     await pressControl('Save decision');
 
-    expect(getRow('Fluids')).toHaveTextContent(/Denied.*“Pre-existing condition”/);
-    expect(getRow('X-rays')).toHaveTextContent(/Pending/);
+    expect(getButton('Fluids')).toHaveTextContent(/Denied.*“Pre-existing condition”/);
+    expect(getButton('X-rays')).toHaveTextContent(/Pending/);
   });
 
   it('deletes the selected lines', async () => {
