@@ -26,7 +26,7 @@ export type PetSummary = {
 };
 
 // Each pet has its own atom, so that a save does not count the claims of the other pets again.
-const petFiguresAtom = createAtomFamily((get, petId): Omit<PetSummary, 'pet'> => {
+export const petFiguresAtom = createAtomFamily((get, petId): Omit<PetSummary, 'pet'> => {
   const policies = get(petPoliciesAtom(petId));
   const rowIndex = get(discrepancyIndexAtom);
   const totalsByCurrency = new Map<string, OpenDifferenceTotal>();

@@ -3,19 +3,21 @@ import { listEarlierDeductibleUses } from '../../domain/reconciliation/deductibl
 import { findDifferenceCauses } from '../../domain/reconciliation/findDifferenceCauses';
 import type { Reconciliation } from '../../domain/reconciliation/reconciliation';
 import { createAtomFamily } from '../records/createAtomFamily';
-import { claimBundleAtom, policyReconciliationsAtom } from '../records/reconciliationAtoms';
+import { policyReconciliationsAtom } from '../records/reconciliationAtoms';
+import { claimAtom, claimLinesAtom, policyAtom } from '../records/recordAtoms';
 
 export const differenceCausesAtom = createAtomFamily((get, claimId): DifferenceCause[] => {
-  const bundle = get(claimBundleAtom(claimId));
-  if (bundle === undefined) return [];
-  const { policy, claim, lines, events } = bundle;
-  const reconciliations = get(policyReconciliationsAtom(policy.id));
-  return findDifferenceCauses({ policy, claims: [claim], lines, events }, claimId, reconciliations);
+  const claim = get(claimAtom(claimId));
+  const policy = claim && get(policyAtom(claim.policyId));
+  if (!claim || !policy) return [];
+  const records = { policy, claims: [claim], lines: get(claimLinesAtom(claimId)), events: [] };
+  return findDifferenceCauses(records, claimId, get(policyReconciliationsAtom(policy.id)));
 });
 
 export const earlierDeductibleUsesAtom = createAtomFamily((get, claimId): Reconciliation[] => {
-  const bundle = get(claimBundleAtom(claimId));
-  const reconciliations = bundle && get(policyReconciliationsAtom(bundle.policy.id));
-  if (!bundle || !reconciliations) return [];
-  return listEarlierDeductibleUses(bundle.policy, reconciliations, bundle.claim);
+  const claim = get(claimAtom(claimId));
+  const policy = claim && get(policyAtom(claim.policyId));
+  const reconciliations = claim && get(policyReconciliationsAtom(claim.policyId));
+  if (!claim || !policy || !reconciliations) return [];
+  return listEarlierDeductibleUses(policy, reconciliations, claim);
 });

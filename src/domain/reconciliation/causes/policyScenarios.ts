@@ -99,7 +99,10 @@ function isIndependentOfEarlierRates(
   precedingClaims: readonly Reconciliation[],
   target: Reconciliation,
 ): boolean {
-  return [Math.min(...COMMON_RATES_PCT), Math.max(...COMMON_RATES_PCT)].every((ratePct) => {
+  const ratesPct = [Math.max(...COMMON_RATES_PCT)];
+  // With the deductible first, the rate has no effect on it.
+  if (target.terms.calculationOrder === 'rateFirst') ratesPct.push(Math.min(...COMMON_RATES_PCT));
+  return ratesPct.every((ratePct) => {
     const changedPolicy = setRate(policy, target.claim, ratePct);
     const payouts = [...reconcileTotals(changedPolicy, [...precedingClaims, target]).values()];
     return (
