@@ -7,7 +7,7 @@ const NATIVE_PACKAGE =
 const ALLOWED_IMPORTS = {
   domain: [],
   services: ['domain'],
-  theme: ['domain'],
+  theme: [],
   storage: ['domain', 'services'],
   packet: ['domain', 'services'],
   state: ['domain', 'services', 'storage', 'packet'],
