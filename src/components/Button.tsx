@@ -5,7 +5,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { ColorName } from '../theme/colors';
 import { BUTTON_HEIGHT, RADIUS, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
-import { useIsStackedLayout } from './hooks/useIsStackedLayout';
+import { useIsNarrowLayout } from './hooks/useIsNarrowLayout';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -44,7 +44,7 @@ export function Button({
   accessibilityLabel,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
-  const isStacked = useIsStackedLayout();
+  const isNarrow = useIsNarrowLayout();
   const { foreground, fill } = VARIANT_COLORS[variant];
   return (
     <Touchable
@@ -59,7 +59,7 @@ export function Button({
       ]}
     >
       {isLoading && <ActivityIndicator color={colors[foreground]} aria-hidden />}
-      {!isLoading && !isStacked && icon && (
+      {!isLoading && !isNarrow && icon && (
         <Icon icon={icon} color={foreground} size={isCompact ? 17 : 20} />
       )}
       <Text

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../theme/metrics';
-import { useIsStackedLayout } from './hooks/useIsStackedLayout';
+import { useIsNarrowLayout } from './hooks/useIsNarrowLayout';
 import { ReceiptIllustration } from './ReceiptIllustration';
 import { Text } from './Text';
 
@@ -16,10 +16,10 @@ type EmptyStateProps = {
 };
 
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
-  const isStacked = useIsStackedLayout();
+  const isNarrow = useIsNarrowLayout();
   return (
-    <View style={[styles.container, isStacked && styles.stackedContainer]}>
-      <ReceiptIllustration icon={icon} size={isStacked ? 72 : 124} />
+    <View style={[styles.container, isNarrow && styles.narrowContainer]}>
+      <ReceiptIllustration icon={icon} size={isNarrow ? 64 : 124} />
       <Text variant="section" role="heading" align="center" style={styles.spaced}>
         {title}
       </Text>
@@ -39,6 +39,6 @@ const styles = StyleSheet.create({
     gap: 6,
     padding: SPACING.xl,
   },
-  stackedContainer: { paddingHorizontal: 0, paddingVertical: SPACING.sm },
+  narrowContainer: { paddingHorizontal: 0, paddingVertical: SPACING.sm },
   spaced: { marginTop: SPACING.md, maxWidth: '100%' },
 });

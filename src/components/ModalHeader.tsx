@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../theme/metrics';
 import { Button } from './Button';
 import { useFontScale } from './hooks/useFontScale';
+import { useIsNarrowLayout } from './hooks/useIsNarrowLayout';
 import { useIsStackedLayout } from './hooks/useIsStackedLayout';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -16,6 +17,7 @@ const CLOSE_BUTTON_WIDTH = 56;
 
 export function ModalHeader({ title, closeLabel, onClose }: ModalHeaderProps): ReactElement {
   const isStacked = useIsStackedLayout();
+  const isNarrow = useIsNarrowLayout();
   const sideStyle = [styles.side, { minWidth: CLOSE_BUTTON_WIDTH * useFontScale() }];
   const paddingTop = useSafeAreaInsets().top + SPACING.md;
 
@@ -34,7 +36,12 @@ export function ModalHeader({ title, closeLabel, onClose }: ModalHeaderProps): R
       <View style={sideStyle}>
         <Button variant="plain" label={closeLabel} onPress={onClose} />
       </View>
-      <Text variant="section" role="heading" align="center" style={styles.title}>
+      <Text
+        variant={isNarrow ? 'bodyStrong' : 'section'}
+        role="heading"
+        align="center"
+        style={styles.title}
+      >
         {title}
       </Text>
       <View style={sideStyle} />

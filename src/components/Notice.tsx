@@ -1,10 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '../theme/metrics';
 import { type Tone, TONE_COLORS } from '../theme/tones';
 import { useTheme } from '../theme/useTheme';
+import { useRevealField } from './form/useRevealField';
 import { useAnnouncement } from './hooks/useAnnouncement';
 import { useIsStackedLayout } from './hooks/useIsStackedLayout';
 import { Icon } from './Icon';
@@ -15,7 +16,7 @@ type NoticeProps = {
   title?: string;
   tone?: Tone;
   icon?: LucideIcon;
-  /** Has the screen reader speak the notice, for the result of an action. */
+  /** For the result of an action: the notice scrolls into view and the screen reader speaks it. */
   isAnnounced?: boolean;
   /** Buttons, shown under the message. */
   children?: ReactNode;
@@ -31,10 +32,23 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const { colors } = useTheme();
   const isStacked = useIsStackedLayout();
+  const { fieldRef, revealField } = useRevealField();
   const { foreground, fill } = TONE_COLORS[tone];
   useAnnouncement(isAnnounced ? [title, message].filter(Boolean).join('. ') : undefined);
+  const revealedMessageRef = useRef<string>(undefined);
+
+  // Later layouts come from edits elsewhere on the screen, which must not scroll it.
+  function revealNewMessage(): void {
+    if (revealedMessageRef.current !== message) revealField();
+    revealedMessageRef.current = message;
+  }
+
   return (
-    <View style={[styles.notice, { backgroundColor: colors[fill] }]}>
+    <View
+      ref={fieldRef}
+      onLayout={isAnnounced ? revealNewMessage : undefined}
+      style={[styles.notice, { backgroundColor: colors[fill] }]}
+    >
       {icon && !isStacked && <Icon icon={icon} color={foreground} size={19} />}
       <View style={styles.content}>
         {title ? (

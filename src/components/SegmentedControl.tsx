@@ -24,6 +24,8 @@ const MIN_REGULAR_SEGMENT_WIDTH = 70;
 const TEXT_VARIANTS = {
   regular: { selected: 'secondaryStrong', unselected: 'secondary' },
   dense: { selected: 'captionStrong', unselected: 'caption' },
+  // A bolder, wider label would move wrapped segments to other rows when one is selected.
+  stacked: { selected: 'secondary', unselected: 'secondary' },
 } as const;
 
 export function SegmentedControl<Value extends string>({
@@ -36,16 +38,23 @@ export function SegmentedControl<Value extends string>({
   const { colors } = useTheme();
   const isStacked = useIsStackedLayout();
   const widthPerSegment = useSafeAreaFrame().width / options.length;
-  const textVariants =
-    TEXT_VARIANTS[!isStacked && widthPerSegment < MIN_REGULAR_SEGMENT_WIDTH ? 'dense' : 'regular'];
+  const unstackedDensity = widthPerSegment < MIN_REGULAR_SEGMENT_WIDTH ? 'dense' : 'regular';
+  const textVariants = TEXT_VARIANTS[isStacked ? 'stacked' : unstackedDensity];
   const paddingHorizontal = isStacked ? SPACING.md : SPACING.xs;
   const scrollViewRef = useRef<ScrollView>(null);
 
-  function scrollToSegment(event: LayoutChangeEvent): void {
+  const selectedLeftRef = useRef(0);
+
+  function scrollToSelection(): void {
     scrollViewRef.current?.scrollTo({
-      x: Math.max(0, event.nativeEvent.layout.x - SCROLL_MARGIN),
+      x: Math.max(0, selectedLeftRef.current - SCROLL_MARGIN),
       animated: false,
     });
+  }
+
+  function recordSelectedLayout(event: LayoutChangeEvent): void {
+    selectedLeftRef.current = event.nativeEvent.layout.x;
+    scrollToSelection();
   }
 
   const segments = options.map((option) => {
@@ -59,7 +68,7 @@ export function SegmentedControl<Value extends string>({
         // iOS has no trait for a tab, so VoiceOver needs the hint to present it as a control.
         accessibilityHint={role === 'tab' ? 'Shows this section' : undefined}
         onPress={() => onChange(option.value)}
-        onLayout={isSelected ? scrollToSegment : undefined}
+        onLayout={isSelected ? recordSelectedLayout : undefined}
         style={styles.segment}
       >
         <View
@@ -93,6 +102,8 @@ export function SegmentedControl<Value extends string>({
     <View role="tablist" aria-label={label} style={trackStyle}>
       <ScrollView
         ref={scrollViewRef}
+        onLayout={scrollToSelection}
+        onContentSizeChange={scrollToSelection}
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.scrollContent}

@@ -30,8 +30,9 @@ export function SplitRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
   stack: { gap: SPACING.xs },
   group: { gap: 2 },
-  leading: { flex: 1 },
+  // A long trailing amount wraps to the next line instead of narrowing this further.
+  leading: { flex: 1, minWidth: 84 },
 });

@@ -7,6 +7,8 @@ export const LIGHT_COLORS = {
   border: '#E3E0D7',
   /** The outline of an unchecked control. */
   controlOutline: '#7D857F',
+  /** Dims a photo under a mark. */
+  scrim: '#0000001A',
   text: '#15211D',
   secondaryText: '#56625D',
   placeholder: '#69736E',
@@ -40,6 +42,7 @@ export const DARK_COLORS: Colors = {
   muted: '#252E2A',
   border: '#2C3632',
   controlOutline: '#7C8680',
+  scrim: '#00000066',
   text: '#EEF2EF',
   secondaryText: '#A3B0AA',
   placeholder: '#87938D',

@@ -81,7 +81,12 @@ export function TextBox({
       onPress={() => inputRef.current?.focus()}
       style={[styles.content, isProminent && styles.prominentContent]}
     >
-      <Text aria-hidden variant={isProminent ? 'secondary' : 'caption'} color="secondaryText">
+      <Text
+        aria-hidden
+        variant={isProminent ? 'secondary' : 'caption'}
+        align={isProminent ? 'center' : undefined}
+        color="secondaryText"
+      >
         {label}
       </Text>
       <View style={styles.inputRow}>

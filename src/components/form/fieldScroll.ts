@@ -22,7 +22,7 @@ export function useFieldScroll(): FieldScroll {
 
   const revealField = useCallback<RevealField>((field) => {
     activeFieldRef.current = field;
-    if (field === null || contentRef.current === null) return;
+    if (field === null || contentRef.current === null || viewportRef.current.height === 0) return;
     field.measureLayout(contentRef.current, (_left, fieldTop, _width, fieldHeight) => {
       const viewport = viewportRef.current;
       const minOffset = fieldTop + fieldHeight + SPACING.lg - viewport.height;
@@ -43,9 +43,9 @@ export function useFieldScroll(): FieldScroll {
       },
       onLayout: (event) => {
         const { height } = event.nativeEvent.layout;
-        const hasShrunk = height < viewportRef.current.height;
+        const previousHeight = viewportRef.current.height;
         viewportRef.current.height = height;
-        if (hasShrunk) revealField(activeFieldRef.current);
+        if (previousHeight === 0 || height < previousHeight) revealField(activeFieldRef.current);
       },
     },
   };

@@ -8,7 +8,7 @@ import { joinDetails } from './joinDetails';
 export function describeTerms(policy: Policy, date: CalendarDate, formatter: Formatter): string {
   const { ratePct, deductibleCents, annualLimitCents, conditionLimit } = getTermsOn(policy, date);
   const labelAmount = (amountCents: number, label: string): string =>
-    `${formatter.formatMoney(amountCents, policy.currency).replace(/[.,]00(?!\d)/, '')}\u00a0${label}`;
+    `${formatter.formatMoney(amountCents, policy.currency).replace(/[.,]00(?!\d)/, '')} ${label}`;
   return joinDetails(
     formatter.formatRate(ratePct),
     labelAmount(

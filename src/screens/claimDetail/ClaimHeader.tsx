@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ClaimStatusBadge } from '../../components/ClaimStatusBadge';
 import { useFormatter } from '../../components/hooks/useFormatter';
+import { useIsNarrowLayout } from '../../components/hooks/useIsNarrowLayout';
 import { useIsStackedLayout } from '../../components/hooks/useIsStackedLayout';
 import { MoneyText } from '../../components/MoneyText';
 import { SplitRow } from '../../components/SplitRow';
@@ -27,6 +28,7 @@ export function ClaimHeader({ claimId }: { claimId: string }): ReactElement | nu
   const navigation = useNavigation();
   const formatter = useFormatter();
   const isStacked = useIsStackedLayout();
+  const isNarrow = useIsNarrowLayout();
   const today = useAtomValue(todayAtom);
   const bundle = useAtomValue(claimBundleAtom(claimId));
   const hasHistory = useAtomValue(claimDiscrepanciesAtom(claimId)).length > 0;
@@ -74,7 +76,7 @@ export function ClaimHeader({ claimId }: { claimId: string }): ReactElement | nu
       )}
       <SplitRow trailing={hasHistory && <HistoryLink claimId={claimId} />}>
         <Text variant="secondary" color="secondaryText">
-          {headline.details}
+          {isNarrow ? headline.details.replace(' · ', '\n') : headline.details}
         </Text>
       </SplitRow>
       <View style={styles.actionRow}>

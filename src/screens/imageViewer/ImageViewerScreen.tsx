@@ -9,6 +9,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import type { RouteParameters } from '../../navigation/routes';
+import { SPACING } from '../../theme/metrics';
 import { ATTACHMENT_MISSING_LABEL, useAttachmentFile } from '../attachments/useAttachmentFile';
 
 const ZOOMED_SCALE = 2.5;
@@ -83,5 +84,5 @@ export function ImageViewerScreen({ attachmentUri }: RouteParameters['imageViewe
 }
 
 const styles = StyleSheet.create({
-  viewport: { flex: 1 },
+  viewport: { flex: 1, marginBottom: SPACING.lg },
 });

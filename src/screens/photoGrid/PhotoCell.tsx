@@ -38,7 +38,9 @@ export const PhotoCell = memo(function PhotoCell({
         style={[styles.image, { backgroundColor: colors.muted }]}
       />
       {isSelected && (
-        <View style={[styles.selection, { borderColor: colors.accent }]}>
+        <View
+          style={[styles.selection, { borderColor: colors.accent, backgroundColor: colors.scrim }]}
+        >
           <View style={[styles.number, { backgroundColor: colors.accent }]}>
             <Text variant="captionStrong" color="onAccent">
               {selectionIndex + 1}

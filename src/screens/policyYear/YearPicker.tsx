@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { useAnnouncement } from '../../components/hooks/useAnnouncement';
 import { useFormatter } from '../../components/hooks/useFormatter';
+import { useIsStackedLayout } from '../../components/hooks/useIsStackedLayout';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import type { PolicyYearRange } from '../../domain/reconciliation/policyYearRange';
@@ -25,6 +26,7 @@ export function YearPicker({
   onChange,
 }: YearPickerProps): ReactElement {
   const { formatDate } = useFormatter();
+  const isStacked = useIsStackedLayout();
   const rangeText = `${formatDate(range.startDate)} – ${formatDate(range.endDate)}`;
   useAnnouncement(rangeText);
   return (
@@ -37,7 +39,7 @@ export function YearPicker({
         onPress={() => onChange(yearIndex - 1)}
       />
       <Text variant="secondaryStrong" align="center" style={styles.range}>
-        {rangeText}
+        {isStacked ? rangeText.replace(' – ', ' –\n') : rangeText}
       </Text>
       <IconButton
         icon={ChevronRight}

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { TextBox } from '../../components/form/TextBox';
 import { useAnnouncement } from '../../components/hooks/useAnnouncement';
-import { useIsStackedLayout } from '../../components/hooks/useIsStackedLayout';
+import { useIsNarrowLayout } from '../../components/hooks/useIsNarrowLayout';
 import { ListScreen } from '../../components/ListScreen';
 import { Text } from '../../components/Text';
 import { formatCount } from '../../domain/format/formatCount';
@@ -17,7 +17,7 @@ import { SPACING } from '../../theme/metrics';
 import { SearchResultRow } from './SearchResultRow';
 
 export function SearchScreen(): ReactElement {
-  const isStacked = useIsStackedLayout();
+  const isNarrow = useIsNarrowLayout();
   const entries = useAtomValue(searchEntriesAtom);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
@@ -31,7 +31,7 @@ export function SearchScreen(): ReactElement {
       stickyHeader={
         <TextBox
           label="Search"
-          placeholder={isStacked ? undefined : 'Claim number, condition, clinic or line'}
+          placeholder={isNarrow ? undefined : 'Claim number, condition, clinic or line'}
           value={query}
           onChangeText={setQuery}
           maxLength={MAX_LABEL_LENGTH}

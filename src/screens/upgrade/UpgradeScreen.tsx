@@ -3,7 +3,7 @@ import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { useIsStackedLayout } from '../../components/hooks/useIsStackedLayout';
+import { useIsNarrowLayout } from '../../components/hooks/useIsNarrowLayout';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import type { RouteParameters } from '../../navigation/routes';
@@ -18,7 +18,7 @@ import { usePurchaseAction } from './usePurchaseAction';
 
 export function UpgradeScreen({ proFeature }: RouteParameters['upgrade']): ReactElement {
   const { openRoute, closeRoute } = useNavigation();
-  const isStacked = useIsStackedLayout();
+  const isNarrow = useIsNarrowLayout();
   const isPro = useAtomValue(isProAtom);
   const { isLoading, localizedPrice, reloadPrice } = useProPrice();
   const { runningActionName, lastStatus, runAction, clearStatus } = usePurchaseAction();
@@ -65,11 +65,11 @@ export function UpgradeScreen({ proFeature }: RouteParameters['upgrade']): React
     </>
   );
 
-  // With large text, fixed actions would leave too little of the screen to scroll.
+  // On a small phone or with large text, fixed actions would leave too little of the screen to scroll.
   return (
-    <Screen footer={isStacked ? undefined : actions}>
+    <Screen footer={isNarrow ? undefined : actions}>
       <UpgradeHeader proFeature={proFeature} />
-      {isStacked && actions}
+      {isNarrow && actions}
       <ProBenefitList />
       <View>
         <Text variant="caption" color="secondaryText" align="center">

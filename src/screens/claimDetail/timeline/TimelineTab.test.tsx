@@ -89,7 +89,7 @@ test('keeps the payment and the status when the offer is declined', async () => 
 });
 
 test('asks before declining the offer discards an edited field', async () => {
-  const { services } = await openTimeline();
+  const services = await openTimeline();
   await addPayment('550');
   await pickDate('Decision date', '2027-01-08');
 
