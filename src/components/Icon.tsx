@@ -11,12 +11,12 @@ type IconProps = { icon: LucideIcon; color?: ColorName; size?: number };
 const MAX_ICON_SCALE = 1.3;
 
 /** A decorative icon, hidden from screen readers. */
-export function Icon({ icon: Glyph, color = 'text', size = 20 }: IconProps): ReactElement {
+export function Icon({ icon: IconComponent, color = 'text', size = 20 }: IconProps): ReactElement {
   const { colors } = useTheme();
   const scale = Math.min(Math.max(useFontScale(), 1), MAX_ICON_SCALE);
   return (
     <View aria-hidden>
-      <Glyph color={colors[color]} size={size * scale} strokeWidth={2} />
+      <IconComponent color={colors[color]} size={size * scale} strokeWidth={2} />
     </View>
   );
 }

@@ -1,11 +1,11 @@
 import { readFileSync } from 'node:fs';
 
 import type { PreviewPage } from '../PreviewPage';
+import { FREE_QUERY, HOUSEHOLD_QUERY, LONG_TEXT_QUERY } from '../sampleQueries';
 import type { Scene } from '../scene';
 
 const ARCHIVE = readFileSync('test/fixtures/schema1/backup.zip');
 const RECORDS = readFileSync('test/fixtures/schema1/backup.json');
-const HOUSEHOLD = 'sample=household&pro';
 
 async function chooseFile(app: PreviewPage, buffer: Buffer, expectedText: string): Promise<void> {
   const fileChooser = app.page.waitForEvent('filechooser');
@@ -70,7 +70,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'backupExport-records',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: (app) => app.pressControls('Settings', 'Export backup'),
   },
   {
@@ -83,12 +83,12 @@ export const scenes: Scene[] = [
   },
   {
     name: 'backupExport-long-text',
-    query: 'sample=longText&pro',
+    query: LONG_TEXT_QUERY,
     prepare: (app) => app.pressControls('Settings', 'Export backup'),
   },
   {
     name: 'backupExport-done',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: async (app) => {
       await app.pressControls('Settings', 'Export backup', 'Export backup');
       await app.waitForText('Your backup is ready');
@@ -96,7 +96,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'backupExport-error',
-    query: `${HOUSEHOLD}&fail=files`,
+    query: `${HOUSEHOLD_QUERY}&fail=files`,
     prepare: async (app) => {
       await app.pressControls('Settings', 'Export backup', 'Export backup');
       await app.waitForText('The backup wasn’t made');
@@ -104,7 +104,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'backupExport-refused',
-    query: 'sample=free',
+    query: FREE_QUERY,
     prepare: async (app) => {
       const claimId = 'claim-upset-stomach';
       const damagedItem = {
@@ -124,8 +124,16 @@ export const scenes: Scene[] = [
     query: '',
     prepare: (app) => app.pressControls('I understand', 'Restore backup'),
   },
-  { name: 'backupRestore-review', query: HOUSEHOLD, prepare: (app) => reviewFile(app, ARCHIVE) },
-  { name: 'backupRestore-missing', query: HOUSEHOLD, prepare: (app) => reviewFile(app, RECORDS) },
+  {
+    name: 'backupRestore-review',
+    query: HOUSEHOLD_QUERY,
+    prepare: (app) => reviewFile(app, ARCHIVE),
+  },
+  {
+    name: 'backupRestore-missing',
+    query: HOUSEHOLD_QUERY,
+    prepare: (app) => reviewFile(app, RECORDS),
+  },
   {
     name: 'backupRestore-loading',
     query: '',
@@ -155,22 +163,22 @@ export const scenes: Scene[] = [
   },
   {
     name: 'dataDeletion-filled',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: (app) => app.pressControls('Settings', 'Delete all data'),
   },
   {
     name: 'dataDeletion-error',
-    query: `${HOUSEHOLD}&fail=write`,
+    query: `${HOUSEHOLD_QUERY}&fail=write`,
     prepare: async (app) => {
       await app.pressControls('Settings', 'Delete all data');
       await app.typeText('Type DELETE to confirm', 'DELETE');
       await app.pressControl('Delete all data');
     },
   },
-  { name: 'recovery-no-snapshot', query: `${HOUSEHOLD}&fail=unreadable` },
+  { name: 'recovery-no-snapshot', query: `${HOUSEHOLD_QUERY}&fail=unreadable` },
   {
     name: 'recovery-snapshot',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: async (app) => {
       await takeSnapshot(app);
       await relaunchWith(app, {}, { claims: '{"cut' });
@@ -179,7 +187,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'recovery-older',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: async (app) => {
       await takeSnapshot(app);
       await relaunchWith(app, { revision: 1 });
@@ -188,16 +196,16 @@ export const scenes: Scene[] = [
   },
   {
     name: 'recovery-newer-schema',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: async (app) => {
       await relaunchWith(app, { schemaVersion: 99 });
       await app.waitForText('Update the app to continue');
     },
   },
-  { name: 'home-export-offer', query: 'sample=free', prepare: showExportOffer },
+  { name: 'home-export-offer', query: FREE_QUERY, prepare: showExportOffer },
   {
     name: 'home-read-only',
-    query: 'sample=free',
+    query: FREE_QUERY,
     prepare: async (app) => {
       await showExportOffer(app);
       // A journal that cannot be removed fails both the commit and its rollback.

@@ -1,8 +1,7 @@
 import { attachFile, attachSampleFiles, deleteAttachmentFiles } from '../attachmentSteps';
 import type { PreviewPage } from '../PreviewPage';
+import { FREE_QUERY, HOUSEHOLD_QUERY, LONG_TEXT_QUERY } from '../sampleQueries';
 import type { Scene } from '../scene';
-
-const HOUSEHOLD = 'sample=household&pro';
 
 async function openNewItem(app: PreviewPage): Promise<void> {
   await app.openClaim({ tab: 'Evidence' });
@@ -28,7 +27,7 @@ function createNewItemScene(name: string, query: string, ...controlNames: string
 function createPhotoGridScene(name: string, configureLibrary: () => void): Scene {
   return {
     name,
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: async (app) => {
       await app.page.evaluate(configureLibrary);
       await openNewItem(app);
@@ -40,29 +39,29 @@ function createPhotoGridScene(name: string, configureLibrary: () => void): Scene
 export const scenes: Scene[] = [
   {
     name: 'evidence-empty',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: (app) => app.openClaim({ claimTitle: 'Ear infection', tab: 'Evidence' }),
   },
-  { name: 'evidence-filled', query: HOUSEHOLD, prepare: saveSampleFiles },
+  { name: 'evidence-filled', query: HOUSEHOLD_QUERY, prepare: saveSampleFiles },
   {
     name: 'evidence-overdue',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: (app) =>
       app.openClaim({ petName: 'Juniper', claimTitle: 'Tooth extraction', tab: 'Evidence' }),
   },
   {
     name: 'evidence-long-text',
-    query: 'sample=longText&pro',
+    query: LONG_TEXT_QUERY,
     prepare: (app) =>
       app.openClaim({ petName: 'Sir Bartholomew', claimTitle: /^Bilateral/, tab: 'Evidence' }),
   },
-  createNewItemScene('evidenceEditor-error', HOUSEHOLD, 'Save item'),
-  createNewItemScene('evidenceEditor-locked', 'sample=free'),
-  createNewItemScene('evidenceEditor-denied', `${HOUSEHOLD}&fail=photos`, 'Photos'),
-  { name: 'evidenceEditor-filled', query: HOUSEHOLD, prepare: attachSampleFiles },
+  createNewItemScene('evidenceEditor-error', HOUSEHOLD_QUERY, 'Save item'),
+  createNewItemScene('evidenceEditor-locked', FREE_QUERY),
+  createNewItemScene('evidenceEditor-denied', `${HOUSEHOLD_QUERY}&fail=photos`, 'Photos'),
+  { name: 'evidenceEditor-filled', query: HOUSEHOLD_QUERY, prepare: attachSampleFiles },
   {
     name: 'evidenceEditor-refused',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: async (app) => {
       await openNewItem(app);
       await attachFile(app, 'Statement.pdf', Buffer.from('<html>'));
@@ -70,14 +69,14 @@ export const scenes: Scene[] = [
   },
   {
     name: 'evidenceEditor-missing',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: async (app) => {
       await saveSampleFiles(app);
       await deleteAttachmentFiles(app);
       await app.pressControl('Itemized invoice');
     },
   },
-  createNewItemScene('photoGrid-filled', HOUSEHOLD, 'Photos', 'Photo 2', 'Photo 4'),
+  createNewItemScene('photoGrid-filled', HOUSEHOLD_QUERY, 'Photos', 'Photo 2', 'Photo 4'),
   createPhotoGridScene('photoGrid-limited', () => {
     const { photoLibrary } = window.preview.services;
     photoLibrary.access = 'limited';
@@ -91,11 +90,11 @@ export const scenes: Scene[] = [
     if (photoLibrary.kind === 'grid')
       photoLibrary.listPhotos = () => Promise.reject(new Error('listPhotos was set to fail'));
   }),
-  createNewItemScene('imageViewer-filled', HOUSEHOLD, 'Camera', 'Open Photo 1'),
-  createNewItemScene('imageViewer-zoomed', HOUSEHOLD, 'Camera', 'Open Photo 1', 'Zoom in'),
+  createNewItemScene('imageViewer-filled', HOUSEHOLD_QUERY, 'Camera', 'Open Photo 1'),
+  createNewItemScene('imageViewer-zoomed', HOUSEHOLD_QUERY, 'Camera', 'Open Photo 1', 'Zoom in'),
   {
     name: 'petPhoto-filled',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: async (app) => {
       await app.pressControl('Add pet');
       await app.pressControl('Camera');

@@ -1,4 +1,5 @@
 import type { PreviewPage } from '../PreviewPage';
+import { FREE_QUERY, HOUSEHOLD_QUERY, LONG_TEXT_QUERY } from '../sampleQueries';
 import type { Scene } from '../scene';
 
 async function addFirstPet(app: PreviewPage): Promise<void> {
@@ -26,16 +27,14 @@ async function openRenewedPolicy(app: PreviewPage): Promise<void> {
 }
 
 const SCROLL_SETTLE_MS = 500;
-const HOUSEHOLD = 'sample=household&pro';
-const LONG_TEXT = 'sample=longText&pro';
 
 export const scenes: Scene[] = [
   { name: 'welcome', query: '' },
   { name: 'home-empty', query: '', prepare: (app) => app.pressControl('I understand') },
-  { name: 'home-filled', query: HOUSEHOLD },
+  { name: 'home-filled', query: HOUSEHOLD_QUERY },
   {
     name: 'crash',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: async (app) => {
       await app.page.evaluate(() => {
         window.preview.services.idGenerator.createId = () => {
@@ -45,8 +44,8 @@ export const scenes: Scene[] = [
       await app.pressControl('Add pet');
     },
   },
-  { name: 'home-free', query: 'sample=free' },
-  { name: 'home-long-text', query: LONG_TEXT },
+  { name: 'home-free', query: FREE_QUERY },
+  { name: 'home-long-text', query: LONG_TEXT_QUERY },
   {
     name: 'petDetail-no-policy',
     query: '',
@@ -57,8 +56,8 @@ export const scenes: Scene[] = [
     query: '',
     prepare: (app) => fillFirstPolicy(app).then(() => app.pressControls('Save policy', 'Cancel')),
   },
-  { name: 'petDetail-filled', query: HOUSEHOLD, prepare: (app) => app.openPet('Biscuit') },
-  { name: 'petDetail-long-text', query: LONG_TEXT, prepare: (app) => app.openPet('Sir') },
+  { name: 'petDetail-filled', query: HOUSEHOLD_QUERY, prepare: (app) => app.openPet('Biscuit') },
+  { name: 'petDetail-long-text', query: LONG_TEXT_QUERY, prepare: (app) => app.openPet('Sir') },
   {
     name: 'petEditor-error',
     query: '',
@@ -66,17 +65,17 @@ export const scenes: Scene[] = [
   },
   {
     name: 'petEditor-filled',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: (app) => app.pressControls(/^Biscuit/, 'Edit pet'),
   },
   {
     name: 'petEditor-delete',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: (app) => app.pressControls(/^Biscuit/, 'Edit pet', 'Delete pet'),
   },
   {
     name: 'petEditor-write-failed',
-    query: `${HOUSEHOLD}&fail=write`,
+    query: `${HOUSEHOLD_QUERY}&fail=write`,
     prepare: async (app) => {
       await app.pressControl('Add pet');
       await app.typeText('Name', 'Pepper');
@@ -91,7 +90,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'policyEditor-changed-terms',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: async (app) => {
       await app.pressControls(/^Biscuit/, /^Harbor/);
       await app.typeText('Deductible (excess)', '300');
@@ -100,12 +99,12 @@ export const scenes: Scene[] = [
   },
   {
     name: 'policyEditor-term-changes',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: openRenewedPolicy,
   },
   {
     name: 'termsEditor-filled',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: (app) => openRenewedPolicy(app).then(() => app.pressControl(/^From/)),
   },
   {
@@ -115,18 +114,18 @@ export const scenes: Scene[] = [
   },
   {
     name: 'claimEditor-error',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: (app) => app.pressControls('New claim', 'Save claim', 'Policy'),
   },
   {
     name: 'claimEditor-filled',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: (app) =>
       app.openClaim().then(() => app.pressControls('Claim options', 'Edit claim', 'More')),
   },
   {
     name: 'claimDetail-scrolled',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: async (app) => {
       await app.openClaim({ tab: 'Math' });
       await app.page.mouse.wheel(0, 600);
@@ -137,7 +136,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'claimMenu',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: (app) => app.openClaim().then(() => app.pressControl('Claim options')),
   },
 ];

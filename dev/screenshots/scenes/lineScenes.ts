@@ -1,10 +1,8 @@
 import { readFileSync } from 'node:fs';
 
 import type { PreviewPage } from '../PreviewPage';
+import { FREE_QUERY, HOUSEHOLD_QUERY, LONG_TEXT_QUERY } from '../sampleQueries';
 import type { Scene } from '../scene';
-
-const HOUSEHOLD = 'sample=household&pro';
-const LONG_TEXT = 'sample=longText&pro';
 
 async function openLongClaim(app: PreviewPage): Promise<void> {
   await app.pressControl('Find a claim');
@@ -39,7 +37,7 @@ async function selectLines(app: PreviewPage): Promise<void> {
 }
 
 /** Returns the steps that run `prepare` and then press each of `controlNames`. */
-function pressAfter(
+function createPressSteps(
   prepare: (app: PreviewPage) => Promise<void>,
   ...controlNames: string[]
 ): Scene['prepare'] {
@@ -55,50 +53,62 @@ const pasteDamagedText = (app: PreviewPage): Promise<void> =>
   pasteInvoice(app, 'ocr-misread-digits.txt');
 
 export const scenes: Scene[] = [
-  { name: 'lines-filled', query: HOUSEHOLD, prepare: openClaim },
-  { name: 'lines-empty', query: 'sample=free', prepare: openNewClaim },
+  { name: 'lines-filled', query: HOUSEHOLD_QUERY, prepare: openClaim },
+  { name: 'lines-empty', query: FREE_QUERY, prepare: openNewClaim },
   {
     name: 'lines-pending',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: (app) => app.openClaim({ claimTitle: 'Skin allergy' }),
   },
-  { name: 'lines-selection', query: HOUSEHOLD, prepare: selectLines },
+  { name: 'lines-selection', query: HOUSEHOLD_QUERY, prepare: selectLines },
   {
     name: 'lines-undo',
-    query: HOUSEHOLD,
-    prepare: pressAfter(selectLines, 'Delete selected lines'),
+    query: HOUSEHOLD_QUERY,
+    prepare: createPressSteps(selectLines, 'Delete selected lines'),
   },
-  { name: 'lines-long-text', query: LONG_TEXT, prepare: openLongClaim },
+  { name: 'lines-long-text', query: LONG_TEXT_QUERY, prepare: openLongClaim },
 
-  { name: 'lineEditor-new', query: HOUSEHOLD, prepare: pressAfter(openClaim, 'Add line') },
+  {
+    name: 'lineEditor-new',
+    query: HOUSEHOLD_QUERY,
+    prepare: createPressSteps(openClaim, 'Add line'),
+  },
   {
     name: 'lineEditor-error',
-    query: HOUSEHOLD,
-    prepare: pressAfter(openClaim, 'Add line', 'Denied', 'Save line'),
+    query: HOUSEHOLD_QUERY,
+    prepare: createPressSteps(openClaim, 'Add line', 'Denied', 'Save line'),
   },
-  { name: 'lineEditor-partial', query: HOUSEHOLD, prepare: pressAfter(openClaim, 'IV fluids') },
+  {
+    name: 'lineEditor-partial',
+    query: HOUSEHOLD_QUERY,
+    prepare: createPressSteps(openClaim, 'IV fluids'),
+  },
   {
     name: 'lineEditor-questioned',
-    query: HOUSEHOLD,
-    prepare: pressAfter(openClaim, 'Emergency exam'),
+    query: HOUSEHOLD_QUERY,
+    prepare: createPressSteps(openClaim, 'Emergency exam'),
   },
   {
     name: 'lineEditor-discount',
-    query: HOUSEHOLD,
-    prepare: pressAfter(openClaim, 'Add line', 'Discount'),
+    query: HOUSEHOLD_QUERY,
+    prepare: createPressSteps(openClaim, 'Add line', 'Discount'),
   },
 
-  { name: 'invoicePaste-empty', query: HOUSEHOLD, prepare: pressAfter(openClaim, 'Paste invoice') },
+  {
+    name: 'invoicePaste-empty',
+    query: HOUSEHOLD_QUERY,
+    prepare: createPressSteps(openClaim, 'Paste invoice'),
+  },
   {
     name: 'invoicePaste-error',
-    query: 'sample=free',
+    query: FREE_QUERY,
     prepare: (app) => pasteText(app, 'Hello,\nYour invoice is attached.'),
   },
-  { name: 'invoicePaste-review', query: 'sample=free', prepare: pasteColumns },
-  { name: 'invoicePaste-mismatch', query: 'sample=free', prepare: pasteDamagedText },
+  { name: 'invoicePaste-review', query: FREE_QUERY, prepare: pasteColumns },
+  { name: 'invoicePaste-mismatch', query: FREE_QUERY, prepare: pasteDamagedText },
   {
     name: 'invoicePaste-uncertain',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: async (app) => {
       await app.openClaim();
       await app.pressControl('Paste invoice');
@@ -108,24 +118,24 @@ export const scenes: Scene[] = [
   },
   {
     name: 'invoicePaste-no-lines',
-    query: 'sample=free',
+    query: FREE_QUERY,
     prepare: (app) => pasteInvoice(app, 'ocr-uneven-columns.txt'),
   },
   {
     name: 'pastedLineEditor-unreadable',
-    query: 'sample=free',
-    prepare: pressAfter(pasteDamagedText, 'Include Methimazole 5mg'),
+    query: FREE_QUERY,
+    prepare: createPressSteps(pasteDamagedText, 'Include Methimazole 5mg'),
   },
 
   {
     name: 'bulkDecision-denied',
-    query: HOUSEHOLD,
-    prepare: pressAfter(selectLines, 'Decide', 'Denied'),
+    query: HOUSEHOLD_QUERY,
+    prepare: createPressSteps(selectLines, 'Decide', 'Denied'),
   },
-  { name: 'lineMove-new', query: HOUSEHOLD, prepare: pressAfter(selectLines, 'Move') },
+  { name: 'lineMove-new', query: HOUSEHOLD_QUERY, prepare: createPressSteps(selectLines, 'Move') },
   {
     name: 'lineMove-existing',
-    query: HOUSEHOLD,
-    prepare: pressAfter(selectLines, 'Move', 'Another claim', 'Ear infection'),
+    query: HOUSEHOLD_QUERY,
+    prepare: createPressSteps(selectLines, 'Move', 'Another claim', 'Ear infection'),
   },
 ];

@@ -1,7 +1,6 @@
 import type { PreviewPage } from '../PreviewPage';
+import { FREE_QUERY, HOUSEHOLD_QUERY, LONG_TEXT_QUERY } from '../sampleQueries';
 import type { Scene } from '../scene';
-
-const HOUSEHOLD = 'sample=household&pro';
 
 function openMath(
   app: PreviewPage,
@@ -37,20 +36,28 @@ async function openCallLog(app: PreviewPage): Promise<void> {
 }
 
 export const scenes: Scene[] = [
-  { name: 'math-explained', query: HOUSEHOLD, prepare: (app) => openMath(app) },
-  { name: 'math-combination', query: HOUSEHOLD, prepare: (app) => saveDeductible(app, '125') },
-  { name: 'math-no-match', query: HOUSEHOLD, prepare: (app) => saveDeductible(app, '275') },
-  { name: 'math-overpaid', query: HOUSEHOLD, prepare: (app) => saveDeductible(app, '450') },
-  { name: 'math-matched', query: HOUSEHOLD, prepare: (app) => openMath(app, 'Ear infection') },
-  { name: 'math-pending', query: HOUSEHOLD, prepare: (app) => openMath(app, 'Skin allergy') },
+  { name: 'math-explained', query: HOUSEHOLD_QUERY, prepare: (app) => openMath(app) },
+  {
+    name: 'math-combination',
+    query: HOUSEHOLD_QUERY,
+    prepare: (app) => saveDeductible(app, '125'),
+  },
+  { name: 'math-no-match', query: HOUSEHOLD_QUERY, prepare: (app) => saveDeductible(app, '275') },
+  { name: 'math-overpaid', query: HOUSEHOLD_QUERY, prepare: (app) => saveDeductible(app, '450') },
+  {
+    name: 'math-matched',
+    query: HOUSEHOLD_QUERY,
+    prepare: (app) => openMath(app, 'Ear infection'),
+  },
+  { name: 'math-pending', query: HOUSEHOLD_QUERY, prepare: (app) => openMath(app, 'Skin allergy') },
   {
     name: 'math-deductible',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: (app) => openMath(app, 'Eye infection', 'Juniper'),
   },
   {
     name: 'math-paid-before-decisions',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: async (app) => {
       await openMath(app, 'Skin allergy');
       await app.pressControl(/^Status:/);
@@ -59,10 +66,10 @@ export const scenes: Scene[] = [
       await app.pressControl('Mark as paid');
     },
   },
-  { name: 'math-long-text', query: 'sample=longText&pro', prepare: openLongTextMath },
+  { name: 'math-long-text', query: LONG_TEXT_QUERY, prepare: openLongTextMath },
   {
     name: 'math-corrected',
-    query: 'sample=free',
+    query: FREE_QUERY,
     prepare: async (app) => {
       await openMath(app);
       await app.pressControl('My plan does this');
@@ -70,17 +77,21 @@ export const scenes: Scene[] = [
   },
   {
     name: 'math-empty',
-    query: 'sample=free',
+    query: FREE_QUERY,
     prepare: async (app) => {
       await app.pressControl('New claim');
       await app.pressControl('Save claim');
       await app.pressControl('Math');
     },
   },
-  { name: 'overrideEditor-empty', query: HOUSEHOLD, prepare: (app) => typeDeductible(app, '') },
+  {
+    name: 'overrideEditor-empty',
+    query: HOUSEHOLD_QUERY,
+    prepare: (app) => typeDeductible(app, ''),
+  },
   {
     name: 'overrideEditor-saved',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: async (app) => {
       await saveDeductible(app, '125');
       await app.pressControl('Deductible applied');
@@ -88,13 +99,13 @@ export const scenes: Scene[] = [
   },
   {
     name: 'overrideEditor-error',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: (app) => saveDeductible(app, '12.345'),
   },
-  { name: 'callNotes-filled', query: HOUSEHOLD, prepare: openCallNotes },
+  { name: 'callNotes-filled', query: HOUSEHOLD_QUERY, prepare: openCallNotes },
   {
     name: 'callNotes-long-text',
-    query: 'sample=longText&pro',
+    query: LONG_TEXT_QUERY,
     prepare: async (app) => {
       await openLongTextMath(app);
       await app.pressControl('Prepare a call');
@@ -102,7 +113,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'callNotes-error',
-    query: `${HOUSEHOLD}&fail=dial`,
+    query: `${HOUSEHOLD_QUERY}&fail=dial`,
     prepare: async (app) => {
       await openCallNotes(app);
       await app.pressControl('Call');
@@ -110,7 +121,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'callLog-filled',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: async (app) => {
       await openCallLog(app);
       await app.typeText(
@@ -123,7 +134,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'callLog-error',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: async (app) => {
       await openCallLog(app);
       await app.pressControl('Save call');

@@ -1,9 +1,8 @@
 import { createPdfBytes } from '../../../test/attachmentFixtures';
 import { attachSampleFiles } from '../attachmentSteps';
 import type { PreviewPage } from '../PreviewPage';
+import { FREE_QUERY, HOUSEHOLD_QUERY, LONG_TEXT_QUERY } from '../sampleQueries';
 import type { Scene } from '../scene';
-
-const HOUSEHOLD = 'sample=household&pro';
 
 async function openPacket(app: PreviewPage, pdfBytes?: Uint8Array): Promise<void> {
   await attachSampleFiles(app, pdfBytes);
@@ -35,33 +34,33 @@ async function openPacketTabWithoutLines(app: PreviewPage): Promise<void> {
 export const scenes: Scene[] = [
   {
     name: 'packetTab-locked',
-    query: 'sample=free',
+    query: FREE_QUERY,
     prepare: (app) => app.openClaim({ tab: 'Packet' }),
   },
   {
     name: 'packetTab-filled',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: (app) => app.openClaim({ tab: 'Packet' }),
   },
   {
     name: 'packetTab-undisputed',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: (app) =>
       app.openClaim({ petName: 'Juniper', claimTitle: /^Kidney diet/, tab: 'Packet' }),
   },
   { name: 'packetTab-empty', query: 'sample=free&pro', prepare: openPacketTabWithoutLines },
   {
     name: 'packet-long-text',
-    query: 'sample=longText&pro',
+    query: LONG_TEXT_QUERY,
     prepare: async (app) => {
       await app.openClaim({ petName: 'Sir Bartholomew', claimTitle: /^Bilateral/, tab: 'Packet' });
       await app.pressControl('Prepare packet');
     },
   },
-  { name: 'packet-filled', query: HOUSEHOLD, prepare: openPacket },
+  { name: 'packet-filled', query: HOUSEHOLD_QUERY, prepare: openPacket },
   {
     name: 'packet-loading',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: async (app) => {
       await app.page.evaluate(() => {
         window.preview.services.pdfPrinter.printHtml = () => new Promise(() => undefined);
@@ -71,12 +70,12 @@ export const scenes: Scene[] = [
   },
   {
     name: 'packet-ready',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: (app) => generatePacket(app, 'Your packet is ready'),
   },
   {
     name: 'packet-attachment-failed',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: async (app) =>
       generatePacket(
         app,
@@ -86,7 +85,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'packet-error',
-    query: `${HOUSEHOLD}&fail=pdf`,
+    query: `${HOUSEHOLD_QUERY}&fail=pdf`,
     prepare: (app) => generatePacket(app, /wasn’t made/),
   },
 ];

@@ -1,6 +1,5 @@
+import { FREE_QUERY, HOUSEHOLD_QUERY, LONG_TEXT_QUERY } from '../sampleQueries';
 import type { Scene } from '../scene';
-
-const HOUSEHOLD = 'sample=household&pro';
 
 function createScene(state: string, query: string, petName: string, controlName?: string): Scene {
   return {
@@ -15,10 +14,10 @@ function createScene(state: string, query: string, petName: string, controlName?
 }
 
 export const scenes: Scene[] = [
-  createScene('filled', HOUSEHOLD, 'Biscuit'),
-  createScene('amounts', HOUSEHOLD, 'Biscuit', 'Show amounts'),
-  createScene('conditions', HOUSEHOLD, 'Juniper'),
-  createScene('previous', HOUSEHOLD, 'Juniper', 'Previous policy year'),
-  createScene('long-text', 'sample=longText&pro', 'Sir Bartholomew'),
-  createScene('locked', 'sample=free', 'Biscuit'),
+  createScene('filled', HOUSEHOLD_QUERY, 'Biscuit'),
+  createScene('amounts', HOUSEHOLD_QUERY, 'Biscuit', 'Show amounts'),
+  createScene('conditions', HOUSEHOLD_QUERY, 'Juniper'),
+  createScene('previous', HOUSEHOLD_QUERY, 'Juniper', 'Previous policy year'),
+  createScene('long-text', LONG_TEXT_QUERY, 'Sir Bartholomew'),
+  createScene('locked', FREE_QUERY, 'Biscuit'),
 ];

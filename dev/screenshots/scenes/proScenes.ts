@@ -1,8 +1,6 @@
 import type { PreviewPage } from '../PreviewPage';
+import { FREE_QUERY, HOUSEHOLD_QUERY } from '../sampleQueries';
 import type { Scene } from '../scene';
-
-const FREE = 'sample=free';
-const PRO = 'sample=household&pro';
 
 function createUpgradeScene(
   state: string,
@@ -32,26 +30,26 @@ async function submitContactForm(app: PreviewPage): Promise<void> {
 }
 
 export const scenes: Scene[] = [
-  createUpgradeScene('ready', FREE),
-  createUpgradeScene('loading', `${FREE}&fail=storeTimeout`),
-  createUpgradeScene('unavailable', `${FREE}&fail=store`),
-  createUpgradeScene('pending', `${FREE}&fail=purchasePending`, /^Buy Pro/),
-  createUpgradeScene('cancelled', `${FREE}&fail=purchaseCancelled`, /^Buy Pro/),
-  createUpgradeScene('error', `${FREE}&fail=purchase`, /^Buy Pro/),
-  createUpgradeScene('success', FREE, /^Buy Pro/),
+  createUpgradeScene('ready', FREE_QUERY),
+  createUpgradeScene('loading', `${FREE_QUERY}&fail=storeTimeout`),
+  createUpgradeScene('unavailable', `${FREE_QUERY}&fail=store`),
+  createUpgradeScene('pending', `${FREE_QUERY}&fail=purchasePending`, /^Buy Pro/),
+  createUpgradeScene('cancelled', `${FREE_QUERY}&fail=purchaseCancelled`, /^Buy Pro/),
+  createUpgradeScene('error', `${FREE_QUERY}&fail=purchase`, /^Buy Pro/),
+  createUpgradeScene('success', FREE_QUERY, /^Buy Pro/),
 
-  createSettingsScene('settings-free', FREE),
-  createSettingsScene('settings-pro', PRO),
-  createSettingsScene('settings-restoring', `${FREE}&fail=storeTimeout`, 'Restore purchase'),
-  createSettingsScene('settings-notOwned', FREE, 'Restore purchase'),
-  createSettingsScene('legalDocument-privacy', FREE, 'Privacy policy'),
-  createSettingsScene('legalDocument-terms', FREE, 'Terms of use'),
-  createSettingsScene('contact-empty', FREE, 'Contact us'),
-  createSettingsScene('contact-invalid', FREE, 'Contact us', 'Send message'),
-  { name: 'contact-error', query: `${FREE}&fail=mail`, prepare: submitContactForm },
+  createSettingsScene('settings-free', FREE_QUERY),
+  createSettingsScene('settings-pro', HOUSEHOLD_QUERY),
+  createSettingsScene('settings-restoring', `${FREE_QUERY}&fail=storeTimeout`, 'Restore purchase'),
+  createSettingsScene('settings-notOwned', FREE_QUERY, 'Restore purchase'),
+  createSettingsScene('legalDocument-privacy', FREE_QUERY, 'Privacy policy'),
+  createSettingsScene('legalDocument-terms', FREE_QUERY, 'Terms of use'),
+  createSettingsScene('contact-empty', FREE_QUERY, 'Contact us'),
+  createSettingsScene('contact-invalid', FREE_QUERY, 'Contact us', 'Send message'),
+  { name: 'contact-error', query: `${FREE_QUERY}&fail=mail`, prepare: submitContactForm },
   {
     name: 'contact-sending',
-    query: FREE,
+    query: FREE_QUERY,
     prepare: async (app) => {
       await app.page.evaluate(() => {
         window.preview.services.mailer.sendSupportMessage = () => new Promise(() => undefined);

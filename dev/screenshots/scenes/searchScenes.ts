@@ -1,3 +1,4 @@
+import { HOUSEHOLD_QUERY, LONG_TEXT_QUERY } from '../sampleQueries';
 import type { Scene } from '../scene';
 
 function createSearchScene(name: string, query: string, searchText: string): Scene {
@@ -13,8 +14,8 @@ function createSearchScene(name: string, query: string, searchText: string): Sce
 }
 
 export const scenes: Scene[] = [
-  createSearchScene('search-all', 'sample=household&pro', ''),
-  createSearchScene('search-results', 'sample=household&pro', 'exam'),
-  createSearchScene('search-no-match', 'sample=household&pro', 'acupuncture'),
-  createSearchScene('search-long-text', 'sample=longText&pro', 'e'),
+  createSearchScene('search-all', HOUSEHOLD_QUERY, ''),
+  createSearchScene('search-results', HOUSEHOLD_QUERY, 'exam'),
+  createSearchScene('search-no-match', HOUSEHOLD_QUERY, 'acupuncture'),
+  createSearchScene('search-long-text', LONG_TEXT_QUERY, 'e'),
 ];

@@ -1,8 +1,7 @@
 import type { PreviewPage } from '../PreviewPage';
+import { FREE_QUERY, HOUSEHOLD_QUERY, LONG_TEXT_QUERY } from '../sampleQueries';
 import type { Scene } from '../scene';
 
-const HOUSEHOLD = 'sample=household&pro';
-const LONG_TEXT = 'sample=longText&pro';
 const DRAFT_CLAIM = { claimTitle: /^Limping/ };
 const PENDING_CLAIM = { claimTitle: /^Skin allergy/ };
 const APPEALED_CLAIM = { petName: 'Juniper', claimTitle: /^Tooth/ };
@@ -36,32 +35,32 @@ async function resolveDifference(app: PreviewPage): Promise<void> {
 }
 
 export const scenes: Scene[] = [
-  { name: 'timeline-filled', query: HOUSEHOLD, prepare: createSteps({}) },
-  { name: 'timeline-empty', query: HOUSEHOLD, prepare: createSteps(DRAFT_CLAIM) },
-  { name: 'timeline-pending', query: HOUSEHOLD, prepare: createSteps(PENDING_CLAIM) },
+  { name: 'timeline-filled', query: HOUSEHOLD_QUERY, prepare: createSteps({}) },
+  { name: 'timeline-empty', query: HOUSEHOLD_QUERY, prepare: createSteps(DRAFT_CLAIM) },
+  { name: 'timeline-pending', query: HOUSEHOLD_QUERY, prepare: createSteps(PENDING_CLAIM) },
   {
     name: 'timeline-matched',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: createSteps({ claimTitle: /^Ear infection/ }),
   },
   {
     name: 'timeline-appealed',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: createSteps(APPEALED_CLAIM),
   },
   {
     name: 'timeline-denied',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: createSteps({ petName: 'Juniper', claimTitle: /^Kidney/ }),
   },
   {
     name: 'timeline-deductible',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: createSteps({ petName: 'Juniper', claimTitle: /^Eye/ }),
   },
   {
     name: 'timeline-resolved',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: async (app) => {
       await app.openClaim({ tab: 'Timeline' });
       await resolveDifference(app);
@@ -70,7 +69,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'timeline-paid-before-lines',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: async (app) => {
       await app.openClaim({ ...PENDING_CLAIM, tab: 'Timeline' });
       await addPayment(app, '140');
@@ -79,7 +78,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'timeline-appeal-paid',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: async (app) => {
       await createSteps(APPEALED_CLAIM, 'Record the outcome', 'Paid')(app);
       await app.typeText('Amount paid', '715.50');
@@ -87,63 +86,79 @@ export const scenes: Scene[] = [
       await app.pressControl('Mark as paid');
     },
   },
-  { name: 'timeline-undo', query: HOUSEHOLD, prepare: createSteps({}, 'Call', 'Delete event') },
-  { name: 'timeline-long-text', query: LONG_TEXT, prepare: createSteps(LONG_CLAIM) },
-  { name: 'statusPicker-draft', query: HOUSEHOLD, prepare: createSteps(DRAFT_CLAIM, /^Status:/) },
-  { name: 'statusPicker-undo', query: HOUSEHOLD, prepare: createSteps(PENDING_CLAIM, /^Status:/) },
+  {
+    name: 'timeline-undo',
+    query: HOUSEHOLD_QUERY,
+    prepare: createSteps({}, 'Call', 'Delete event'),
+  },
+  { name: 'timeline-long-text', query: LONG_TEXT_QUERY, prepare: createSteps(LONG_CLAIM) },
+  {
+    name: 'statusPicker-draft',
+    query: HOUSEHOLD_QUERY,
+    prepare: createSteps(DRAFT_CLAIM, /^Status:/),
+  },
+  {
+    name: 'statusPicker-undo',
+    query: HOUSEHOLD_QUERY,
+    prepare: createSteps(PENDING_CLAIM, /^Status:/),
+  },
   {
     name: 'statusChange-error',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: createSteps(DRAFT_CLAIM, 'Mark as sent', 'Mark as submitted'),
   },
   {
     name: 'statusChange-paid',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: createSteps(DRAFT_CLAIM, /^Status:/, 'Paid'),
   },
   {
     name: 'statusChange-denied',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: createSteps(PENDING_CLAIM, /^Status:/, 'Denied'),
   },
   {
     name: 'statusChange-appealed',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: createSteps({}, /^Status:/, 'Appealed'),
   },
   {
     name: 'statusChange-appeal-outcome',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: createSteps(APPEALED_CLAIM, 'Record the outcome', 'Paid'),
   },
   {
     name: 'statusPicker-undo-question',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: createSteps({ claimTitle: /^Ear infection/ }, /^Status:/, /^Undo:/),
   },
   {
     name: 'statusChange-payment-offer',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: async (app) => {
       await app.openClaim({ ...PENDING_CLAIM, tab: 'Timeline' });
       await addPayment(app, '140');
     },
   },
-  { name: 'eventEditor-empty', query: HOUSEHOLD, prepare: createSteps({}, 'Add event') },
+  { name: 'eventEditor-empty', query: HOUSEHOLD_QUERY, prepare: createSteps({}, 'Add event') },
   {
     name: 'eventEditor-error',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: createSteps({}, 'Add event', 'Follow-up', 'Save event'),
   },
-  { name: 'eventEditor-payment', query: HOUSEHOLD, prepare: createSteps({}, 'Payment received') },
+  {
+    name: 'eventEditor-payment',
+    query: HOUSEHOLD_QUERY,
+    prepare: createSteps({}, 'Payment received'),
+  },
   {
     name: 'eventEditor-write-failure',
-    query: `${HOUSEHOLD}&fail=write`,
+    query: `${HOUSEHOLD_QUERY}&fail=write`,
     prepare: createSteps({}, 'Call', 'Note', 'Save event'),
   },
   {
     name: 'discrepancyHistory-locked',
-    query: 'sample=free',
+    query: FREE_QUERY,
     prepare: async (app) => {
       await app.openPet('Biscuit');
       await app.pressControl('Discrepancy history');
@@ -151,7 +166,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'discrepancyHistory-filled',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: async (app) => {
       await app.openClaim({ tab: 'Timeline' });
       await addPayment(app, '20');
@@ -160,7 +175,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'discrepancyHistory-resolved',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: async (app) => {
       await app.openClaim();
       await resolveDifference(app);
@@ -168,12 +183,12 @@ export const scenes: Scene[] = [
   },
   {
     name: 'discrepancyHistory-long-text',
-    query: LONG_TEXT,
+    query: LONG_TEXT_QUERY,
     prepare: createSteps(LONG_CLAIM, 'History'),
   },
   {
     name: 'discrepancyHistory-empty',
-    query: 'sample=free',
+    query: FREE_QUERY,
     prepare: async (app) => {
       await createSteps({}, /^Status:/, /^Undo:/)(app);
       await app.pressDialogButton('Undo');
@@ -186,12 +201,12 @@ export const scenes: Scene[] = [
   },
   {
     name: 'discrepancyResolution-empty',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: createSteps({}, 'History', 'Resolve'),
   },
   {
     name: 'discrepancyHistory-cleared',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: async (app) => {
       await app.openPet('Juniper');
       await app.pressControl('Discrepancy history');
@@ -199,12 +214,12 @@ export const scenes: Scene[] = [
   },
   {
     name: 'dueItems-expanded',
-    query: HOUSEHOLD,
+    query: HOUSEHOLD_QUERY,
     prepare: (app) => app.pressControl(/^Show \d+ more/),
   },
   {
     name: 'reminders-denied',
-    query: `${HOUSEHOLD}&fail=reminders`,
+    query: `${HOUSEHOLD_QUERY}&fail=reminders`,
     prepare: async (app) => {
       await app.pressControl('Settings');
       await app.pressControl('Remind me of due dates');

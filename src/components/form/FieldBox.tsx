@@ -6,7 +6,7 @@ import { useTheme } from '../../theme/useTheme';
 
 type FieldBoxProps = { children: ReactNode; isActive?: boolean; hasError?: boolean };
 
-export const FIELD_PADDING = 14;
+const FIELD_PADDING = 14;
 
 /** The outlined surface of a field. */
 export function FieldBox({ children, isActive, hasError }: FieldBoxProps): ReactElement {

@@ -11,7 +11,7 @@ import { useTheme } from '../../theme/useTheme';
 import { ATTACHMENT_MISSING_LABEL, useAttachmentFile } from './useAttachmentFile';
 import { useOpenAttachment } from './useOpenAttachment';
 
-export const THUMBNAIL_SIZE = 48;
+const THUMBNAIL_SIZE = 48;
 
 /** A button that opens the attachment. */
 export function AttachmentThumbnail({ attachment }: { attachment: Attachment }): ReactElement {

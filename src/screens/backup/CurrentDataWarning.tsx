@@ -12,7 +12,7 @@ import { useRawDataExport } from './useRawDataExport';
 
 type CurrentDataWarningProps = { task: FileTask; title: string; message: string };
 
-/** Warns that the phone's data is about to go, and offers to export it. Shows nothing without data. */
+/** Warns that the stored data will be removed, and offers to export it. Shows nothing without data. */
 export function CurrentDataWarning({
   task,
   title,

@@ -3,13 +3,15 @@ import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { useNavigation } from '../../navigation/useNavigation';
 import { useServices } from '../../services/ServicesContext';
-import type { CommandFailure } from '../../state/commandResult';
+import type { CommandFailure, CommandResult } from '../../state/commandResult';
 
 export type CommandFeedback = {
   /** Plays the save haptic, with a toast when `title` is given. */
   reportSuccess: (title?: string) => void;
   /** Opens Upgrade for a Pro gate, and shows any other failure as a toast. */
   reportFailure: (failure: CommandFailure) => void;
+  /** Calls `reportSuccess` without a title, or `reportFailure`. */
+  reportResult: (result: CommandResult) => void;
   /** Like `reportFailure`, but puts the message under its field or above the form's buttons. */
   reportFormFailure: <Values extends FieldValues, Output>(
     failure: CommandFailure,
@@ -45,12 +47,15 @@ export function useCommandFeedback(): CommandFeedback {
       }
     }
 
+    function reportSuccess(title?: string): void {
+      haptics.playLightImpact();
+      if (title !== undefined) toaster.showSuccess(title);
+    }
+
     return {
-      reportSuccess: (title) => {
-        haptics.playLightImpact();
-        if (title !== undefined) toaster.showSuccess(title);
-      },
+      reportSuccess,
       reportFailure,
+      reportResult: (result) => (result.ok ? reportSuccess() : reportFailure(result)),
       reportFormFailure: (failure, form) => {
         if (failure.errorCode !== 'invalidInput') {
           reportFailure(failure);

@@ -9,14 +9,19 @@ import { Text } from '../../components/Text';
 import type { DiscrepancyEntry } from '../../state/discrepancies/discrepancyHistoryAtom';
 import { SPACING } from '../../theme/metrics';
 
-type AmountRowProps = {
+type AmountChangeRowProps = {
   label: string;
   amountCents: number;
   previousCents?: number;
   currency: string;
 };
 
-function AmountRow({ label, amountCents, previousCents, currency }: AmountRowProps): ReactElement {
+function AmountChangeRow({
+  label,
+  amountCents,
+  previousCents,
+  currency,
+}: AmountChangeRowProps): ReactElement {
   const { formatMoney } = useFormatter();
   const isChanged = previousCents !== undefined && previousCents !== amountCents;
   return (
@@ -46,13 +51,13 @@ export function DiscrepancyAmounts({ entry }: { entry: DiscrepancyEntry }): Reac
   const color = state === 'open' && row.diffCents < 0 ? 'danger' : 'text';
   return (
     <View style={styles.amounts}>
-      <AmountRow
+      <AmountChangeRow
         label="Expected"
         amountCents={row.expectedCents}
         previousCents={row.previousExpectedCents}
         currency={currency}
       />
-      <AmountRow
+      <AmountChangeRow
         label="Paid"
         amountCents={row.paidCents}
         previousCents={row.previousPaidCents}

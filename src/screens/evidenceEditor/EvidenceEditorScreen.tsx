@@ -33,7 +33,7 @@ function describeItemDeletion(item: EvidenceItem): string {
     attachmentCount === 0
       ? 'The item'
       : `The item and its ${formatCount(attachmentCount, 'attachment')}`;
-  return `${subject} will be deleted. This cannot be undone.`;
+  return `${subject} will be deleted. This can’t be undone.`;
 }
 
 export function EvidenceEditorScreen({

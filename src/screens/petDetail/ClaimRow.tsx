@@ -27,14 +27,14 @@ export const ClaimRow = memo(function ClaimRow({
     formatter,
     today,
   });
-  const needsAttention = tone === 'danger' || tone === 'appeal';
+  const isEmphasized = tone === 'danger' || tone === 'appeal';
 
   const details = (
     <Text variant="secondary" color="secondaryText">
       {`${formatter.formatShortDate(claim.treatmentDate, today)} · `}
       <Text
-        variant={needsAttention ? 'secondaryStrong' : 'secondary'}
-        color={needsAttention ? tone : 'secondaryText'}
+        variant={isEmphasized ? 'secondaryStrong' : 'secondary'}
+        color={isEmphasized ? tone : 'secondaryText'}
       >
         {text}
       </Text>

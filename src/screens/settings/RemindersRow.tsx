@@ -29,7 +29,7 @@ export function RemindersRow(): ReactElement {
     if (wasEnabledOnOpen) void requestReminderPermission(context).then(setPermission);
   }, [context, wasEnabledOnOpen]);
 
-  async function turnOn(): Promise<void> {
+  async function requestReminders(): Promise<void> {
     const result = await enableReminders(context);
     if (!result.ok) return feedback.reportFailure(result);
     setPermission(result.value);
@@ -38,7 +38,7 @@ export function RemindersRow(): ReactElement {
       context.services.toaster.showError('Could not turn on reminders');
   }
 
-  function turnOff(): void {
+  function stopReminders(): void {
     const result = disableReminders(context);
     if (!result.ok) return feedback.reportFailure(result);
     setPermission(undefined);
@@ -52,7 +52,7 @@ export function RemindersRow(): ReactElement {
           label="Remind me of due dates"
           description="On the morning something is due, and a week before a deadline. No names or amounts on your lock screen."
           isChecked={areRemindersEnabled}
-          onChange={(isChecked) => (isChecked ? turnOn() : turnOff())}
+          onChange={(isChecked) => (isChecked ? requestReminders() : stopReminders())}
         />
       </CardList>
       {permission === 'denied' && (
@@ -64,7 +64,7 @@ export function RemindersRow(): ReactElement {
           isAnnounced
         >
           <OpenSettingsButton />
-          <Button variant="plain" isCompact label="Try again" onPress={turnOn} />
+          <Button variant="plain" isCompact label="Try again" onPress={requestReminders} />
         </Notice>
       )}
     </>

@@ -42,9 +42,7 @@ export const EvidenceRow = memo(function EvidenceRow({
   const isItemOverdue = isOverdue(item, today);
 
   function setDone(isDone: boolean): void {
-    const result = setEvidenceItemDone(context, item.id, isDone);
-    if (result.ok) feedback.reportSuccess();
-    else feedback.reportFailure(result);
+    feedback.reportResult(setEvidenceItemDone(context, item.id, isDone));
   }
 
   return (

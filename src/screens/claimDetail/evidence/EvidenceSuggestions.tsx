@@ -25,9 +25,7 @@ export function EvidenceSuggestions({
   if (suggestions.length === 0) return null;
 
   function addSuggestion(suggestion: EvidenceSuggestion): void {
-    const result = addSuggestedEvidenceItem(context, claimId, suggestion);
-    if (result.ok) feedback.reportSuccess();
-    else feedback.reportFailure(result);
+    feedback.reportResult(addSuggestedEvidenceItem(context, claimId, suggestion));
   }
 
   return (

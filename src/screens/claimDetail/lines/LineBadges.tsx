@@ -9,7 +9,7 @@ import type { ReactElement } from 'react';
 
 import { Badge, type BadgeProps } from '../../../components/Badge';
 import { WrapRow } from '../../../components/WrapRow';
-import { LINE_DECISION_LABELS } from '../../../domain/format/labels';
+import { getDecisionLabel } from '../../../domain/lines/getDecisionLabel';
 import { isDiscountLine, isDisputedLine } from '../../../domain/reconciliation/lineTotals';
 import type { InvoiceLine, LineDecision } from '../../../domain/records/invoiceLine';
 
@@ -23,11 +23,12 @@ const DECISION_STYLES: Record<LineDecision, Pick<BadgeProps, 'icon' | 'tone'>> =
 };
 
 function getDecisionBadge({ line, hasAllowedTotalOverride }: LineBadgesProps): BadgeProps {
-  if (isDiscountLine(line)) return { icon: Tag, tone: 'neutral', label: 'Discount' };
+  const label = getDecisionLabel(line, hasAllowedTotalOverride);
+  if (isDiscountLine(line)) return { icon: Tag, tone: 'neutral', label };
   if (line.decision === 'pending' && hasAllowedTotalOverride) {
-    return { icon: CircleDashed, tone: 'neutral', label: 'Not itemized' };
+    return { icon: CircleDashed, tone: 'neutral', label };
   }
-  return { ...DECISION_STYLES[line.decision], label: LINE_DECISION_LABELS[line.decision] };
+  return { ...DECISION_STYLES[line.decision], label };
 }
 
 export function LineBadges(props: LineBadgesProps): ReactElement {

@@ -40,9 +40,7 @@ export function TimelineRow(props: TimelineRowProps): ReactElement {
   const route = getEventRoute(props);
 
   function changeDone(isDone: boolean): void {
-    const result = setEventDone(context, event.id, isDone);
-    if (result.ok) feedback.reportSuccess();
-    else feedback.reportFailure(result);
+    feedback.reportResult(setEventDone(context, event.id, isDone));
   }
 
   const content = (
