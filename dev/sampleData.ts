@@ -1,9 +1,9 @@
 import { PRO_PRODUCT_ID } from '../src/domain/pro/proFeature';
 import type { CommandContext } from '../src/state/commandContext';
+import { SUCCESS } from '../src/state/commandResult';
 import { acceptDisclaimer } from '../src/state/disclaimer/acceptDisclaimer';
 import { entitlementAtom } from '../src/state/entitlement/entitlementAtom';
 import { storeEntitlement } from '../src/state/entitlement/storeEntitlement';
-import { SUCCESS } from '../src/state/commandResults';
 import { runTransaction } from '../src/state/transaction/runTransaction';
 import { addBiscuit, addLaterBiscuitClaims } from './sampleData/addBiscuit';
 import { addJuniper } from './sampleData/addJuniper';

@@ -9,3 +9,19 @@ export type CommandFailure =
 
 /** A failed command has changed nothing. */
 export type CommandResult<Value = undefined> = { ok: true; value: Value } | CommandFailure;
+
+export const SUCCESS: CommandResult = { ok: true, value: undefined };
+export const RECORD_NOT_FOUND: CommandFailure = { ok: false, errorCode: 'recordNotFound' };
+export const WRITE_FAILED: CommandFailure = { ok: false, errorCode: 'writeFailed' };
+
+export function createSuccess<Value>(value: Value): CommandResult<Value> {
+  return { ok: true, value };
+}
+
+export function rejectInput(message: string, fieldName?: string): CommandFailure {
+  return { ok: false, errorCode: 'invalidInput', fieldName, message };
+}
+
+export function requirePro(proFeature: ProFeature): CommandFailure {
+  return { ok: false, errorCode: 'proRequired', proFeature };
+}

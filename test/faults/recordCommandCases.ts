@@ -23,7 +23,6 @@ import { removeTermChange } from '../../src/state/policies/removeTermChange';
 import { savePolicy } from '../../src/state/policies/savePolicy';
 import { applyCorrection } from '../../src/state/reconciliation/applyCorrection';
 import { saveOverride } from '../../src/state/reconciliation/saveOverride';
-import { claimEventsAtom } from '../../src/state/records/recordAtoms';
 import { changeClaimStatus } from '../../src/state/status/changeClaimStatus';
 import { undoStatusChange } from '../../src/state/status/undoStatusChange';
 import { deleteEvent, restoreEvent } from '../../src/state/timeline/deleteEvent';
@@ -40,6 +39,7 @@ import {
   createPet,
   createPolicy,
 } from '../builders';
+import { getEvents } from '../claimEvents';
 import type { CommandCases } from './commandCase';
 
 const NEW_FILE = { 'new.jpg': Uint8Array.of(7, 8, 9) };
@@ -116,7 +116,7 @@ export const RECORD_COMMAND_CASES: CommandCases = {
   changeClaimStatus: (context) => () => changeClaimStatus(context, 'claim-2', DENIAL),
   undoStatusChange: (context) => {
     unwrapResult(changeClaimStatus(context, 'claim-2', DENIAL));
-    const event = context.store.get(claimEventsAtom('claim-2')).find(({ undoState }) => undoState);
+    const event = getEvents(context.store, 'claim-2').find(({ undoState }) => undoState);
     return () => undoStatusChange(context, event?.id ?? '');
   },
   saveEvent: (context) => () =>

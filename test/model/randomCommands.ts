@@ -1,8 +1,7 @@
 import { deleteClaim } from '../../src/state/claims/deleteClaim';
 import { repeatClaim } from '../../src/state/claims/repeatClaim';
 import { saveClaim } from '../../src/state/claims/saveClaim';
-import type { CommandResult } from '../../src/state/commandResult';
-import { RECORD_NOT_FOUND } from '../../src/state/commandResults';
+import { type CommandResult, RECORD_NOT_FOUND } from '../../src/state/commandResult';
 import {
   reopenDiscrepancy,
   resolveDiscrepancy,

@@ -1,6 +1,7 @@
 import type { CalendarDate } from '../dates/calendarDate';
 import { findTermChangeOn } from '../reconciliation/getTermsOn';
 import type { Policy, PolicyTerms, TermChange } from '../records/policy';
+import { compareText } from '../text/compareText';
 
 export type TermsEdit =
   /**
@@ -52,7 +53,7 @@ export function applyTermsEdit(policy: Policy, terms: PolicyTerms, edit: TermsEd
 
 function addTermChange(policy: Policy, change: TermChange): Policy {
   const termChanges = [...policy.termChanges, change].sort((first, second) =>
-    first.effectiveDate < second.effectiveDate ? -1 : 1,
+    compareText(first.effectiveDate, second.effectiveDate),
   );
   return { ...policy, termChanges };
 }

@@ -1,7 +1,7 @@
-import { toCalendarDate } from '../dates/calendarDate';
 import { formatCount } from '../format/formatCount';
 import { getClaimOutcome } from '../headline/claimOutcome';
 import type { TimelineEvent } from '../records/timelineEvent';
+import { getEventDate } from '../timeline/describeEvent';
 import { describeLimitSteps } from './describeLimitSteps';
 import { estimatePendingCovered } from './estimates';
 import type { FigureFormat } from './figureFormat';
@@ -94,7 +94,7 @@ function formatPaid(
   const [firstPayment] = payments;
   if (firstPayment === undefined || payments.length !== paymentCount) return countText;
   return paymentCount === 1
-    ? `${countText}, ${format.formatDate(toCalendarDate(new Date(firstPayment.at)))}`
+    ? `${countText}, ${format.formatDate(getEventDate(firstPayment))}`
     : payments.map((payment) => format.formatCents(payment.amountCents ?? 0)).join(' + ');
 }
 

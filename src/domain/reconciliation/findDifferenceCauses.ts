@@ -60,7 +60,7 @@ function findCombinations(
     ...assumeDeductibleAppliedAgain(base),
     ...assumeDeductibleAlreadyMet(base),
   ];
-  const combine = (first: Scenario, secondScenarios: Scenario[]): DifferenceCause[] =>
+  const combineScenarios = (first: Scenario, secondScenarios: Scenario[]): DifferenceCause[] =>
     secondScenarios
       .filter(({ payout }) => payout.expectedCents === target.paidCents)
       .map(({ assumption, payout }) => ({
@@ -71,9 +71,9 @@ function findCombinations(
       }));
 
   return [
-    ...combine(otherOrder, assumeDeductibleChanges(otherOrder.payout)),
+    ...combineScenarios(otherOrder, assumeDeductibleChanges(otherOrder.payout)),
     ...[otherOrder, ...assumeDeductibleChanges(target)].flatMap((first) =>
-      combine(first, findExclusion(first.payout)),
+      combineScenarios(first, findExclusion(first.payout)),
     ),
   ];
 }

@@ -37,7 +37,7 @@ export function getChargeAllowedCents(line: InvoiceLine): number {
   return line.decision === 'partial' ? (line.allowedCents ?? 0) : 0;
 }
 
-export function createLineTotals(): LineTotals {
+function createLineTotals(): LineTotals {
   return {
     lineCount: 0,
     chargeCents: 0,
@@ -52,7 +52,7 @@ export function createLineTotals(): LineTotals {
   };
 }
 
-export function addLine(totals: LineTotals, line: InvoiceLine): void {
+function addLine(totals: LineTotals, line: InvoiceLine): void {
   const { billedCents } = line;
   totals.lineCount += 1;
   if (isDiscountLine(line)) {

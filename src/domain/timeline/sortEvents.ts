@@ -1,4 +1,5 @@
 import type { TimelineEvent } from '../records/timelineEvent';
+import { compareText } from '../text/compareText';
 
 /** Sorts after every calendar date. */
 const NO_DUE_DATE = '9999-12-31';
@@ -14,8 +15,8 @@ const TYPE_RANKS: Record<TimelineEvent['type'], number> = {
 };
 
 function compareEvents(first: TimelineEvent, second: TimelineEvent): number {
-  if (first.at !== second.at) return first.at < second.at ? -1 : 1;
   return (
+    compareText(first.at, second.at) ||
     TYPE_RANKS[first.type] - TYPE_RANKS[second.type] ||
     (first.statusIndex ?? 0) - (second.statusIndex ?? 0)
   );
@@ -31,10 +32,7 @@ function isOpenFollowUp(event: TimelineEvent): boolean {
 }
 
 function compareDueDates(first: TimelineEvent, second: TimelineEvent): number {
-  const firstDate = first.dueDate ?? NO_DUE_DATE;
-  const secondDate = second.dueDate ?? NO_DUE_DATE;
-  if (firstDate === secondDate) return 0;
-  return firstDate < secondDate ? -1 : 1;
+  return compareText(first.dueDate ?? NO_DUE_DATE, second.dueDate ?? NO_DUE_DATE);
 }
 
 /** Returns the open follow-ups by due date, then every other event, newest first. */

@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { getEvents } from '../../../test/claimEvents';
 import type { ClaimSpec } from '../../../test/reconciliation/createPolicyRecords';
 import { renderMathTab } from '../../../test/reconciliation/renderMathTab';
 import { launchContext } from '../../../test/createTestContext';
 import { flushUpdates, pressControl, typeText } from '../../../test/userActions';
 import type { Policy } from '../../domain/records/policy';
-import { claimEventsAtom } from '../../state/records/recordAtoms';
 
 const POLICY = { policyNumber: 'HP-2048', claimsPhoneNumber: '(800) 555-0142' };
 
@@ -106,7 +106,7 @@ describe('Log this call', () => {
     fireEvent.press(saveButton);
     await flushUpdates();
 
-    const events = launchContext(services).store.get(claimEventsAtom('claim-1'));
+    const events = getEvents(launchContext(services).store);
     expect(events.slice(1)).toMatchObject([
       { type: 'call', summary: 'They will send the calculation.', contactRef: '88-2041' },
       { type: 'followUp', dueDate: '2027-01-17' },

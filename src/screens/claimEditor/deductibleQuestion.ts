@@ -6,8 +6,7 @@ import { getTermsOn } from '../../domain/reconciliation/getTermsOn';
 import type { Claim } from '../../domain/records/claim';
 import type { Policy } from '../../domain/records/policy';
 import type { CommandContext } from '../../state/commandContext';
-import type { CommandResult } from '../../state/commandResult';
-import { rejectInput, succeed } from '../../state/commandResults';
+import { type CommandResult, createSuccess, rejectInput } from '../../state/commandResult';
 import { claimAtom, policyAtom, policyClaimsAtom } from '../../state/records/recordAtoms';
 import type { ClaimFormOutput } from './claimForm';
 
@@ -48,8 +47,8 @@ export function resolveDeductibleOverride(
   output: ClaimFormOutput,
 ): CommandResult<number | undefined> {
   const question = getDeductibleQuestion(context, { ...output, id });
-  if (question === undefined) return succeed(output.deductibleRemainingOverrideCents);
-  if (output.deductiblePaidAnswer === 'no') return succeed(undefined);
+  if (question === undefined) return createSuccess(output.deductibleRemainingOverrideCents);
+  if (output.deductiblePaidAnswer === 'no') return createSuccess(undefined);
 
   const { locale } = context.services;
   const deductible = createFormatter(locale).formatMoney(
@@ -62,7 +61,7 @@ export function resolveDeductibleOverride(
       `Enter ${deductible} or less, the whole deductible`,
     )
     .safeParse(output.deductiblePaidText);
-  if (result.success) return succeed(question.deductibleCents - result.data);
+  if (result.success) return createSuccess(question.deductibleCents - result.data);
   return rejectInput(
     result.error.issues.map(({ message }) => message).join(' '),
     'deductiblePaidText',

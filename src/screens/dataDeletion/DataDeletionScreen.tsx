@@ -12,7 +12,7 @@ import {
   isDeletionConfirmed,
 } from '../../domain/backup/deletionConfirmation';
 import { recordSummaryAtom } from '../../state/backup/recordSummaryAtom';
-import { rejectInput } from '../../state/commandResults';
+import { rejectInput } from '../../state/commandResult';
 import { deleteAllData } from '../../state/deletion/deleteAllData';
 import { CurrentDataWarning } from '../backup/CurrentDataWarning';
 import { describeRecordCounts } from '../backup/describeRecords';

@@ -6,8 +6,7 @@ import {
 } from '../../domain/policies/termsEdit';
 import { getTermsOn } from '../../domain/reconciliation/getTermsOn';
 import type { Policy } from '../../domain/records/policy';
-import type { CommandResult } from '../../state/commandResult';
-import { rejectInput, succeed } from '../../state/commandResults';
+import { type CommandResult, createSuccess, rejectInput } from '../../state/commandResult';
 import { type PolicyFormOutput, toPolicyTerms } from './policyForm';
 
 type EditedTerms = { policy: Policy; termsDate: CalendarDate; hasClaims: boolean };
@@ -26,10 +25,12 @@ export function resolveTermsEdit(
     effectiveDate: output.termChangeDate,
   } as const;
   const hasChanged = !hasSameTerms(getTermsOn(policy, termsDate), toPolicyTerms(output));
-  if (!hasChanged || output.termsEdit === 'correction') return succeed(correction);
+  if (!hasChanged || output.termsEdit === 'correction') return createSuccess(correction);
   if (output.termsEdit === '')
-    return hasClaims ? rejectInput(TERMS_EDIT_REQUIRED_MESSAGE, 'termsEdit') : succeed(correction);
+    return hasClaims
+      ? rejectInput(TERMS_EDIT_REQUIRED_MESSAGE, 'termsEdit')
+      : createSuccess(correction);
   if (output.effectiveDate === undefined)
     return rejectInput('Enter the date the new terms start', 'effectiveDate');
-  return succeed({ kind: 'newTerms', effectiveDate: output.effectiveDate });
+  return createSuccess({ kind: 'newTerms', effectiveDate: output.effectiveDate });
 }

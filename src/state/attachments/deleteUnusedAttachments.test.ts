@@ -2,7 +2,7 @@ import { writeAttachment } from '../../../test/attachmentFixtures';
 import { createClaim, createEvidenceItem, createPet, createPolicy } from '../../../test/builders';
 import { createTestContext, launchContext } from '../../../test/createTestContext';
 import { deleteClaim } from '../claims/deleteClaim';
-import { SUCCESS } from '../commandResults';
+import { SUCCESS } from '../commandResult';
 import { deletePet } from '../pets/deletePet';
 import { savePet } from '../pets/savePet';
 import { takeSnapshot } from '../recovery/takeSnapshot';

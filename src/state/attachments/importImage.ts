@@ -1,8 +1,7 @@
 import { MAX_IMAGE_EDGE_PIXELS } from '../../domain/inputLimits';
 import { discardFiles } from '../../storage/discardFiles';
 import type { CommandContext } from '../commandContext';
-import type { CommandResult } from '../commandResult';
-import { rejectInput, requirePro } from '../commandResults';
+import { type CommandResult, rejectInput, requirePro } from '../commandResult';
 import { isProAtom } from '../entitlement/entitlementAtom';
 import { moveToAttachments } from './moveToAttachments';
 

@@ -5,8 +5,13 @@ import type { DeviceServices } from '../../services/services';
 import { discardFiles } from '../../storage/discardFiles';
 import { quoteText } from '../../storage/validation/quoteText';
 import type { CommandContext } from '../commandContext';
-import type { CommandFailure, CommandResult } from '../commandResult';
-import { rejectInput, requirePro, succeed } from '../commandResults';
+import {
+  type CommandFailure,
+  type CommandResult,
+  createSuccess,
+  rejectInput,
+  requirePro,
+} from '../commandResult';
 import type { PickedDocument } from '../documents/pickDocument';
 import { isProAtom } from '../entitlement/entitlementAtom';
 import { moveToAttachments } from './moveToAttachments';
@@ -51,5 +56,7 @@ export async function importPdf(
     return failure;
   }
   const result = await moveToAttachments(services, uri, 'pdf');
-  return result.ok ? succeed({ uri: result.value, name: name.slice(0, MAX_LABEL_LENGTH) }) : result;
+  return result.ok
+    ? createSuccess({ uri: result.value, name: name.slice(0, MAX_LABEL_LENGTH) })
+    : result;
 }

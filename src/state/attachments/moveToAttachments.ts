@@ -1,7 +1,6 @@
 import type { DeviceServices } from '../../services/services';
 import { discardFiles } from '../../storage/discardFiles';
-import type { CommandResult } from '../commandResult';
-import { succeed, WRITE_FAILED } from '../commandResults';
+import { type CommandResult, createSuccess, WRITE_FAILED } from '../commandResult';
 
 /** Moves the temporary file to a unique name in the attachments directory, and returns that name. */
 export async function moveToAttachments(
@@ -13,7 +12,7 @@ export async function moveToAttachments(
   const attachmentUri = `${idGenerator.createId()}.${extension}`;
   try {
     await fileStore.moveFile(temporaryUri, fileStore.getFileUri('attachments', attachmentUri));
-    return succeed(attachmentUri);
+    return createSuccess(attachmentUri);
   } catch (error) {
     logger.logError('attachments.moveFailed', error);
     discardFiles(services, [temporaryUri]);

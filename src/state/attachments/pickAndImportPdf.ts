@@ -1,8 +1,7 @@
 import { MAX_PDF_ATTACHMENT_BYTES } from '../../domain/inputLimits';
 import type { PdfAttachment } from '../../domain/records/evidenceItem';
 import type { CommandContext } from '../commandContext';
-import type { CommandResult } from '../commandResult';
-import { succeed } from '../commandResults';
+import { type CommandResult, createSuccess } from '../commandResult';
 import { pickDocument } from '../documents/pickDocument';
 import { importPdf } from './importPdf';
 
@@ -12,5 +11,5 @@ export async function pickAndImportPdf(
 ): Promise<CommandResult<PdfAttachment | undefined>> {
   const result = await pickDocument(context, 'pdf', MAX_PDF_ATTACHMENT_BYTES);
   if (!result.ok) return result;
-  return result.value === undefined ? succeed(undefined) : importPdf(context, result.value);
+  return result.value === undefined ? createSuccess(undefined) : importPdf(context, result.value);
 }

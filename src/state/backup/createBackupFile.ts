@@ -1,7 +1,7 @@
 import type { LocalDocument } from '../../services/localDocument';
 import { writeBackupArchive, writeBackupJson } from '../../storage/backup/writeBackupFile';
 import type { CommandContext } from '../commandContext';
-import { succeed } from '../commandResults';
+import { createSuccess } from '../commandResult';
 import { runFileTask, type TaskOptions, type TaskResult } from '../files/runFileTask';
 import { createCurrentBackup } from './createCurrentBackup';
 import { createExportDocument } from './createExportDocument';
@@ -35,7 +35,7 @@ export function createBackupFile(
         : await createExportDocument(services, BASE_NAME, 'json', (uri) =>
             writeBackupJson(services, uri, backup),
           );
-    return succeed({
+    return createSuccess({
       document,
       sizeBytes: services.fileStore.getSizeBytes(document.uri) ?? 0,
       createdAt: backup.createdAt,

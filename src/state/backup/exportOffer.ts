@@ -2,8 +2,7 @@ import { atom } from 'jotai/vanilla';
 
 import { getExportOffer } from '../../domain/backup/getExportOffer';
 import type { CommandContext } from '../commandContext';
-import type { CommandResult } from '../commandResult';
-import { SUCCESS } from '../commandResults';
+import { type CommandResult, SUCCESS } from '../commandResult';
 import { isReadOnlyAtom } from '../load/loadStatusAtom';
 import { claimsAtom, metaAtom, petsAtom } from '../records/recordAtoms';
 import { todayAtom } from '../today/todayAtom';

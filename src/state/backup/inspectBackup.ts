@@ -5,7 +5,7 @@ import { stageBackupFile } from '../../storage/backup/stageBackupFile';
 import type { StagedBackup } from '../../storage/backup/stagedBackup';
 import { discardFiles } from '../../storage/discardFiles';
 import type { CommandContext } from '../commandContext';
-import { succeed } from '../commandResults';
+import { createSuccess } from '../commandResult';
 import { runFileTask, type TaskOptions, type TaskResult } from '../files/runFileTask';
 
 /** A valid backup that is ready for `restoreBackup`, or else for `discardInspectedBackup`. */
@@ -43,7 +43,7 @@ export async function inspectBackup(
   const { services } = context;
   const result = await runFileTask(context, 'backup.inspectionFailed', options, async () => {
     const staged = await stageBackupFile(services, temporaryUri, options);
-    return succeed(describeStagedBackup(services.fileStore, staged));
+    return createSuccess(describeStagedBackup(services.fileStore, staged));
   });
   discardFiles(services, [temporaryUri]);
   return result;

@@ -1,7 +1,7 @@
 import { installAttachments } from '../../storage/backup/installAttachments';
 import { discardFiles } from '../../storage/discardFiles';
 import type { CommandContext } from '../commandContext';
-import { SUCCESS } from '../commandResults';
+import { SUCCESS } from '../commandResult';
 import { recordCurrentDifferences } from '../discrepancies/recordCurrentDifferences';
 import { isProAtom } from '../entitlement/entitlementAtom';
 import { runFileTask, type TaskOptions, type TaskResult } from '../files/runFileTask';

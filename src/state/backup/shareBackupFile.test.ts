@@ -1,7 +1,7 @@
 import { unwrapResult } from '../../../test/backup/backupActions';
 import { createPet } from '../../../test/builders';
 import { createTestContext } from '../../../test/createTestContext';
-import { SUCCESS } from '../commandResults';
+import { SUCCESS } from '../commandResult';
 import { metaAtom } from '../records/recordAtoms';
 import { runTransaction } from '../transaction/runTransaction';
 import { createBackupFile } from './createBackupFile';

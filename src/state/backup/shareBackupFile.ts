@@ -1,6 +1,5 @@
 import type { CommandContext } from '../commandContext';
-import type { CommandResult } from '../commandResult';
-import { SUCCESS } from '../commandResults';
+import { type CommandResult, SUCCESS } from '../commandResult';
 import { shareDocument } from '../documents/shareDocument';
 import { runTransaction } from '../transaction/runTransaction';
 import type { BackupFile } from './createBackupFile';

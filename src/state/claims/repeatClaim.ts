@@ -4,8 +4,7 @@ import { isWithinPolicyDates } from '../../domain/policies/policyDates';
 import type { Claim } from '../../domain/records/claim';
 import type { Policy } from '../../domain/records/policy';
 import type { CommandContext } from '../commandContext';
-import type { CommandResult } from '../commandResult';
-import { RECORD_NOT_FOUND, SUCCESS } from '../commandResults';
+import { type CommandResult, RECORD_NOT_FOUND, SUCCESS } from '../commandResult';
 import { runTransaction } from '../transaction/runTransaction';
 import type { Transaction } from '../transaction/transaction';
 

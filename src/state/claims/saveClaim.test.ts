@@ -1,7 +1,8 @@
 import { createClaim, createLine, createPet, createPolicy } from '../../../test/builders';
+import { getEvents } from '../../../test/claimEvents';
 import { createTestContext } from '../../../test/createTestContext';
-import { RECORD_NOT_FOUND, requirePro, SUCCESS } from '../commandResults';
-import { claimAtom, claimEventsAtom, metaAtom } from '../records/recordAtoms';
+import { RECORD_NOT_FOUND, requirePro, SUCCESS } from '../commandResult';
+import { claimAtom, metaAtom } from '../records/recordAtoms';
 import { undoStatusChange } from '../status/undoStatusChange';
 import { saveClaim } from './saveClaim';
 
@@ -95,7 +96,7 @@ describe('a new denied claim', () => {
 
   it('becomes an undecided draft when its status change is undone', () => {
     const context = createDeniedContext();
-    const event = context.store.get(claimEventsAtom('claim-1')).find(({ undoState }) => undoState);
+    const event = getEvents(context.store).find(({ undoState }) => undoState);
 
     undoStatusChange(context, event.id);
 

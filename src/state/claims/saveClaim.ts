@@ -5,8 +5,13 @@ import type { Claim, ClaimStatus } from '../../domain/records/claim';
 import type { Policy } from '../../domain/records/policy';
 import { trimToUndefined } from '../../domain/text/trimToUndefined';
 import type { CommandContext } from '../commandContext';
-import type { CommandFailure, CommandResult } from '../commandResult';
-import { RECORD_NOT_FOUND, rejectInput, SUCCESS } from '../commandResults';
+import {
+  type CommandFailure,
+  type CommandResult,
+  RECORD_NOT_FOUND,
+  rejectInput,
+  SUCCESS,
+} from '../commandResult';
 import { stageStatusChange } from '../status/stageStatusChange';
 import { stageStatusEventDates } from '../status/stageStatusEventDates';
 import { isSameRecord } from '../transaction/parseRecord';

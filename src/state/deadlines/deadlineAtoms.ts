@@ -12,6 +12,7 @@ import type { Reconciliation } from '../../domain/reconciliation/reconciliation'
 import type { Discrepancy } from '../../domain/records/discrepancy';
 import type { Policy } from '../../domain/records/policy';
 import type { TimelineEvent } from '../../domain/records/timelineEvent';
+import { compareText } from '../../domain/text/compareText';
 import { createAtomFamily } from '../records/createAtomFamily';
 import { claimBundleAtom, policyReconciliationsAtom } from '../records/reconciliationAtoms';
 import {
@@ -23,7 +24,6 @@ import {
   policyAtom,
   policyClaimsAtom,
 } from '../records/recordAtoms';
-import { compareText } from '../records/relations';
 import { todayAtom } from '../today/todayAtom';
 
 function findDeadline(

@@ -6,8 +6,7 @@ import type { KeyValueStore } from '../../services/keyValueStore';
 import type { Logger } from '../../services/logger';
 import { STORAGE_KEYS } from '../../storage/storageKeys';
 import type { CommandContext } from '../commandContext';
-import type { CommandResult } from '../commandResult';
-import { rejectInput, succeed, WRITE_FAILED } from '../commandResults';
+import { type CommandResult, createSuccess, rejectInput, WRITE_FAILED } from '../commandResult';
 import { loadStoredData } from '../load/loadStoredData';
 
 function tryDeletionStep(logger: Logger, runStep: () => void): boolean {
@@ -57,7 +56,7 @@ export async function deleteAllData(
     await reminderScheduler.replaceReminders([]);
   } catch (error) {
     logger.logError('deletion.remindersFailed', error);
-    return succeed({ isComplete: false });
+    return createSuccess({ isComplete: false });
   }
-  return succeed({ isComplete: stepResults.every(Boolean) });
+  return createSuccess({ isComplete: stepResults.every(Boolean) });
 }

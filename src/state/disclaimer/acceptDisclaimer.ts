@@ -1,6 +1,5 @@
 import type { CommandContext } from '../commandContext';
-import type { CommandResult } from '../commandResult';
-import { SUCCESS } from '../commandResults';
+import { type CommandResult, SUCCESS } from '../commandResult';
 import { runTransaction } from '../transaction/runTransaction';
 
 export function acceptDisclaimer(context: CommandContext): CommandResult {

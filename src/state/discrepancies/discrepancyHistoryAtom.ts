@@ -7,8 +7,8 @@ import {
 import type { Claim } from '../../domain/records/claim';
 import type { Discrepancy } from '../../domain/records/discrepancy';
 import type { Pet } from '../../domain/records/pet';
+import { compareText } from '../../domain/text/compareText';
 import { datasetAtom } from '../records/datasetAtom';
-import { compareText } from '../records/relations';
 
 export type DiscrepancyEntry = {
   row: Discrepancy;

@@ -1,8 +1,7 @@
 import { getDiscrepancyState } from '../../domain/discrepancies/getDiscrepancyState';
 import type { Discrepancy } from '../../domain/records/discrepancy';
 import type { CommandContext } from '../commandContext';
-import type { CommandResult } from '../commandResult';
-import { RECORD_NOT_FOUND, rejectInput, SUCCESS } from '../commandResults';
+import { type CommandResult, RECORD_NOT_FOUND, rejectInput, SUCCESS } from '../commandResult';
 import { runTransaction } from '../transaction/runTransaction';
 import type { Transaction } from '../transaction/transaction';
 

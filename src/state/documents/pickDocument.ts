@@ -2,8 +2,7 @@ import { formatFileSize } from '../../domain/format/formatFileSize';
 import type { DocumentKind } from '../../services/documentPicker';
 import { quoteText } from '../../storage/validation/quoteText';
 import type { CommandContext } from '../commandContext';
-import type { CommandResult } from '../commandResult';
-import { rejectInput, succeed } from '../commandResults';
+import { type CommandResult, createSuccess, rejectInput } from '../commandResult';
 
 /** `uri` is a temporary copy that the caller moves or deletes. */
 export type PickedDocument = { uri: string; name: string };
@@ -16,8 +15,8 @@ export async function pickDocument(
 ): Promise<CommandResult<PickedDocument | undefined>> {
   try {
     const result = await services.documentPicker.pickDocument(kind, maxSizeBytes);
-    if (result.status === 'cancelled') return succeed(undefined);
-    if (result.status === 'picked') return succeed(result);
+    if (result.status === 'cancelled') return createSuccess(undefined);
+    if (result.status === 'picked') return createSuccess(result);
     return rejectInput(
       `${quoteText(result.name)} is larger than ${formatFileSize(maxSizeBytes)}. Choose a smaller file.`,
     );

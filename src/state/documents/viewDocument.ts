@@ -1,7 +1,6 @@
 import type { LocalDocument } from '../../services/localDocument';
 import type { CommandContext } from '../commandContext';
-import type { CommandResult } from '../commandResult';
-import { rejectInput, SUCCESS } from '../commandResults';
+import { type CommandResult, rejectInput, SUCCESS } from '../commandResult';
 
 export async function viewDocument(
   { services }: CommandContext,

@@ -1,8 +1,7 @@
 import { type Atom, atom } from 'jotai/vanilla';
 
 import type { CollectionName, RecordTypes } from '../../domain/records/collections';
-import type { CommandFailure } from '../commandResult';
-import { requirePro } from '../commandResults';
+import { type CommandFailure, requirePro } from '../commandResult';
 import { collectionsAtom } from '../records/recordAtoms';
 import type { Transaction } from '../transaction/transaction';
 import { isProAtom } from './entitlementAtom';

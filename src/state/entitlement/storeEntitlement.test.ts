@@ -1,5 +1,5 @@
 import { createTestContext, launchContext } from '../../../test/createTestContext';
-import { WRITE_FAILED } from '../commandResults';
+import { WRITE_FAILED } from '../commandResult';
 import { isProAtom } from './entitlementAtom';
 import { storeEntitlement } from './storeEntitlement';
 

@@ -1,8 +1,7 @@
 import type { Entitlement } from '../../domain/records/entitlement';
 import { writeEntitlement } from '../../storage/entitlementStorage';
 import type { CommandContext } from '../commandContext';
-import type { CommandResult } from '../commandResult';
-import { SUCCESS, WRITE_FAILED } from '../commandResults';
+import { type CommandResult, SUCCESS, WRITE_FAILED } from '../commandResult';
 import { recordCurrentDifferences } from '../discrepancies/recordCurrentDifferences';
 import { entitlementAtom } from './entitlementAtom';
 

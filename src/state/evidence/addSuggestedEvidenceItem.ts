@@ -3,8 +3,7 @@ import {
   listEvidenceSuggestions,
 } from '../../domain/evidence/evidenceSuggestions';
 import type { CommandContext } from '../commandContext';
-import type { CommandResult } from '../commandResult';
-import { SUCCESS } from '../commandResults';
+import { type CommandResult, SUCCESS } from '../commandResult';
 import { runTransaction } from '../transaction/runTransaction';
 import { stageEvidenceItem } from './saveEvidenceItem';
 

@@ -2,8 +2,13 @@ import { listAttachments } from '../../domain/evidence/evidenceAttachments';
 import { type EvidenceInput, evidenceInputSchema } from '../../domain/evidence/evidenceInput';
 import type { EvidenceItem } from '../../domain/records/evidenceItem';
 import type { CommandContext } from '../commandContext';
-import type { CommandResult } from '../commandResult';
-import { RECORD_NOT_FOUND, rejectInput, requirePro, SUCCESS } from '../commandResults';
+import {
+  type CommandResult,
+  RECORD_NOT_FOUND,
+  rejectInput,
+  requirePro,
+  SUCCESS,
+} from '../commandResult';
 import { runTransaction } from '../transaction/runTransaction';
 import type { Transaction } from '../transaction/transaction';
 

@@ -5,8 +5,7 @@ import {
 } from '../../storage/backup/progressTracker';
 import { InvalidDataError } from '../../storage/validation/invalidDataError';
 import type { CommandContext } from '../commandContext';
-import type { CommandResult } from '../commandResult';
-import { rejectInput, WRITE_FAILED } from '../commandResults';
+import { type CommandResult, rejectInput, WRITE_FAILED } from '../commandResult';
 
 export type { TaskOptions };
 

@@ -1,8 +1,7 @@
 import { createFormatter } from '../../domain/format/formatter';
 import { listPendingLines } from '../../domain/lines/listPendingLines';
 import type { CommandContext } from '../commandContext';
-import type { CommandResult } from '../commandResult';
-import { succeed } from '../commandResults';
+import { type CommandResult, createSuccess } from '../commandResult';
 import { runTransaction } from '../transaction/runTransaction';
 import { stageLineDecisions } from './decideLines';
 
@@ -17,6 +16,6 @@ export function coverPendingLines(
     const lineIds = listPendingLines(lines).map((line) => line.id);
     const input = { claimId, lineIds, decision: 'covered' } as const;
     const result = stageLineDecisions(transaction, formatter, input);
-    return result.ok ? succeed(lineIds) : result;
+    return result.ok ? createSuccess(lineIds) : result;
   });
 }

@@ -1,6 +1,6 @@
+import { getEvents } from '../../../test/claimEvents';
 import { createLineContext, getLines } from '../../../test/lineBuilders';
 import { MAX_NOTE_LENGTH } from '../../domain/inputLimits';
-import { claimEventsAtom } from '../records/recordAtoms';
 import { coverPendingLines } from './coverPendingLines';
 import { decideLines } from './decideLines';
 
@@ -67,7 +67,7 @@ describe('decideLines', () => {
 
     decideLines(context, { ...FIRST_TWO_LINES, decision: 'covered' });
 
-    expect(context.store.get(claimEventsAtom('claim-1'))).toHaveLength(1);
+    expect(getEvents(context.store)).toHaveLength(1);
   });
 
   it('keeps the whole of an explanation that does not fit in one event', () => {
@@ -78,7 +78,7 @@ describe('decideLines', () => {
 
     decideLines(context, { ...FIRST_TWO_LINES, decision: 'covered' });
 
-    const summaries = context.store.get(claimEventsAtom('claim-1')).map((event) => event.summary);
+    const summaries = getEvents(context.store).map((event) => event.summary);
     expect(summaries.join('')).toContain(explanation);
   });
 });

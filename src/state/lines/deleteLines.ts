@@ -1,8 +1,13 @@
 import { validateLineCount } from '../../domain/lines/validateLine';
 import type { InvoiceLine } from '../../domain/records/invoiceLine';
 import type { CommandContext } from '../commandContext';
-import type { CommandResult } from '../commandResult';
-import { RECORD_NOT_FOUND, rejectInput, succeed, SUCCESS } from '../commandResults';
+import {
+  type CommandResult,
+  createSuccess,
+  RECORD_NOT_FOUND,
+  rejectInput,
+  SUCCESS,
+} from '../commandResult';
 import { runTransaction } from '../transaction/runTransaction';
 import { findClaimLines, type LineSelection } from './findClaimLines';
 
@@ -17,7 +22,7 @@ export function deleteLines(
     const lines = findClaimLines(transaction, selection);
     if (lines === undefined) return RECORD_NOT_FOUND;
     for (const line of lines) transaction.removeRecord('invoiceLines', line.id);
-    return succeed({ claimId: selection.claimId, lines });
+    return createSuccess({ claimId: selection.claimId, lines });
   });
 }
 

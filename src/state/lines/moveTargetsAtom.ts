@@ -1,10 +1,10 @@
 import type { Claim } from '../../domain/records/claim';
 import type { Pet } from '../../domain/records/pet';
 import type { Policy } from '../../domain/records/policy';
+import { compareText } from '../../domain/text/compareText';
 import { createAtomFamily } from '../records/createAtomFamily';
 import { listChildren } from '../records/dataset';
 import { datasetAtom } from '../records/datasetAtom';
-import { compareText } from '../records/relations';
 
 export type PolicyTarget = { policy: Policy; pet: Pet };
 export type ClaimTarget = { claim: Claim; pet: Pet };

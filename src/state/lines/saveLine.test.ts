@@ -1,7 +1,7 @@
 import { createEvent, createLine } from '../../../test/builders';
+import { getEvents } from '../../../test/claimEvents';
 import { createTestContext } from '../../../test/createTestContext';
 import { createClaimRecords, createLineContext, getLines } from '../../../test/lineBuilders';
-import { claimEventsAtom } from '../records/recordAtoms';
 import { addLines } from './addLines';
 import { saveLine } from './saveLine';
 
@@ -77,7 +77,7 @@ describe('saveLine', () => {
 
     saveLine(context, createLine({ decision: 'partial', allowedCents: 40_000 }));
 
-    expect(context.store.get(claimEventsAtom('claim-1'))).toMatchObject([
+    expect(getEvents(context.store)).toMatchObject([
       {
         type: 'decision',
         summary:
@@ -97,9 +97,7 @@ describe('saveLine', () => {
 
     saveLine(context, createLine({ decision: 'covered' }));
 
-    expect(context.store.get(claimEventsAtom('claim-1'))).toContainEqual(
-      expect.objectContaining({ type: 'decision' }),
-    );
+    expect(getEvents(context.store)).toContainEqual(expect.objectContaining({ type: 'decision' }));
   });
 
   it.each([
@@ -111,7 +109,7 @@ describe('saveLine', () => {
 
     saveLine(context, createLine(editedLine));
 
-    expect(context.store.get(claimEventsAtom('claim-1'))).toEqual([]);
+    expect(getEvents(context.store)).toEqual([]);
   });
 });
 

@@ -8,8 +8,7 @@ import { normalizeLine } from '../../domain/lines/normalizeLine';
 import { validateLine, validateLineCount } from '../../domain/lines/validateLine';
 import { wasAppealed } from '../../domain/lines/wasAppealed';
 import { createFigureFormat } from '../../domain/reconciliation/figureFormat';
-import type { CommandResult } from '../commandResult';
-import { RECORD_NOT_FOUND, rejectInput, SUCCESS } from '../commandResults';
+import { type CommandResult, RECORD_NOT_FOUND, rejectInput, SUCCESS } from '../commandResult';
 import type { Transaction } from '../transaction/transaction';
 
 /**

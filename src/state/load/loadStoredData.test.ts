@@ -2,7 +2,7 @@ import { createClaim, createPet, createPolicy } from '../../../test/builders';
 import { createTestContext, launchContext } from '../../../test/createTestContext';
 import { getSnapshotUri } from '../../storage/snapshots/snapshotFiles';
 import { createEmptyData } from '../../storage/storedData';
-import { succeed, WRITE_FAILED } from '../commandResults';
+import { createSuccess, WRITE_FAILED } from '../commandResult';
 import { acceptDisclaimer } from '../disclaimer/acceptDisclaimer';
 import { isProAtom } from '../entitlement/entitlementAtom';
 import { petAtom } from '../records/recordAtoms';
@@ -26,7 +26,7 @@ function getStatusAfterLaunch(services) {
 
 function replaceWithEmptyData(context) {
   return runTransaction(context, (transaction) =>
-    succeed(transaction.replaceAll(createEmptyData().collections)),
+    createSuccess(transaction.replaceAll(createEmptyData().collections)),
   );
 }
 

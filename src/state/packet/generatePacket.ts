@@ -11,7 +11,7 @@ import { yieldToEventLoop } from '../../storage/backup/progressTracker';
 import { createTemporaryUri } from '../../storage/backup/temporaryFiles';
 import { discardFiles } from '../../storage/discardFiles';
 import type { CommandContext } from '../commandContext';
-import { RECORD_NOT_FOUND, rejectInput, requirePro, succeed } from '../commandResults';
+import { createSuccess, RECORD_NOT_FOUND, rejectInput, requirePro } from '../commandResult';
 import { isProAtom } from '../entitlement/entitlementAtom';
 import { runFileTask, type TaskOptions, type TaskResult } from '../files/runFileTask';
 import { packetRecordsAtom } from './packetRecordsAtom';
@@ -70,7 +70,7 @@ export function generatePacket(
     };
     const uri = services.fileStore.getFileUri('temporary', getPacketFileName(records));
     const summary = await writePacketFile(services, request, uri, taskOptions);
-    return succeed({
+    return createSuccess({
       ...summary,
       document: { uri, mimeType: 'application/pdf', title: getPacketTitle(records) },
       sizeBytes: services.fileStore.getSizeBytes(uri) ?? 0,

@@ -2,8 +2,13 @@ import { MAX_NOTE_LENGTH } from '../../domain/inputLimits';
 import { getPacketOptions } from '../../domain/packet/packetOptions';
 import type { PacketOptions } from '../../domain/records/claim';
 import type { CommandContext } from '../commandContext';
-import type { CommandResult } from '../commandResult';
-import { RECORD_NOT_FOUND, rejectInput, requirePro, SUCCESS } from '../commandResults';
+import {
+  type CommandResult,
+  RECORD_NOT_FOUND,
+  rejectInput,
+  requirePro,
+  SUCCESS,
+} from '../commandResult';
 import { runTransaction } from '../transaction/runTransaction';
 
 /** Saves `changes` and keeps the claim's other packet options. */

@@ -1,6 +1,6 @@
 import { createPet } from '../../../test/builders';
 import { createTestContext } from '../../../test/createTestContext';
-import { requirePro, SUCCESS } from '../commandResults';
+import { requirePro, SUCCESS } from '../commandResult';
 import { isFreeLimitReachedAtom } from '../entitlement/checkFreeLimit';
 import { petsAtom } from '../records/recordAtoms';
 import { deletePet } from './deletePet';

@@ -2,8 +2,7 @@ import { validatePet } from '../../domain/pets/validatePet';
 import type { Pet } from '../../domain/records/pet';
 import { trimToUndefined } from '../../domain/text/trimToUndefined';
 import type { CommandContext } from '../commandContext';
-import type { CommandResult } from '../commandResult';
-import { rejectInput, requirePro, SUCCESS } from '../commandResults';
+import { type CommandResult, rejectInput, requirePro, SUCCESS } from '../commandResult';
 import { checkFreeLimit } from '../entitlement/checkFreeLimit';
 import { runTransaction } from '../transaction/runTransaction';
 

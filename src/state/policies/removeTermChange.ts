@@ -1,7 +1,6 @@
 import type { CalendarDate } from '../../domain/dates/calendarDate';
 import type { CommandContext } from '../commandContext';
-import type { CommandResult } from '../commandResult';
-import { RECORD_NOT_FOUND, SUCCESS } from '../commandResults';
+import { type CommandResult, RECORD_NOT_FOUND, SUCCESS } from '../commandResult';
 import { runTransaction } from '../transaction/runTransaction';
 
 /** Removes the term change of `effectiveDate`, so that the preceding terms continue. */

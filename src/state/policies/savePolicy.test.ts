@@ -1,6 +1,6 @@
 import { createClaim, createLine, createPolicy } from '../../../test/builders';
 import { createClaimContext } from '../../../test/createClaimContext';
-import { requirePro, SUCCESS } from '../commandResults';
+import { requirePro, SUCCESS } from '../commandResult';
 import { reconciliationAtom } from '../records/reconciliationAtoms';
 import { policyAtom } from '../records/recordAtoms';
 import { removeTermChange } from './removeTermChange';

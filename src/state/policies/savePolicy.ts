@@ -11,8 +11,7 @@ import { validateEffectiveDate, validatePolicy } from '../../domain/policies/val
 import type { Policy } from '../../domain/records/policy';
 import { trimToUndefined } from '../../domain/text/trimToUndefined';
 import type { CommandContext } from '../commandContext';
-import type { CommandResult } from '../commandResult';
-import { RECORD_NOT_FOUND, rejectInput, SUCCESS } from '../commandResults';
+import { type CommandResult, RECORD_NOT_FOUND, rejectInput, SUCCESS } from '../commandResult';
 import { checkFreeLimit } from '../entitlement/checkFreeLimit';
 import { runTransaction } from '../transaction/runTransaction';
 

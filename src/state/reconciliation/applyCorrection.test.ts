@@ -1,3 +1,4 @@
+import { getEvents } from '../../../test/claimEvents';
 import { createTestContext } from '../../../test/createTestContext';
 import {
   type ClaimSpec,
@@ -7,7 +8,7 @@ import {
 import type { Correction } from '../../domain/reconciliation/causes/correction';
 import type { Policy } from '../../domain/records/policy';
 import { reconciliationAtom } from '../records/reconciliationAtoms';
-import { claimEventsAtom, policyAtom } from '../records/recordAtoms';
+import { policyAtom } from '../records/recordAtoms';
 import { applyCorrection } from './applyCorrection';
 import { previewCorrection } from './previewCorrection';
 
@@ -58,7 +59,7 @@ test('logs a corrected line of an appealed claim on the timeline', () => {
 
   applyCorrection(context, 'claim-2', DENY_FIRST_LINE);
 
-  expect(context.store.get(claimEventsAtom('claim-2'))).toHaveLength(1);
+  expect(getEvents(context.store, 'claim-2')).toHaveLength(1);
 });
 
 test('previews only the other claims whose expected amount changes', () => {

@@ -1,8 +1,7 @@
 import { createFormatter } from '../../domain/format/formatter';
 import { type Correction, correctRecords } from '../../domain/reconciliation/causes/correction';
 import type { CommandContext } from '../commandContext';
-import type { CommandResult } from '../commandResult';
-import { RECORD_NOT_FOUND, SUCCESS } from '../commandResults';
+import { type CommandResult, RECORD_NOT_FOUND, SUCCESS } from '../commandResult';
 import { stageLineDecisions } from '../lines/decideLines';
 import { runTransaction } from '../transaction/runTransaction';
 

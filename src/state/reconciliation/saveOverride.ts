@@ -1,8 +1,7 @@
 import { createFormatter } from '../../domain/format/formatter';
 import { OVERRIDE_FIELD_NAMES, type OverrideKind } from '../../domain/reconciliation/overrideKind';
 import type { CommandContext } from '../commandContext';
-import type { CommandResult } from '../commandResult';
-import { RECORD_NOT_FOUND, rejectInput, SUCCESS } from '../commandResults';
+import { type CommandResult, RECORD_NOT_FOUND, rejectInput, SUCCESS } from '../commandResult';
 import { runTransaction } from '../transaction/runTransaction';
 
 export type OverrideInput = {

@@ -8,7 +8,7 @@ import {
   createPolicy,
 } from '../../../test/builders';
 import { createTestContext, launchContext } from '../../../test/createTestContext';
-import { SUCCESS } from '../commandResults';
+import { SUCCESS } from '../commandResult';
 import { runTransaction } from '../transaction/runTransaction';
 import { datasetAtom } from './datasetAtom';
 

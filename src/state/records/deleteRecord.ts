@@ -1,7 +1,6 @@
 import type { CollectionName } from '../../domain/records/collections';
 import type { CommandContext } from '../commandContext';
-import type { CommandResult } from '../commandResult';
-import { RECORD_NOT_FOUND, SUCCESS } from '../commandResults';
+import { type CommandResult, RECORD_NOT_FOUND, SUCCESS } from '../commandResult';
 import { runTransaction } from '../transaction/runTransaction';
 
 /** Deletes the record, every record that belongs to it, and their attachment files. */

@@ -15,8 +15,8 @@ export type DeletionCounts = {
   attachmentCount: number;
 };
 
-/** Counts what goes with the deletion of record `id`, excluding the record itself. */
-export function countDeletedRecords(
+/** Counts the descendants of record `id`, which its deletion also removes. */
+function countDeletedRecords(
   { store }: CommandContext,
   name: ParentCollectionName,
   id: string,

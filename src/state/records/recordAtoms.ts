@@ -3,10 +3,11 @@ import { type Atom, atom } from 'jotai/vanilla';
 import { compareClaims } from '../../domain/reconciliation/compareClaims';
 import type { CollectionName, RecordTypes } from '../../domain/records/collections';
 import { sortInPlace } from '../../domain/sortInPlace';
+import { compareText } from '../../domain/text/compareText';
 import { createAtomFamily } from './createAtomFamily';
 import { listChildren } from './dataset';
 import { committedStateAtom, datasetAtom } from './datasetAtom';
-import { type ChildCollectionName, compareText } from './relations';
+import type { ChildCollectionName } from './relations';
 
 export const metaAtom = atom((get) => get(committedStateAtom).meta);
 export const collectionsAtom = atom((get) => get(datasetAtom).collections);
@@ -38,18 +39,13 @@ export const claimsAtom = atom((get) => Object.values(get(collectionAtoms.claims
 export const petAtom = createRecordAtomFamily('pets');
 export const policyAtom = createRecordAtomFamily('policies');
 export const claimAtom = createRecordAtomFamily('claims');
-export const invoiceLineAtom = createRecordAtomFamily('invoiceLines');
-export const timelineEventAtom = createRecordAtomFamily('timelineEvents');
 export const evidenceItemAtom = createRecordAtomFamily('evidenceItems');
-export const discrepancyAtom = createRecordAtomFamily('discrepancies');
 
 /** Latest start date first. */
 export const petPoliciesAtom = createChildrenAtomFamily('policies');
 /** Earliest treatment first. */
 export const policyClaimsAtom = createChildrenAtomFamily('claims');
 export const claimLinesAtom = createChildrenAtomFamily('invoiceLines');
-/** Oldest first. */
-export const claimEventsAtom = createChildrenAtomFamily('timelineEvents');
 export const claimEvidenceAtom = createChildrenAtomFamily('evidenceItems');
 /** Oldest first. */
 export const claimDiscrepanciesAtom = createChildrenAtomFamily('discrepancies');

@@ -1,5 +1,6 @@
 import { compareClaims } from '../../domain/reconciliation/compareClaims';
 import type { CollectionName, RecordTypes } from '../../domain/records/collections';
+import { compareText } from '../../domain/text/compareText';
 
 /** The collections whose records belong to a record of another collection. */
 export type ChildCollectionName = Exclude<CollectionName, 'pets'>;
@@ -10,11 +11,6 @@ type Relation<Child> = {
   /** The order of one parent's children. Ids break ties, so the order of stored keys has no effect. */
   compare: (first: Child, second: Child) => number;
 };
-
-export function compareText(first: string, second: string): number {
-  if (first === second) return 0;
-  return first < second ? -1 : 1;
-}
 
 export const RELATIONS: { [Name in ChildCollectionName]: Relation<RecordTypes[Name]> } = {
   policies: {

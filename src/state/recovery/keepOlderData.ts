@@ -1,6 +1,5 @@
 import type { CommandContext } from '../commandContext';
-import type { CommandResult } from '../commandResult';
-import { SUCCESS, WRITE_FAILED } from '../commandResults';
+import { type CommandResult, SUCCESS, WRITE_FAILED } from '../commandResult';
 import { loadStatusAtom } from '../load/loadStatusAtom';
 import { loadStoredData } from '../load/loadStoredData';
 

@@ -4,7 +4,7 @@ import { captureDevice, readAttachments } from '../../../test/backup/backupActio
 import { createFullContext, FULL_ATTACHMENTS } from '../../../test/backup/createFullContext';
 import { createPet } from '../../../test/builders';
 import { launchContext } from '../../../test/createTestContext';
-import { SUCCESS } from '../commandResults';
+import { SUCCESS } from '../commandResult';
 import { loadStatusAtom } from '../load/loadStatusAtom';
 import { collectionsAtom, metaAtom } from '../records/recordAtoms';
 import { runTransaction } from '../transaction/runTransaction';

@@ -1,7 +1,6 @@
 import type { InspectedBackup } from '../backup/inspectBackup';
 import type { CommandContext } from '../commandContext';
-import type { CommandResult } from '../commandResult';
-import { SUCCESS } from '../commandResults';
+import { type CommandResult, SUCCESS } from '../commandResult';
 import { runTransaction } from '../transaction/runTransaction';
 
 /** Replaces the records and settings with those of `snapshot`, in one transaction. */

@@ -4,7 +4,7 @@ import {
   launchContext,
   type TestContext,
 } from '../../../test/createTestContext';
-import { SUCCESS } from '../commandResults';
+import { SUCCESS } from '../commandResult';
 import { runTransaction } from '../transaction/runTransaction';
 import { startSnapshots } from './startSnapshots';
 import { takeSnapshot } from './takeSnapshot';

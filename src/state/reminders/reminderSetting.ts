@@ -1,6 +1,5 @@
 import type { CommandContext } from '../commandContext';
-import type { CommandResult } from '../commandResult';
-import { succeed, SUCCESS } from '../commandResults';
+import { type CommandResult, createSuccess, SUCCESS } from '../commandResult';
 import { runTransaction } from '../transaction/runTransaction';
 
 export type ReminderPermission = 'granted' | 'denied' | 'unavailable';
@@ -32,9 +31,9 @@ export async function enableReminders(
   context: CommandContext,
 ): Promise<CommandResult<ReminderPermission>> {
   const permission = await requestReminderPermission(context);
-  if (permission !== 'granted') return succeed(permission);
+  if (permission !== 'granted') return createSuccess(permission);
   const result = storeReminderSetting(context, true);
-  return result.ok ? succeed(permission) : result;
+  return result.ok ? createSuccess(permission) : result;
 }
 
 export function disableReminders(context: CommandContext): CommandResult {

@@ -3,9 +3,9 @@ import { atom } from 'jotai/vanilla';
 import type { Claim } from '../../domain/records/claim';
 import type { InvoiceLine } from '../../domain/records/invoiceLine';
 import { createSearchEntry, type SearchEntry } from '../../domain/search/searchClaims';
+import { compareText } from '../../domain/text/compareText';
 import { listChildren } from '../records/dataset';
 import { datasetAtom } from '../records/datasetAtom';
-import { compareText } from '../records/relations';
 
 // The search screen stays mounted under an opened result, so a save must not rebuild every entry.
 const entryCache = new WeakMap<

@@ -1,10 +1,10 @@
 import { createClaim, createLine, createPayment } from '../../../test/builders';
 import { createClaimContext } from '../../../test/createClaimContext';
-import { listTimelineTexts } from '../../../test/listTimelineTexts';
+import { getEvents, listTimelineTexts } from '../../../test/claimEvents';
 import type { InvoiceLine } from '../../domain/records/invoiceLine';
 import type { StatusChangeInput } from '../../domain/status/statusChangeInput';
 import { reconciliationAtom } from '../records/reconciliationAtoms';
-import { claimAtom, claimEventsAtom, claimLinesAtom } from '../records/recordAtoms';
+import { claimAtom, claimLinesAtom } from '../records/recordAtoms';
 import { changeClaimStatus } from './changeClaimStatus';
 
 const PAID: StatusChangeInput = {
@@ -167,7 +167,7 @@ describe('a successful appeal', () => {
   });
 
   test('keeps the original denial on the timeline', () => {
-    const events = recordOutcome(DISPUTED_LINE).get(claimEventsAtom('claim-1'));
+    const events = getEvents(recordOutcome(DISPUTED_LINE));
 
     expect(events.find(({ type }) => type === 'decision')?.summary).toBe(
       'Emergency treatment ($1,000.00) changed from denied (“Dental”) to covered.',

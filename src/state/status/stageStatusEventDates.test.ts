@@ -1,6 +1,6 @@
 import { createClaim, createPayment } from '../../../test/builders';
 import { createClaimContext } from '../../../test/createClaimContext';
-import { listTimelineTexts } from '../../../test/listTimelineTexts';
+import { listTimelineTexts } from '../../../test/claimEvents';
 import { saveClaim } from '../claims/saveClaim';
 import { changeClaimStatus } from './changeClaimStatus';
 

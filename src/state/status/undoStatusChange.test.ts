@@ -1,11 +1,12 @@
 import { createClaim, createLine, createPayment } from '../../../test/builders';
+import { getEvents } from '../../../test/claimEvents';
 import { createClaimContext } from '../../../test/createClaimContext';
 import { launchContext, type TestContext } from '../../../test/createTestContext';
 import type { InvoiceLine } from '../../domain/records/invoiceLine';
 import type { StatusChangeInput } from '../../domain/status/statusChangeInput';
 import { findLatestStatusChange } from '../../domain/status/statusHistory';
 import type { EventInput } from '../../domain/timeline/validateEventInput';
-import { claimAtom, claimEventsAtom, claimLinesAtom } from '../records/recordAtoms';
+import { claimAtom, claimLinesAtom } from '../records/recordAtoms';
 import { saveLine } from '../lines/saveLine';
 import { saveEvent } from '../timeline/saveEvent';
 import { changeClaimStatus } from './changeClaimStatus';
@@ -19,7 +20,7 @@ const PAID: StatusChangeInput = { ...DATES, nextStatus: 'paid', paidCents: 100 }
 /** Returns the id of the event that undoes the change. */
 function applyChange(context: TestContext, input: StatusChangeInput) {
   changeClaimStatus(context, 'claim-1', input);
-  return findLatestStatusChange(context.store.get(claimEventsAtom('claim-1'))).id;
+  return findLatestStatusChange(getEvents(context.store)).id;
 }
 
 test('returns a skipped draft to its earlier values after a relaunch', () => {
@@ -41,7 +42,7 @@ test('removes only the events that the change created', () => {
 
   undoStatusChange(context, eventId);
 
-  expect(context.store.get(claimEventsAtom('claim-1'))).toEqual([payment]);
+  expect(getEvents(context.store)).toEqual([payment]);
 });
 
 test('restores the lines that the change denied', () => {
@@ -105,13 +106,13 @@ test.each<Partial<EventInput>>([
 ])('keeps the payment of the change after the user added %j', (changes) => {
   const context = createClaimContext();
   const eventId = applyChange(context, PAID);
-  const events = context.store.get(claimEventsAtom('claim-1'));
+  const events = getEvents(context.store);
   const payment = events.find(({ type }) => type === 'payment');
   saveEvent(context, { ...payment, type: 'payment', ...changes });
 
   undoStatusChange(context, eventId);
 
-  expect(context.store.get(claimEventsAtom('claim-1'))).toMatchObject([changes]);
+  expect(getEvents(context.store)).toMatchObject([changes]);
 });
 
 test('restores the first decision date when the outcome of an appeal is undone', () => {

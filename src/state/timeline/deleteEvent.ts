@@ -1,7 +1,6 @@
 import type { TimelineEvent } from '../../domain/records/timelineEvent';
 import type { CommandContext } from '../commandContext';
-import type { CommandResult } from '../commandResult';
-import { RECORD_NOT_FOUND, succeed, SUCCESS } from '../commandResults';
+import { type CommandResult, createSuccess, RECORD_NOT_FOUND, SUCCESS } from '../commandResult';
 import { runTransaction } from '../transaction/runTransaction';
 
 /** Returns the deleted event for `restoreEvent`. A status change is undone, never deleted. */
@@ -13,7 +12,7 @@ export function deleteEvent(
     const event = transaction.getRecord('timelineEvents', eventId);
     if (event === undefined || event.type === 'statusChange') return RECORD_NOT_FOUND;
     transaction.removeRecord('timelineEvents', eventId);
-    return succeed(event);
+    return createSuccess(event);
   });
 }
 

@@ -1,8 +1,7 @@
 import { isTaskEvent } from '../../domain/timeline/isTaskEvent';
 import { type EventInput, validateEventInput } from '../../domain/timeline/validateEventInput';
 import type { CommandContext } from '../commandContext';
-import type { CommandResult } from '../commandResult';
-import { RECORD_NOT_FOUND, rejectInput, SUCCESS } from '../commandResults';
+import { type CommandResult, RECORD_NOT_FOUND, rejectInput, SUCCESS } from '../commandResult';
 import { runTransaction } from '../transaction/runTransaction';
 import type { Transaction } from '../transaction/transaction';
 

@@ -1,6 +1,5 @@
 import type { CommandContext } from '../commandContext';
-import type { CommandResult } from '../commandResult';
-import { RECORD_NOT_FOUND, SUCCESS } from '../commandResults';
+import { type CommandResult, RECORD_NOT_FOUND, SUCCESS } from '../commandResult';
 import { runTransaction } from '../transaction/runTransaction';
 
 export function setEventDone(

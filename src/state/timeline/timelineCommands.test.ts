@@ -1,9 +1,9 @@
 import { createEvent, createPayment } from '../../../test/builders';
+import { getEvents } from '../../../test/claimEvents';
 import { createClaimContext } from '../../../test/createClaimContext';
 import type { TimelineEvent } from '../../domain/records/timelineEvent';
 import type { EventInput } from '../../domain/timeline/validateEventInput';
 import { reconciliationAtom } from '../records/reconciliationAtoms';
-import { claimEventsAtom, timelineEventAtom } from '../records/recordAtoms';
 import { deleteEvent, restoreEvent } from './deleteEvent';
 import { logCall } from './logCall';
 import { saveEvent } from './saveEvent';
@@ -54,7 +54,7 @@ describe('saveEvent', () => {
 
     saveEvent(context, { ...NOTE, amountCents: 40_000 });
 
-    expect(context.store.get(timelineEventAtom('event-1'))?.amountCents).toBeUndefined();
+    expect(getEvents(context.store)[0]?.amountCents).toBeUndefined();
   });
 
   test.each([
@@ -67,7 +67,7 @@ describe('saveEvent', () => {
 
     saveEvent(context, { ...NOTE, type: 'followUp', dueDate });
 
-    expect(context.store.get(timelineEventAtom('event-1'))?.done).toBe(isDone);
+    expect(getEvents(context.store)[0]?.done).toBe(isDone);
   });
 
   test('refuses to overwrite a status change', () => {
@@ -91,7 +91,7 @@ describe('deleteEvent', () => {
 
     if (result.ok) restoreEvent(context, result.value);
 
-    expect([result.ok, context.store.get(claimEventsAtom('claim-1'))]).toEqual([true, [payment]]);
+    expect([result.ok, getEvents(context.store)]).toEqual([true, [payment]]);
   });
 
   test('refuses a status change', () => {
@@ -106,7 +106,7 @@ test('setEventDone marks a follow-up done', () => {
 
   setEventDone(context, 'event-1', true);
 
-  expect(context.store.get(timelineEventAtom('event-1'))?.done).toBe(true);
+  expect(getEvents(context.store)[0]?.done).toBe(true);
 });
 
 describe('logCall', () => {
@@ -115,7 +115,7 @@ describe('logCall', () => {
 
     logCall(context, { ...CALL_LOG, followUpDate: '2027-01-20' });
 
-    expect(context.store.get(claimEventsAtom('claim-1'))).toMatchObject([
+    expect(getEvents(context.store)).toMatchObject([
       { type: 'call', summary: 'They will write' },
       { type: 'followUp', dueDate: '2027-01-20' },
     ]);
@@ -126,6 +126,6 @@ describe('logCall', () => {
 
     logCall(context, { ...CALL_LOG, summary: '', followUpDate: '2027-01-20' });
 
-    expect(context.store.get(claimEventsAtom('claim-1'))).toEqual([]);
+    expect(getEvents(context.store)).toEqual([]);
   });
 });

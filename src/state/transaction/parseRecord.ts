@@ -7,8 +7,7 @@ import { petSchema } from '../../domain/records/pet';
 import { policySchema } from '../../domain/records/policy';
 import { timelineEventSchema } from '../../domain/records/timelineEvent';
 import type { z } from '../../domain/zod';
-import type { CommandResult } from '../commandResult';
-import { rejectInput, succeed } from '../commandResults';
+import { type CommandResult, createSuccess, rejectInput } from '../commandResult';
 
 const RECORD_SCHEMAS: { [Name in CollectionName]: z.ZodType<RecordTypes[Name]> } = {
   pets: petSchema,
@@ -29,7 +28,7 @@ export function parseRecord<Name extends CollectionName>(
   record: RecordTypes[Name],
 ): CommandResult<RecordTypes[Name]> {
   const result = RECORD_SCHEMAS[name].safeParse(record);
-  if (result.success) return succeed(result.data);
+  if (result.success) return createSuccess(result.data);
   const [issue] = result.error.issues;
   return rejectInput(describeIssue(issue), issue?.path[0]?.toString());
 }

@@ -6,7 +6,7 @@ import {
   createPolicy,
 } from '../../../test/builders';
 import { createTestContext, launchContext } from '../../../test/createTestContext';
-import { RECORD_NOT_FOUND, succeed, SUCCESS, WRITE_FAILED } from '../commandResults';
+import { createSuccess, RECORD_NOT_FOUND, SUCCESS, WRITE_FAILED } from '../commandResult';
 import { isReadOnlyAtom } from '../load/loadStatusAtom';
 import { policyReconciliationsAtom, reconciliationAtom } from '../records/reconciliationAtoms';
 import { claimLinesAtom, collectionsAtom, metaAtom, petAtom } from '../records/recordAtoms';
@@ -82,7 +82,7 @@ describe('a commit', () => {
     const context = createContext();
 
     runTransaction(context, (transaction) =>
-      succeed(transaction.updateMeta({ areRemindersEnabled: true })),
+      createSuccess(transaction.updateMeta({ areRemindersEnabled: true })),
     );
 
     expect(context.store.get(metaAtom).firstUnexportedChangeAt).toBeUndefined();
@@ -122,25 +122,27 @@ describe('staging', () => {
     const result = runTransaction(createContext(), (transaction) => {
       transaction.putRecord('invoiceLines', createLine({ sortIndex: 5 }));
       transaction.putRecord('invoiceLines', createLine({ id: 'line-2', sortIndex: 1 }));
-      return succeed(transaction.listChildren('invoiceLines', 'claim-1').map(({ id }) => id));
+      return createSuccess(transaction.listChildren('invoiceLines', 'claim-1').map(({ id }) => id));
     });
 
-    expect(result).toEqual(succeed(['line-2', 'line-1']));
+    expect(result).toEqual(createSuccess(['line-2', 'line-1']));
   });
 
   it('reconciles staged changes', () => {
     const result = runTransaction(createContext(), (transaction) => {
       transaction.putRecord('policies', createPolicy({ ratePct: 100 }));
-      return succeed(transaction.getReconciliation('claim-1')?.expectedCents);
+      return createSuccess(transaction.getReconciliation('claim-1')?.expectedCents);
     });
 
-    expect(result).toEqual(succeed(75_000));
+    expect(result).toEqual(createSuccess(75_000));
   });
 
   it('removes the descendants of a removed record', () => {
     const context = createContext();
 
-    runTransaction(context, (transaction) => succeed(transaction.removeRecord('pets', 'pet-1')));
+    runTransaction(context, (transaction) =>
+      createSuccess(transaction.removeRecord('pets', 'pet-1')),
+    );
 
     expect(Object.values(context.store.get(collectionsAtom)).flatMap(Object.keys)).toEqual([]);
   });

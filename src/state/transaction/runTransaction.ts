@@ -1,6 +1,5 @@
 import type { CommandContext } from '../commandContext';
-import type { CommandResult } from '../commandResult';
-import { WRITE_FAILED } from '../commandResults';
+import { type CommandResult, WRITE_FAILED } from '../commandResult';
 import { commitTransaction } from './commitTransaction';
 import { createTransaction } from './createTransaction';
 import type { Transaction } from './transaction';

@@ -34,12 +34,18 @@ function findMatchingLines(
     const allowedCents = getAllowedCents(lineTotals, undefined, groups[index]?.addedCents);
     return calculatePayout({ ...base, allowedCents });
   };
-  const start = findFirstIndex(groups.length, (i) => calculateGroup(i).expectedCents >= paidCents);
+  const start = findFirstIndex(
+    groups.length,
+    (index) => calculateGroup(index).expectedCents >= paidCents,
+  );
   if (start === groups.length) return undefined;
   const payout = calculateGroup(start);
   if (payout.expectedCents !== paidCents) return undefined;
 
-  const end = findFirstIndex(groups.length, (i) => calculateGroup(i).expectedCents > paidCents);
+  const end = findFirstIndex(
+    groups.length,
+    (index) => calculateGroup(index).expectedCents > paidCents,
+  );
   return { lines: groups.slice(start, end).flatMap((group) => group.lines), payout };
 }
 
