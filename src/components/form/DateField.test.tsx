@@ -1,9 +1,11 @@
 import { render, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 import { Platform } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { FakeDateTimePicker } from '../../../test/fakes/FakeDateTimePicker';
+import { PHONE_METRICS } from '../../../test/renderApp';
 import { pressControl } from '../../../test/userActions';
 import { ServicesContext } from '../../services/ServicesContext';
 import { DateField } from './DateField';
@@ -20,9 +22,11 @@ function renderEmptyField(props = {}) {
     DateTimePicker: FakeDateTimePicker,
   };
   render(
-    <ServicesContext value={services}>
-      <EmptyDateField {...props} />
-    </ServicesContext>,
+    <SafeAreaProvider initialMetrics={PHONE_METRICS}>
+      <ServicesContext value={services}>
+        <EmptyDateField {...props} />
+      </ServicesContext>
+    </SafeAreaProvider>,
   );
 }
 
