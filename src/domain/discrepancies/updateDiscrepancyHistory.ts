@@ -36,6 +36,12 @@ function isAlreadyRecorded(
   );
 }
 
+/** `recordedAt` orders a claim's rows, so it increases even when the clock was set back. */
+function getRecordingInstant(latestRow: Discrepancy | undefined, now: string): string {
+  if (latestRow === undefined || latestRow.recordedAt < now) return now;
+  return new Date(Date.parse(latestRow.recordedAt) + 1).toISOString();
+}
+
 function createRow(
   latestRow: Discrepancy | undefined,
   previous: Reconciliation | undefined,
@@ -45,12 +51,10 @@ function createRow(
   const previousAmounts = [previous, latestRow].find(
     (amounts) => amounts !== undefined && !hasSameAmounts(amounts, next),
   );
-  // `recordedAt` orders a claim's rows, so it increases even when the clock was set back.
-  const earliestTimeMs = latestRow === undefined ? 0 : Date.parse(latestRow.recordedAt) + 1;
   return {
     id: createId(),
     claimId: next.claim.id,
-    recordedAt: new Date(Math.max(Date.parse(now), earliestTimeMs)).toISOString(),
+    recordedAt: getRecordingInstant(latestRow, now),
     expectedCents: next.expectedCents,
     paidCents: next.paidCents,
     diffCents: next.diffCents,

@@ -20,8 +20,8 @@ import {
   collectionAtoms,
   discrepancyIndexAtom,
   eventIndexAtom,
-  policiesAtom,
-  policyAtom,
+  allPolicyRulesAtom,
+  policyRulesAtom,
   policyClaimsAtom,
 } from '../records/recordAtoms';
 import { todayAtom } from '../today/todayAtom';
@@ -48,7 +48,7 @@ export const claimDeadlineAtom = createAtomFamily((get, claimId) => {
 // Each source has its own atom, so that a save rescans only the policy or collection it changed.
 
 const policyDeadlinesAtom = createAtomFamily((get, policyId) => {
-  const policy = get(policyAtom(policyId));
+  const policy = get(policyRulesAtom(policyId));
   if (policy === undefined) return [];
   const reconciliations = get(policyReconciliationsAtom(policyId));
   const eventIndex = get(eventIndexAtom);
@@ -74,7 +74,7 @@ const dueEvidenceAtom = atom((get) =>
 
 /** The deadlines, open follow-ups and open evidence of every claim, earliest first. */
 export const dueItemsAtom = atom((get) =>
-  get(policiesAtom)
+  get(allPolicyRulesAtom)
     .flatMap((policy) => get(policyDeadlinesAtom(policy.id)))
     .concat(get(dueFollowUpsAtom), get(dueEvidenceAtom))
     .sort((first, second) => compareText(first.dueDate, second.dueDate)),

@@ -16,9 +16,12 @@ export function listDiscrepancyUpdates(
     if (rows === undefined && !reconciliation.isFlagged) return;
     const latestRow = rows?.[rows.length - 1];
     const previousReconciliation = getReconciliation(previous, claimId);
-    updatedRows.push(
-      ...updateDiscrepancyHistory(latestRow, previousReconciliation, reconciliation, transaction),
-    );
+    updateDiscrepancyHistory(
+      latestRow,
+      previousReconciliation,
+      reconciliation,
+      transaction,
+    ).forEach((row) => updatedRows.push(row));
   });
   return updatedRows;
 }

@@ -6,7 +6,7 @@ import type { ClaimStatus } from '../../domain/records/claim';
 import type { Pet } from '../../domain/records/pet';
 import { createAtomFamily } from '../records/createAtomFamily';
 import { policyReconciliationsAtom } from '../records/reconciliationAtoms';
-import { discrepancyIndexAtom, petPoliciesAtom, petsAtom } from '../records/recordAtoms';
+import { discrepancyIndexAtom, petPolicyRulesAtom, petsAtom } from '../records/recordAtoms';
 
 /** A pet's open differences in one currency. `diffCents` is their sum: paid minus expected. */
 export type OpenDifferenceTotal = {
@@ -27,7 +27,7 @@ export type PetSummary = {
 
 // Each pet has its own atom, so that a save does not count the claims of the other pets again.
 export const petFiguresAtom = createAtomFamily((get, petId): Omit<PetSummary, 'pet'> => {
-  const policies = get(petPoliciesAtom(petId));
+  const policies = get(petPolicyRulesAtom(petId));
   const rowIndex = get(discrepancyIndexAtom);
   const totalsByCurrency = new Map<string, OpenDifferenceTotal>();
   const claimCountsByStatus = {

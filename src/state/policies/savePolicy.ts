@@ -13,6 +13,7 @@ import { trimToUndefined } from '../../domain/text/trimToUndefined';
 import type { CommandContext } from '../commandContext';
 import { type CommandResult, RECORD_NOT_FOUND, rejectInput, SUCCESS } from '../commandResult';
 import { checkFreeLimit } from '../entitlement/checkFreeLimit';
+import { hasSameRules } from '../records/policyRules';
 import { runTransaction } from '../transaction/runTransaction';
 
 export type PolicyInput = Omit<Policy, 'termChanges'>;
@@ -37,12 +38,13 @@ export function savePolicy(
     const claims = transaction.listChildren('claims', input.id);
 
     const policy = applyInput(storedPolicy, input, termsEdit ?? { kind: 'correction' });
+    const claimsToCheck = hasSameRules(storedPolicy, policy) ? [] : claims;
     const effectiveDate = termsEdit?.effectiveDate;
     const error =
       (effectiveDate === undefined
         ? undefined
         : validateEffectiveDate(policy, effectiveDate, formatter)) ??
-      validatePolicy(policy, claims, formatter);
+      validatePolicy(policy, claimsToCheck, formatter);
     if (error !== undefined) return rejectInput(error.message, error.fieldName);
 
     const hasEditedTerms =

@@ -4,11 +4,11 @@ import { findDifferenceCauses } from '../../domain/reconciliation/findDifference
 import type { Reconciliation } from '../../domain/reconciliation/reconciliation';
 import { createAtomFamily } from '../records/createAtomFamily';
 import { policyReconciliationsAtom } from '../records/reconciliationAtoms';
-import { claimAtom, claimLinesAtom, policyAtom } from '../records/recordAtoms';
+import { claimAtom, claimLinesAtom, policyRulesAtom } from '../records/recordAtoms';
 
 export const differenceCausesAtom = createAtomFamily((get, claimId): DifferenceCause[] => {
   const claim = get(claimAtom(claimId));
-  const policy = claim && get(policyAtom(claim.policyId));
+  const policy = claim && get(policyRulesAtom(claim.policyId));
   if (!claim || !policy) return [];
   const records = { policy, claims: [claim], lines: get(claimLinesAtom(claimId)), events: [] };
   return findDifferenceCauses(records, claimId, get(policyReconciliationsAtom(policy.id)));
@@ -16,7 +16,7 @@ export const differenceCausesAtom = createAtomFamily((get, claimId): DifferenceC
 
 export const earlierDeductibleUsesAtom = createAtomFamily((get, claimId): Reconciliation[] => {
   const claim = get(claimAtom(claimId));
-  const policy = claim && get(policyAtom(claim.policyId));
+  const policy = claim && get(policyRulesAtom(claim.policyId));
   const reconciliations = claim && get(policyReconciliationsAtom(claim.policyId));
   if (!claim || !policy || !reconciliations) return [];
   return listEarlierDeductibleUses(policy, reconciliations, claim);

@@ -7,6 +7,7 @@ import {
 import type { RecordChanges } from '../../storage/recordChanges';
 import { type ChildIndex, groupChangesByParent, mergeChildren } from './childIndex';
 import { assertParentExists, type Dataset, listChildren } from './dataset';
+import { hasSameRules, toPolicyRules } from './policyRules';
 import { CHILD_COLLECTION_NAMES, type ChildCollectionName } from './relations';
 import { updateReconciliations } from './updateReconciliations';
 
@@ -15,12 +16,30 @@ export function applyChanges(previous: Dataset, changes: RecordChanges): Dataset
   const next: Dataset = {
     collections: { ...previous.collections },
     indexes: { ...previous.indexes },
+    policyRules: updatePolicyRules(previous.policyRules, changes.policies),
     reconciliations: new Map(previous.reconciliations),
   };
   for (const name of COLLECTION_NAMES) updateCollection(next.collections, name, changes[name]);
   for (const name of CHILD_COLLECTION_NAMES) updateIndex(previous, next, name, changes[name]);
   updateReconciliations(previous, next, changes);
   return next;
+}
+
+/** Returns `previousRules` itself when `changes` alter no rule. */
+function updatePolicyRules(
+  previousRules: Dataset['policyRules'],
+  changes: RecordChanges['policies'],
+): Dataset['policyRules'] {
+  const ruleChanges = [...changes].filter(
+    ([id, policy]) => !hasSameRules(previousRules.get(id), policy),
+  );
+  if (ruleChanges.length === 0) return previousRules;
+  const rules = new Map(previousRules);
+  for (const [id, policy] of ruleChanges) {
+    if (policy === undefined) rules.delete(id);
+    else rules.set(id, toPolicyRules(policy));
+  }
+  return rules;
 }
 
 function updateCollection<Name extends CollectionName>(

@@ -47,14 +47,18 @@ export function groupChangesByParent<Name extends ChildCollectionName>(
   changes: Map<string, RecordTypes[Name] | undefined>,
 ): Map<string, Map<string, RecordTypes[Name] | undefined>> {
   const changesByParentId = new Map<string, Map<string, RecordTypes[Name] | undefined>>();
+  const { getParentId } = RELATIONS[name];
+
+  function addChange(parentId: string, id: string, record: RecordTypes[Name] | undefined): void {
+    const parentChanges =
+      changesByParentId.get(parentId) ?? new Map<string, RecordTypes[Name] | undefined>();
+    changesByParentId.set(parentId, parentChanges.set(id, record));
+  }
+
   changes.forEach((record, id) => {
-    for (const version of [previousRecordsById[id], record]) {
-      if (version === undefined) continue;
-      const parentId = RELATIONS[name].getParentId(version);
-      const parentChanges = changesByParentId.get(parentId);
-      if (parentChanges === undefined) changesByParentId.set(parentId, new Map([[id, record]]));
-      else parentChanges.set(id, record);
-    }
+    const previousRecord = previousRecordsById[id];
+    if (previousRecord !== undefined) addChange(getParentId(previousRecord), id, record);
+    if (record !== undefined) addChange(getParentId(record), id, record);
   });
   return changesByParentId;
 }

@@ -3,8 +3,10 @@ import type { Reconciliation } from '../../domain/reconciliation/reconciliation'
 import { reconcileTotals } from '../../domain/reconciliation/reconcileClaims';
 import type { Claim } from '../../domain/records/claim';
 import type { Collections, RecordTypes } from '../../domain/records/collections';
+import type { Policy } from '../../domain/records/policy';
 import type { PolicyRecords } from '../../domain/records/policyRecords';
 import { type ChildIndex, createChildIndex } from './childIndex';
+import { toPolicyRules } from './policyRules';
 import { CHILD_COLLECTION_NAMES, type ChildCollectionName, RELATIONS } from './relations';
 
 export type ChildIndexes = { [Name in ChildCollectionName]: ChildIndex<Name> };
@@ -16,6 +18,8 @@ export type ChildIndexes = { [Name in ChildCollectionName]: ChildIndex<Name> };
 export type Dataset = {
   collections: Collections;
   indexes: ChildIndexes;
+  /** By policy id. An edit of only a policy's descriptive text keeps this map. */
+  policyRules: Map<string, Policy>;
   /** By policy id, and then by claim id in calculation order. */
   reconciliations: Map<string, Map<string, Reconciliation>>;
 };
@@ -35,8 +39,14 @@ export function createDataset(collections: Collections): Dataset {
   for (const name of CHILD_COLLECTION_NAMES) {
     indexes[name].forEach((_children, parentId) => assertParentExists(collections, name, parentId));
   }
-  const dataset: Dataset = { collections, indexes, reconciliations: new Map() };
-  for (const policy of Object.values(collections.policies)) {
+  const dataset: Dataset = {
+    collections,
+    indexes,
+    policyRules: new Map(),
+    reconciliations: new Map(),
+  };
+  for (const policy of Object.values(collections.policies).map(toPolicyRules)) {
+    dataset.policyRules.set(policy.id, policy);
     const totals = listChildren(dataset, 'claims', policy.id).map((claim) =>
       sumStoredClaim(dataset, claim),
     );

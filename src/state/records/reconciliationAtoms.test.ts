@@ -4,7 +4,11 @@ import { saveLine } from '../lines/saveLine';
 import { savePet } from '../pets/savePet';
 import { savePolicy } from '../policies/savePolicy';
 import { saveEvent } from '../timeline/saveEvent';
-import { claimBundleAtom, reconciliationAtom } from './reconciliationAtoms';
+import {
+  claimBundleAtom,
+  policyReconciliationsAtom,
+  reconciliationAtom,
+} from './reconciliationAtoms';
 
 // claim-1 meets the 250.00 deductible. claim-2 follows it, and claim-3 is on another policy.
 function createContext() {
@@ -59,6 +63,16 @@ it('recalculates no claim after a policy edit that leaves the terms unchanged', 
 
   expect(result.ok).toBe(true);
   expect(context.store.get(reconciliationAtom('claim-1'))).toBe(reconciliation);
+});
+
+it('notifies no reader of all the claims after an edit of a policy note', () => {
+  const context = createContext();
+  const listener = jest.fn();
+  context.store.sub(policyReconciliationsAtom('policy-1'), listener);
+
+  savePolicy(context, createPolicy({ notes: 'Renews in January' }));
+
+  expect(listener).not.toHaveBeenCalled();
 });
 
 it('updates a bundle after an event that changes no figure', () => {

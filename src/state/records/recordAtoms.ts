@@ -7,7 +7,7 @@ import { compareText } from '../../domain/text/compareText';
 import { createAtomFamily } from './createAtomFamily';
 import { listChildren } from './dataset';
 import { committedStateAtom, datasetAtom } from './datasetAtom';
-import type { ChildCollectionName } from './relations';
+import { type ChildCollectionName, RELATIONS } from './relations';
 
 export const metaAtom = atom((get) => get(committedStateAtom).meta);
 export const collectionsAtom = atom((get) => get(datasetAtom).collections);
@@ -50,9 +50,24 @@ export const claimEvidenceAtom = createChildrenAtomFamily('evidenceItems');
 /** Oldest first. */
 export const claimDiscrepanciesAtom = createChildrenAtomFamily('discrepancies');
 
+const policyRulesMapAtom = atom((get) => get(datasetAtom).policyRules);
+
+// An atom that scans claims reads these instead of the policies, so that editing a note does not rerun it.
+export const allPolicyRulesAtom = atom((get) =>
+  [...get(policyRulesMapAtom).values()].sort(RELATIONS.policies.compare),
+);
+export const policyRulesAtom = createAtomFamily((get, policyId) =>
+  get(policyRulesMapAtom).get(policyId),
+);
+export const petPolicyRulesAtom = createAtomFamily((get, petId) =>
+  get(allPolicyRulesAtom).filter((policy) => policy.petId === petId),
+);
+
 /** The claims on all of a pet's policies, latest treatment first. */
 export const petClaimsAtom = createAtomFamily((get, petId) => {
-  const claims = get(petPoliciesAtom(petId)).flatMap((policy) => get(policyClaimsAtom(policy.id)));
+  const claims = get(petPolicyRulesAtom(petId)).flatMap((policy) =>
+    get(policyClaimsAtom(policy.id)),
+  );
   return sortInPlace(claims, compareClaims).reverse();
 });
 

@@ -9,8 +9,8 @@ export function updateReconciliations(
   changes: RecordChanges,
 ): void {
   const changedClaimIds = findChangedClaimIds([previous, next], changes);
-  for (const policyId of findChangedPolicyIds([previous, next], changes, changedClaimIds)) {
-    const policy = next.collections.policies[policyId];
+  for (const policyId of findChangedPolicyIds(previous, next, changes, changedClaimIds)) {
+    const policy = next.policyRules.get(policyId);
     if (policy === undefined) {
       next.reconciliations.delete(policyId);
       continue;
@@ -41,12 +41,17 @@ function findChangedClaimIds(datasets: Dataset[], changes: RecordChanges): Set<s
 }
 
 function findChangedPolicyIds(
-  datasets: Dataset[],
+  previous: Dataset,
+  next: Dataset,
   changes: RecordChanges,
   changedClaimIds: Set<string>,
 ): Set<string> {
-  const policyIds = new Set(changes.policies.keys());
-  for (const { collections } of datasets) {
+  const policyIds = new Set(
+    [...changes.policies.keys()].filter(
+      (id) => next.policyRules.get(id) !== previous.policyRules.get(id),
+    ),
+  );
+  for (const { collections } of [previous, next]) {
     changedClaimIds.forEach((claimId) => {
       const policyId = collections.claims[claimId]?.policyId;
       if (policyId !== undefined) policyIds.add(policyId);
