@@ -7,7 +7,13 @@ const config = getDefaultConfig(__dirname);
 
 // An inline require is a lookup at each use of an import. These directories loop over every claim.
 const blockList = {};
-for (const directory of ['src/domain/reconciliation', 'src/state/records']) {
+for (const directory of [
+  'src/domain/discrepancies',
+  'src/domain/reconciliation',
+  'src/state/discrepancies',
+  'src/state/home',
+  'src/state/records',
+]) {
   for (const fileName of fs.readdirSync(path.join(__dirname, directory), { recursive: true })) {
     blockList[path.join(__dirname, directory, fileName)] = true;
   }

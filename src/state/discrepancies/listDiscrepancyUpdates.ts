@@ -11,17 +11,17 @@ export function listDiscrepancyUpdates(
   next: Dataset,
 ): Discrepancy[] {
   const updatedRows: Discrepancy[] = [];
+  // One save can add a row to every claim, and generating an id for each costs more than the row.
+  const idPrefix = transaction.createId();
+  const options = { ...transaction, createId: () => `${idPrefix}-${updatedRows.length}` };
   getPolicyReconciliations(next, policyId)?.forEach((reconciliation, claimId) => {
     const rows = next.indexes.discrepancies.get(claimId);
     if (rows === undefined && !reconciliation.isFlagged) return;
     const latestRow = rows?.[rows.length - 1];
     const previousReconciliation = getReconciliation(previous, claimId);
-    updateDiscrepancyHistory(
-      latestRow,
-      previousReconciliation,
-      reconciliation,
-      transaction,
-    ).forEach((row) => updatedRows.push(row));
+    updateDiscrepancyHistory(latestRow, previousReconciliation, reconciliation, options).forEach(
+      (row) => updatedRows.push(row),
+    );
   });
   return updatedRows;
 }

@@ -5,7 +5,7 @@ import {
   type RecordTypes,
 } from '../../domain/records/collections';
 import type { RecordChanges } from '../../storage/recordChanges';
-import { type ChildIndex, groupChangesByParent, mergeChildren } from './childIndex';
+import { type ChildIndex, groupChangesByParent, replaceChildren } from './childIndex';
 import { assertParentExists, type Dataset, listChildren } from './dataset';
 import { hasSameRules, toPolicyRules } from './policyRules';
 import { CHILD_COLLECTION_NAMES, type ChildCollectionName } from './relations';
@@ -64,10 +64,10 @@ function updateIndex<Name extends ChildCollectionName>(
 ): void {
   if (changes.size === 0) return;
   const index: ChildIndex<Name> = new Map(next.indexes[name]);
-  const changesByParentId = groupChangesByParent(name, previous.collections[name], changes);
-  changesByParentId.forEach((parentChanges, parentId) => {
+  const recordsByParentId = groupChangesByParent(name, previous.collections[name], changes);
+  recordsByParentId.forEach((storedRecords, parentId) => {
     const previousChildren = listChildren(previous, name, parentId);
-    const children = mergeChildren(name, parentId, previousChildren, parentChanges);
+    const children = replaceChildren(name, previousChildren, changes, storedRecords);
     if (children.length === 0) {
       index.delete(parentId);
     } else {

@@ -6,6 +6,9 @@ import { type ChildCollectionName, RELATIONS } from './relations';
 /** A collection's records by parent id, each list in the order of its relation. */
 export type ChildIndex<Name extends ChildCollectionName> = Map<string, RecordTypes[Name][]>;
 
+/** The new version of each changed record by id, or undefined for a removal. */
+type Changes<Name extends ChildCollectionName> = Map<string, RecordTypes[Name] | undefined>;
+
 export function createChildIndex<Name extends ChildCollectionName>(
   name: Name,
   recordsById: Record<string, RecordTypes[Name]>,
@@ -22,43 +25,59 @@ export function createChildIndex<Name extends ChildCollectionName>(
   return index;
 }
 
-/** Returns the children of `parentId` after `changes`, given its `children` before them. */
-export function mergeChildren<Name extends ChildCollectionName>(
+/** Returns `children` without the changed records, and with `storedRecords` in their positions. */
+export function replaceChildren<Name extends ChildCollectionName>(
   name: Name,
-  parentId: string,
   children: RecordTypes[Name][],
-  changes: Map<string, RecordTypes[Name] | undefined>,
+  changes: Changes<Name>,
+  storedRecords: RecordTypes[Name][],
 ): RecordTypes[Name][] {
-  if (changes.size === 0) return children;
-  const { getParentId, compare } = RELATIONS[name];
+  if (children.length === 0 && storedRecords.length === 1) return storedRecords;
+  const { compare } = RELATIONS[name];
   const merged = children.filter((child) => !changes.has(child.id));
-  changes.forEach((record) => {
-    if (record === undefined || getParentId(record) !== parentId) return;
+  storedRecords.forEach((record) => {
     const isAfterRecord = (index: number): boolean => compare(merged[index] ?? record, record) > 0;
     merged.splice(findFirstIndex(merged.length, isAfterRecord), 0, record);
   });
   return merged;
 }
 
-/** Groups `changes` by parent id. A record that changes its parent appears under both parents. */
+/** Returns the children of `parentId` after `changes`, given its `children` before them. */
+export function mergeChildren<Name extends ChildCollectionName>(
+  name: Name,
+  parentId: string,
+  children: RecordTypes[Name][],
+  changes: Changes<Name>,
+): RecordTypes[Name][] {
+  if (changes.size === 0) return children;
+  const { getParentId } = RELATIONS[name];
+  const storedRecords: RecordTypes[Name][] = [];
+  changes.forEach((record) => {
+    if (record !== undefined && getParentId(record) === parentId) storedRecords.push(record);
+  });
+  return replaceChildren(name, children, changes, storedRecords);
+}
+
+/** Groups the records that `changes` store by parent id. A parent that only loses a child has an empty list. */
 export function groupChangesByParent<Name extends ChildCollectionName>(
   name: Name,
   previousRecordsById: Record<string, RecordTypes[Name]>,
-  changes: Map<string, RecordTypes[Name] | undefined>,
-): Map<string, Map<string, RecordTypes[Name] | undefined>> {
-  const changesByParentId = new Map<string, Map<string, RecordTypes[Name] | undefined>>();
+  changes: Changes<Name>,
+): ChildIndex<Name> {
   const { getParentId } = RELATIONS[name];
+  const recordsByParentId: ChildIndex<Name> = new Map();
 
-  function addChange(parentId: string, id: string, record: RecordTypes[Name] | undefined): void {
-    const parentChanges =
-      changesByParentId.get(parentId) ?? new Map<string, RecordTypes[Name] | undefined>();
-    changesByParentId.set(parentId, parentChanges.set(id, record));
+  function getGroup(record: RecordTypes[Name]): RecordTypes[Name][] {
+    const parentId = getParentId(record);
+    const group = recordsByParentId.get(parentId) ?? [];
+    recordsByParentId.set(parentId, group);
+    return group;
   }
 
   changes.forEach((record, id) => {
     const previousRecord = previousRecordsById[id];
-    if (previousRecord !== undefined) addChange(getParentId(previousRecord), id, record);
-    if (record !== undefined) addChange(getParentId(record), id, record);
+    if (previousRecord !== undefined) getGroup(previousRecord);
+    if (record !== undefined) getGroup(record).push(record);
   });
-  return changesByParentId;
+  return recordsByParentId;
 }
