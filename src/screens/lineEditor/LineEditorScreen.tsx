@@ -5,7 +5,7 @@ import { FormProvider } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { FormScreen } from '../../components/form/FormScreen';
-import { useIsStackedLayout } from '../../components/hooks/useIsStackedLayout';
+import { useIsNarrowLayout } from '../../components/hooks/useIsNarrowLayout';
 import type { RouteParameters } from '../../navigation/routes';
 import { useNavigation } from '../../navigation/useNavigation';
 import { saveLine } from '../../state/lines/saveLine';
@@ -26,7 +26,7 @@ export function LineEditorScreen({
   const context = useCommandContext();
   const feedback = useCommandFeedback();
   const navigation = useNavigation();
-  const isStacked = useIsStackedLayout();
+  const isNarrow = useIsNarrowLayout();
   const deleteSelection = useLineDeletion(navigation.closeRoute);
   const { idGenerator, locale } = context.services;
   const [id, setId] = useState(() => lineId ?? idGenerator.createId());
@@ -64,7 +64,7 @@ export function LineEditorScreen({
   // Two stacked buttons above the keyboard would leave no room for the fields.
   const footer = (
     <ButtonRow>
-      {!isStacked && addAnotherButton}
+      {!isNarrow && addAnotherButton}
       <Button label="Save line" onPress={() => submitForm(navigation.closeRoute)} />
     </ButtonRow>
   );
@@ -79,7 +79,7 @@ export function LineEditorScreen({
           currency={currency}
           hint={getAppealHint(bundle.claim, bundle.events, line ? [line] : [])}
         />
-        {isStacked && addAnotherButton}
+        {isNarrow && addAnotherButton}
         {line && (
           <Button
             variant="plainDestructive"

@@ -4,7 +4,7 @@ import type { ClaimFilter } from '../../navigation/routes';
 
 export type ClaimGroup = { filter: ClaimFilter; label: string; claims: Claim[] };
 
-/** Returns the claims of each filter that has any, starting with `all`. */
+/** Returns the claims of each non-empty filter, starting with `all`. */
 export function groupClaimsByFilter(
   claims: Claim[],
   differenceClaimIds: ReadonlySet<string>,
