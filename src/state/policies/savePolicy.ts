@@ -38,6 +38,7 @@ export function savePolicy(
     const claims = transaction.listChildren('claims', input.id);
 
     const policy = applyInput(storedPolicy, input, termsEdit ?? { kind: 'correction' });
+    // Each claim was checked against the stored rules when it or the policy was last saved.
     const claimsToCheck = hasSameRules(storedPolicy, policy) ? [] : claims;
     const effectiveDate = termsEdit?.effectiveDate;
     const error =

@@ -65,9 +65,9 @@ function updateIndex<Name extends ChildCollectionName>(
   if (changes.size === 0) return;
   const index: ChildIndex<Name> = new Map(next.indexes[name]);
   const recordsByParentId = groupChangesByParent(name, previous.collections[name], changes);
-  recordsByParentId.forEach((storedRecords, parentId) => {
+  recordsByParentId.forEach((newVersions, parentId) => {
     const previousChildren = listChildren(previous, name, parentId);
-    const children = replaceChildren(name, previousChildren, changes, storedRecords);
+    const children = replaceChildren(name, previousChildren, changes, newVersions);
     if (children.length === 0) {
       index.delete(parentId);
     } else {

@@ -25,17 +25,17 @@ export function createChildIndex<Name extends ChildCollectionName>(
   return index;
 }
 
-/** Returns `children` without the changed records, and with `storedRecords` in their positions. */
+/** Returns `children` without the changed records, and with `newVersions` in their positions. */
 export function replaceChildren<Name extends ChildCollectionName>(
   name: Name,
   children: RecordTypes[Name][],
   changes: Changes<Name>,
-  storedRecords: RecordTypes[Name][],
+  newVersions: RecordTypes[Name][],
 ): RecordTypes[Name][] {
-  if (children.length === 0 && storedRecords.length === 1) return storedRecords;
+  if (children.length === 0 && newVersions.length === 1) return newVersions;
   const { compare } = RELATIONS[name];
   const merged = children.filter((child) => !changes.has(child.id));
-  storedRecords.forEach((record) => {
+  newVersions.forEach((record) => {
     const isAfterRecord = (index: number): boolean => compare(merged[index] ?? record, record) > 0;
     merged.splice(findFirstIndex(merged.length, isAfterRecord), 0, record);
   });
@@ -51,14 +51,14 @@ export function mergeChildren<Name extends ChildCollectionName>(
 ): RecordTypes[Name][] {
   if (changes.size === 0) return children;
   const { getParentId } = RELATIONS[name];
-  const storedRecords: RecordTypes[Name][] = [];
+  const newVersions: RecordTypes[Name][] = [];
   changes.forEach((record) => {
-    if (record !== undefined && getParentId(record) === parentId) storedRecords.push(record);
+    if (record !== undefined && getParentId(record) === parentId) newVersions.push(record);
   });
-  return replaceChildren(name, children, changes, storedRecords);
+  return replaceChildren(name, children, changes, newVersions);
 }
 
-/** Groups the records that `changes` store by parent id. A parent that only loses a child has an empty list. */
+/** Groups the new record versions in `changes` by parent id. A parent that only loses a child has an empty list. */
 export function groupChangesByParent<Name extends ChildCollectionName>(
   name: Name,
   previousRecordsById: Record<string, RecordTypes[Name]>,
@@ -67,7 +67,7 @@ export function groupChangesByParent<Name extends ChildCollectionName>(
   const { getParentId } = RELATIONS[name];
   const recordsByParentId: ChildIndex<Name> = new Map();
 
-  function getGroup(record: RecordTypes[Name]): RecordTypes[Name][] {
+  function getOrCreateGroup(record: RecordTypes[Name]): RecordTypes[Name][] {
     const parentId = getParentId(record);
     const group = recordsByParentId.get(parentId) ?? [];
     recordsByParentId.set(parentId, group);
@@ -76,8 +76,8 @@ export function groupChangesByParent<Name extends ChildCollectionName>(
 
   changes.forEach((record, id) => {
     const previousRecord = previousRecordsById[id];
-    if (previousRecord !== undefined) getGroup(previousRecord);
-    if (record !== undefined) getGroup(record).push(record);
+    if (previousRecord !== undefined) getOrCreateGroup(previousRecord);
+    if (record !== undefined) getOrCreateGroup(record).push(record);
   });
   return recordsByParentId;
 }
