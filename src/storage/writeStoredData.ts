@@ -19,10 +19,11 @@ export function writeChangedData(
   const values = new Map<string, string>();
   for (const name of COLLECTION_NAMES) {
     if (changes[name].size === 0) continue;
+    const previousCollection = previousData.collections[name];
     const previousRecords: Record<string, unknown> = {};
-    for (const id of changes[name].keys()) {
-      previousRecords[id] = previousData.collections[name][id] ?? null;
-    }
+    changes[name].forEach((_record, id) => {
+      previousRecords[id] = previousCollection[id] ?? null;
+    });
     journal.previousRecords[name] = previousRecords;
     values.set(name, JSON.stringify(nextData.collections[name]));
   }

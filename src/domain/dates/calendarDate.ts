@@ -19,8 +19,17 @@ export function toLocalDate(calendarDate: CalendarDate): Date {
   return new Date(`${calendarDate}T12:00:00`);
 }
 
+// Each save derives the same deadlines again, and local-time arithmetic is slow on Hermes.
+const addedDatesByArguments = new Map<string, CalendarDate>();
+
 export function addCalendarDays(calendarDate: CalendarDate, dayCount: number): CalendarDate {
-  return toCalendarDate(addDays(toLocalDate(calendarDate), dayCount));
+  const key = `${calendarDate} ${dayCount}`;
+  let addedDate = addedDatesByArguments.get(key);
+  if (addedDate === undefined) {
+    addedDate = toCalendarDate(addDays(toLocalDate(calendarDate), dayCount));
+    addedDatesByArguments.set(key, addedDate);
+  }
+  return addedDate;
 }
 
 /** Returns a negative count when `endDate` is before `startDate`. */

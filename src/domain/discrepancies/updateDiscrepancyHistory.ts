@@ -1,12 +1,17 @@
 import type { Reconciliation } from '../reconciliation/reconciliation';
 import type { Discrepancy } from '../records/discrepancy';
-import { hasSameAmounts } from './hasSameAmounts';
+import { type Amounts, hasSameAmounts } from './hasSameAmounts';
 import { getDiscrepancyState } from './getDiscrepancyState';
 
-type HistoryOptions = { isPro: boolean; now: string; createId: () => string };
+type HistoryOptions = {
+  isPro: boolean;
+  now: string;
+  createId: () => string;
+  putRow: (row: Discrepancy) => void;
+};
 
 /**
- * Returns the rows to store after a claim went from `previous` to `next`. Only Pro adds a row, but
+ * Calls `putRow` with each row to store after a claim went from `previous` to `next`. Only Pro adds a row, but
  * an existing row resolves on the free tier too. Only `latestRow` can be unresolved.
  */
 export function updateDiscrepancyHistory(
@@ -14,13 +19,11 @@ export function updateDiscrepancyHistory(
   previous: Reconciliation | undefined,
   next: Reconciliation,
   options: HistoryOptions,
-): Discrepancy[] {
-  if (next.isFlagged && (!options.isPro || isAlreadyRecorded(latestRow, previous, next))) return [];
+): void {
+  if (next.isFlagged && (!options.isPro || isAlreadyRecorded(latestRow, previous, next))) return;
 
-  const rows: Discrepancy[] = [];
-  if (latestRow?.resolved === false) rows.push({ ...latestRow, resolved: true });
-  if (next.isFlagged) rows.push(createRow(latestRow, previous, next, options));
-  return rows;
+  if (latestRow?.resolved === false) options.putRow({ ...latestRow, resolved: true });
+  if (next.isFlagged) options.putRow(createRow(latestRow, previous, next, options));
 }
 
 function isAlreadyRecorded(
@@ -42,15 +45,17 @@ function getRecordingInstant(latestRow: Discrepancy | undefined, now: string): s
   return new Date(Date.parse(latestRow.recordedAt) + 1).toISOString();
 }
 
+function keepIfDifferent(amounts: Amounts | undefined, next: Amounts): Amounts | undefined {
+  return amounts === undefined || hasSameAmounts(amounts, next) ? undefined : amounts;
+}
+
 function createRow(
   latestRow: Discrepancy | undefined,
   previous: Reconciliation | undefined,
   next: Reconciliation,
   { now, createId }: HistoryOptions,
 ): Discrepancy {
-  const previousAmounts = [previous, latestRow].find(
-    (amounts) => amounts !== undefined && !hasSameAmounts(amounts, next),
-  );
+  const previousAmounts = keepIfDifferent(previous, next) ?? keepIfDifferent(latestRow, next);
   return {
     id: createId(),
     claimId: next.claim.id,

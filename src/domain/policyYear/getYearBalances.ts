@@ -1,6 +1,5 @@
 import type { CalendarDate } from '../dates/calendarDate';
 import { createRemainderLookup } from '../reconciliation/createRemainderLookup';
-import { getConditionKey } from '../reconciliation/getConditionKey';
 import { getTermsOn } from '../reconciliation/getTermsOn';
 import type { Reconciliation } from '../reconciliation/reconciliation';
 import type { ConditionLimit, Policy } from '../records/policy';
@@ -36,7 +35,7 @@ function groupByCondition(
   const groupsByKey = new Map<string, Reconciliation[]>();
   reconciliations.forEach((reconciliation) => {
     if (reconciliation.claim.treatmentDate > endDate) return;
-    const conditionKey = getConditionKey(reconciliation.claim.condition);
+    const { conditionKey } = reconciliation;
     const group = groupsByKey.get(conditionKey) ?? [];
     group.push(reconciliation);
     // Inserting the key again moves it to the end of the map.

@@ -8,14 +8,13 @@ export type Remainders = {
   conditionLimitRemainingCents: number | undefined;
 };
 
-export type PayoutInput = Remainders & {
-  terms: PolicyTerms;
-  allowedCents: number;
-  isDeductibleWaived: boolean;
-};
+/** The input that depends on the claim alone. */
+export type ClaimInput = { allowedCents: number; isDeductibleWaived: boolean };
 
-/** The formula's input and the amount of each of its steps. */
-export type Payout = PayoutInput & {
+export type PayoutInput = ClaimInput & Remainders & { terms: PolicyTerms };
+
+/** The amount of each step of the formula. */
+export type PayoutSteps = {
   deductibleAppliedCents: number;
   /** The result of the rate step, in either order. */
   amountAfterRateCents: number;
@@ -24,39 +23,46 @@ export type Payout = PayoutInput & {
   expectedCents: number;
 };
 
+export type Payout = PayoutInput & PayoutSteps;
+
 /** The reimbursement formula. Every figure, estimate and explanation comes from this function. */
-export function calculatePayout(input: PayoutInput): Payout {
-  const { terms, allowedCents, annualLimitRemainingCents, conditionLimitRemainingCents } = input;
-  const deductibleCents = input.isDeductibleWaived ? 0 : input.deductibleRemainingCents;
+export function calculateSteps(
+  { allowedCents, isDeductibleWaived }: ClaimInput,
+  { calculationOrder, ratePct }: PolicyTerms,
+  { deductibleRemainingCents, annualLimitRemainingCents, conditionLimitRemainingCents }: Remainders,
+): PayoutSteps {
+  const deductibleCents = isDeductibleWaived ? 0 : deductibleRemainingCents;
 
   let deductibleAppliedCents: number;
   let amountAfterRateCents: number;
   let reimbursableCents: number;
-  if (terms.calculationOrder === 'deductibleFirst') {
+  if (calculationOrder === 'deductibleFirst') {
     deductibleAppliedCents = Math.min(allowedCents, deductibleCents);
-    amountAfterRateCents = applyRate(allowedCents - deductibleAppliedCents, terms.ratePct);
+    amountAfterRateCents = applyRate(allowedCents - deductibleAppliedCents, ratePct);
     reimbursableCents = amountAfterRateCents;
   } else {
-    amountAfterRateCents = applyRate(allowedCents, terms.ratePct);
+    amountAfterRateCents = applyRate(allowedCents, ratePct);
     deductibleAppliedCents = Math.min(amountAfterRateCents, deductibleCents);
     reimbursableCents = amountAfterRateCents - deductibleAppliedCents;
   }
 
-  // The properties are listed because an object spread per claim is slow on Hermes.
+  const expectedCents = Math.min(
+    reimbursableCents,
+    annualLimitRemainingCents ?? reimbursableCents,
+    conditionLimitRemainingCents ?? reimbursableCents,
+  );
+  return { deductibleAppliedCents, amountAfterRateCents, reimbursableCents, expectedCents };
+}
+
+/** Returns the formula's input with its steps. Any other property of `input` is left out. */
+export function calculatePayout(input: PayoutInput): Payout {
   return {
-    terms,
-    allowedCents,
+    terms: input.terms,
+    allowedCents: input.allowedCents,
     isDeductibleWaived: input.isDeductibleWaived,
     deductibleRemainingCents: input.deductibleRemainingCents,
-    annualLimitRemainingCents,
-    conditionLimitRemainingCents,
-    deductibleAppliedCents,
-    amountAfterRateCents,
-    reimbursableCents,
-    expectedCents: Math.min(
-      reimbursableCents,
-      annualLimitRemainingCents ?? reimbursableCents,
-      conditionLimitRemainingCents ?? reimbursableCents,
-    ),
+    annualLimitRemainingCents: input.annualLimitRemainingCents,
+    conditionLimitRemainingCents: input.conditionLimitRemainingCents,
+    ...calculateSteps(input, input.terms, input),
   };
 }

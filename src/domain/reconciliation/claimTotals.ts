@@ -3,13 +3,17 @@ import type { InvoiceLine } from '../records/invoiceLine';
 import type { PolicyRecords } from '../records/policyRecords';
 import type { TimelineEvent } from '../records/timelineEvent';
 import { sortInPlace } from '../sortInPlace';
+import type { ClaimInput } from './calculatePayout';
 import { compareClaims } from './compareClaims';
-import { type LineTotals, sumLines } from './lineTotals';
+import { getConditionKey } from './getConditionKey';
+import { getAllowedCents, getBilledCents, type LineTotals, sumLines } from './lineTotals';
 
-/** A claim with the sums of its lines and payments. */
-export type ClaimTotals = {
+/** A claim with the sums of its lines and payments: all that no other claim and no terms affect. */
+export type ClaimTotals = ClaimInput & {
   claim: Claim;
+  conditionKey: string;
   lineTotals: LineTotals;
+  billedCents: number;
   paidCents: number;
   paymentCount: number;
 };
@@ -20,7 +24,17 @@ export function sumClaim(
   lines: readonly InvoiceLine[] = [],
   events: readonly TimelineEvent[] = [],
 ): ClaimTotals {
-  const totals = { claim, lineTotals: sumLines(lines), paidCents: 0, paymentCount: 0 };
+  const lineTotals = sumLines(lines);
+  const totals = {
+    claim,
+    conditionKey: getConditionKey(claim.condition),
+    lineTotals,
+    billedCents: getBilledCents(lineTotals),
+    allowedCents: getAllowedCents(lineTotals, claim.allowedTotalOverrideCents),
+    isDeductibleWaived: claim.isDeductibleWaived === true,
+    paidCents: 0,
+    paymentCount: 0,
+  };
   events.forEach((event) => {
     if (event.type !== 'payment') return;
     totals.paidCents += event.amountCents ?? 0;

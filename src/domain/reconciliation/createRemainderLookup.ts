@@ -1,6 +1,7 @@
 import type { CalendarDate } from '../dates/calendarDate';
 import type { Policy } from '../records/policy';
 import type { Remainders } from './calculatePayout';
+import { getConditionKey } from './getConditionKey';
 import { getTermsOn } from './getTermsOn';
 import type { Reconciliation } from './reconciliation';
 import { createScopeLookup, getRemainders, recordOverrides, recordPayout } from './usageLedger';
@@ -18,10 +19,10 @@ export function createRemainderLookup(
   reconciliations.forEach((reconciliation) => {
     const { claim, terms } = reconciliation;
     if (claim.treatmentDate > date) return;
-    const scopes = getScopes(claim.treatmentDate, claim.condition);
-    recordOverrides(policy, terms, scopes, claim);
-    recordPayout(policy, scopes, reconciliation);
+    const scopes = getScopes(claim.treatmentDate, reconciliation.conditionKey);
+    recordOverrides(terms, scopes, claim);
+    recordPayout(policy, scopes, reconciliation, reconciliation);
   });
   const terms = getTermsOn(policy, date);
-  return (condition) => getRemainders(policy, terms, getScopes(date, condition));
+  return (condition) => getRemainders(terms, getScopes(date, getConditionKey(condition)));
 }

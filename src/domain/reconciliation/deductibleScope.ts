@@ -39,7 +39,9 @@ export function listEarlierDeductibleUses(
   reconciliations: ReadonlyMap<string, Reconciliation>,
   claim: Claim,
 ): Reconciliation[] {
-  return [...reconciliations.values()].filter((other) =>
-    isEarlierDeductibleUse(policy, other, claim),
-  );
+  const earlierUses: Reconciliation[] = [];
+  reconciliations.forEach((other) => {
+    if (isEarlierDeductibleUse(policy, other, claim)) earlierUses.push(other);
+  });
+  return earlierUses;
 }

@@ -5,7 +5,6 @@ import type { ClaimTotals } from './claimTotals';
 /** One claim's figures, from its bill to the difference between the payment and the formula. */
 export type Reconciliation = Payout &
   ClaimTotals & {
-    billedCents: number;
     /** `paidCents − expectedCents`, so negative for an underpayment. */
     diffCents: number;
     /** The claim is decided and `diffCents` is not 0. */

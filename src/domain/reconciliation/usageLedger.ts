@@ -1,18 +1,17 @@
 import type { CalendarDate } from '../dates/calendarDate';
 import type { Claim } from '../records/claim';
-import type { Policy, PolicyTerms } from '../records/policy';
-import type { Payout, Remainders } from './calculatePayout';
-import { getConditionKey } from './getConditionKey';
+import type { DeductibleBasis, Policy, PolicyTerms } from '../records/policy';
+import type { PayoutSteps, Remainders } from './calculatePayout';
 import { getAnniversary, getPolicyYearIndex } from './policyYearRange';
 
 /** What the claims of one scope used. An override above the policy's amount makes it negative. */
 type Usage = { deductibleCents: number; isDeductibleMet: boolean; limitCents: number };
 
-/** The usage of each scope that a claim belongs to. */
-export type Scopes = { policyYear: Usage; perCondition: Usage; perConditionLifetime: Usage };
+/** The usage of each scope that a claim belongs to. `deductible` is the one that the policy names. */
+export type Scopes = Record<DeductibleBasis | 'deductible', Usage>;
 
 /** Returns the scopes of a claim. Successive calls must not decrease `date`. */
-export type ScopeLookup = (date: CalendarDate, condition: string | undefined) => Scopes;
+export type ScopeLookup = (date: CalendarDate, conditionKey: string) => Scopes;
 
 function createUsage(): Usage {
   return { deductibleCents: 0, isDeductibleMet: false, limitCents: 0 };
@@ -23,26 +22,26 @@ export function createScopeLookup(policy: Policy): ScopeLookup {
   let policyYear = createUsage();
   let nextAnniversary = '';
 
-  return (date, condition) => {
+  return (date, conditionKey) => {
     if (date >= nextAnniversary) {
       const yearIndex = getPolicyYearIndex(policy.startDate, date);
       nextAnniversary = getAnniversary(policy.startDate, yearIndex + 1);
       policyYear = createUsage();
     }
-    const conditionKey = getConditionKey(condition);
     const previousScopes = scopesByCondition.get(conditionKey);
     if (previousScopes?.policyYear === policyYear) return previousScopes;
 
     const perConditionLifetime = previousScopes?.perConditionLifetime ?? createUsage();
-    const scopes = { policyYear, perCondition: createUsage(), perConditionLifetime };
+    const usages = { policyYear, perCondition: createUsage(), perConditionLifetime };
+    const scopes = { ...usages, deductible: usages[policy.deductibleBasis] };
     scopesByCondition.set(conditionKey, scopes);
     return scopes;
   };
 }
 
-export function getRemainders(policy: Policy, terms: PolicyTerms, scopes: Scopes): Remainders {
+export function getRemainders(terms: PolicyTerms, scopes: Scopes): Remainders {
   const { annualLimitCents, conditionLimit } = terms;
-  const deductibleUsage = scopes[policy.deductibleBasis];
+  const deductibleUsage = scopes.deductible;
   return {
     deductibleRemainingCents: deductibleUsage.isDeductibleMet
       ? 0
@@ -59,14 +58,9 @@ export function getRemainders(policy: Policy, terms: PolicyTerms, scopes: Scopes
 }
 
 /** Sets the usage of `scopes` so that their remainders equal the overrides of `claim`. */
-export function recordOverrides(
-  policy: Policy,
-  terms: PolicyTerms,
-  scopes: Scopes,
-  claim: Claim,
-): void {
+export function recordOverrides(terms: PolicyTerms, scopes: Scopes, claim: Claim): void {
   if (claim.deductibleRemainingOverrideCents !== undefined) {
-    const usage = scopes[policy.deductibleBasis];
+    const usage = scopes.deductible;
     usage.deductibleCents = terms.deductibleCents - claim.deductibleRemainingOverrideCents;
     usage.isDeductibleMet = false;
   }
@@ -76,13 +70,18 @@ export function recordOverrides(
   }
 }
 
-export function recordPayout(policy: Policy, scopes: Scopes, payout: Payout): void {
-  const deductibleUsage = scopes[policy.deductibleBasis];
+export function recordPayout(
+  policy: Policy,
+  scopes: Scopes,
+  remainders: Remainders,
+  payout: PayoutSteps,
+): void {
+  const deductibleUsage = scopes.deductible;
   deductibleUsage.deductibleCents += payout.deductibleAppliedCents;
   // A lifetime deductible stays met when later terms raise it.
   if (policy.deductibleBasis === 'perConditionLifetime') {
     deductibleUsage.isDeductibleMet =
-      payout.deductibleAppliedCents === payout.deductibleRemainingCents;
+      payout.deductibleAppliedCents === remainders.deductibleRemainingCents;
   }
   scopes.policyYear.limitCents += payout.expectedCents;
   scopes.perCondition.limitCents += payout.expectedCents;

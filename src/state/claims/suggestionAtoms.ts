@@ -1,13 +1,14 @@
 import { atom } from 'jotai/vanilla';
 
 import { listSuggestions } from '../../domain/claims/listSuggestions';
-import { compareClaims } from '../../domain/reconciliation/compareClaims';
+import { sortLatestFirst } from '../../domain/claims/sortLatestFirst';
 import { createAtomFamily } from '../records/createAtomFamily';
-import { claimsAtom, petClaimsAtom } from '../records/recordAtoms';
+import { claimsAtom } from '../records/recordAtoms';
+import { petClaimsAtom } from './petClaimAtoms';
 
 /** The clinics of all pets, most recently visited first. */
 export const clinicSuggestionsAtom = atom((get) =>
-  listSuggestions([...get(claimsAtom)].sort(compareClaims).reverse(), 'clinic'),
+  listSuggestions(sortLatestFirst([...get(claimsAtom)]), 'clinic'),
 );
 
 /** The conditions of one pet, most recently treated first. */

@@ -4,6 +4,7 @@ import { hasOpenDifference } from '../../domain/discrepancies/hasOpenDifference'
 import type { Reconciliation } from '../../domain/reconciliation/reconciliation';
 import type { ClaimStatus } from '../../domain/records/claim';
 import type { Pet } from '../../domain/records/pet';
+import { petClaimsAtom, petClaimsByStatusAtom } from '../claims/petClaimAtoms';
 import { createAtomFamily } from '../records/createAtomFamily';
 import { policyReconciliationsAtom } from '../records/reconciliationAtoms';
 import { discrepancyIndexAtom, petPolicyRulesAtom, petsAtom } from '../records/recordAtoms';
@@ -21,7 +22,7 @@ export type PetSummary = {
   pet: Pet;
   policyCount: number;
   claimCount: number;
-  claimCountsByStatus: Record<ClaimStatus, number>;
+  claimCountsByStatus: Partial<Record<ClaimStatus, number>>;
   openDifferences: OpenDifferenceTotal[];
 };
 
@@ -30,27 +31,23 @@ export const petFiguresAtom = createAtomFamily((get, petId): Omit<PetSummary, 'p
   const policies = get(petPolicyRulesAtom(petId));
   const rowIndex = get(discrepancyIndexAtom);
   const totalsByCurrency = new Map<string, OpenDifferenceTotal>();
-  const claimCountsByStatus = {
-    draft: 0,
-    submitted: 0,
-    pending: 0,
-    paid: 0,
-    denied: 0,
-    appealed: 0,
-  };
-  let claimCount = 0;
 
   for (const { id, currency } of policies) {
     get(policyReconciliationsAtom(id))?.forEach((reconciliation, claimId) => {
-      claimCount += 1;
-      claimCountsByStatus[reconciliation.claim.status] += 1;
       if (reconciliation.isFlagged && hasOpenDifference(reconciliation, rowIndex.get(claimId))) {
         addOpenDifference(totalsByCurrency, currency, reconciliation);
       }
     });
   }
-  const openDifferences = Array.from(totalsByCurrency.values());
-  return { policyCount: policies.length, claimCount, claimCountsByStatus, openDifferences };
+  const claimsByStatus = Object.entries(get(petClaimsByStatusAtom(petId)));
+  return {
+    policyCount: policies.length,
+    claimCount: get(petClaimsAtom(petId)).length,
+    claimCountsByStatus: Object.fromEntries(
+      claimsByStatus.map(([status, claims]) => [status, claims.length]),
+    ),
+    openDifferences: Array.from(totalsByCurrency.values()),
+  };
 });
 
 /** One summary for each pet, oldest pet first. */
@@ -63,14 +60,12 @@ function addOpenDifference(
   currency: string,
   { claim, diffCents }: Reconciliation,
 ): void {
-  const total = totalsByCurrency.get(currency) ?? {
-    currency,
-    diffCents: 0,
-    claimIds: [],
-    hasUnderpayment: false,
-  };
+  let total = totalsByCurrency.get(currency);
+  if (total === undefined) {
+    total = { currency, diffCents: 0, claimIds: [], hasUnderpayment: false };
+    totalsByCurrency.set(currency, total);
+  }
   total.diffCents += diffCents;
   total.claimIds.push(claim.id);
   total.hasUnderpayment ||= diffCents < 0;
-  totalsByCurrency.set(currency, total);
 }

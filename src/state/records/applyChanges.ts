@@ -5,8 +5,8 @@ import {
   type RecordTypes,
 } from '../../domain/records/collections';
 import type { RecordChanges } from '../../storage/recordChanges';
-import { type ChildIndex, groupChangesByParent, replaceChildren } from './childIndex';
-import { assertParentExists, type Dataset, listChildren } from './dataset';
+import { type ChildIndex, updateChildIndex } from './childIndex';
+import { assertParentsExist, type Dataset } from './dataset';
 import { hasSameRules, toPolicyRules } from './policyRules';
 import { CHILD_COLLECTION_NAMES, type ChildCollectionName } from './relations';
 import { updateReconciliations } from './updateReconciliations';
@@ -63,17 +63,11 @@ function updateIndex<Name extends ChildCollectionName>(
   changes: RecordChanges[Name],
 ): void {
   if (changes.size === 0) return;
-  const index: ChildIndex<Name> = new Map(next.indexes[name]);
-  const recordsByParentId = groupChangesByParent(name, previous.collections[name], changes);
-  recordsByParentId.forEach((newVersions, parentId) => {
-    const previousChildren = listChildren(previous, name, parentId);
-    const children = replaceChildren(name, previousChildren, changes, newVersions);
-    if (children.length === 0) {
-      index.delete(parentId);
-    } else {
-      assertParentExists(next.collections, name, parentId);
-      index.set(parentId, children);
-    }
-  });
-  next.indexes[name] = index;
+  next.indexes[name] = updateChildIndex(
+    name,
+    next.indexes[name],
+    previous.collections[name],
+    changes,
+  );
+  assertParentsExist(next.collections, name, next.indexes[name]);
 }

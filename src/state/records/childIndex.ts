@@ -25,21 +25,14 @@ export function createChildIndex<Name extends ChildCollectionName>(
   return index;
 }
 
-/** Returns `children` without the changed records, and with `newVersions` in their positions. */
-export function replaceChildren<Name extends ChildCollectionName>(
-  name: Name,
-  children: RecordTypes[Name][],
-  changes: Changes<Name>,
-  newVersions: RecordTypes[Name][],
-): RecordTypes[Name][] {
-  if (children.length === 0 && newVersions.length === 1) return newVersions;
-  const { compare } = RELATIONS[name];
-  const merged = children.filter((child) => !changes.has(child.id));
-  newVersions.forEach((record) => {
-    const isAfterRecord = (index: number): boolean => compare(merged[index] ?? record, record) > 0;
-    merged.splice(findFirstIndex(merged.length, isAfterRecord), 0, record);
-  });
-  return merged;
+/** Inserts `record` into the sorted `children`. */
+function insertChild<Child>(
+  children: Child[],
+  record: Child,
+  compare: (first: Child, second: Child) => number,
+): void {
+  const isAfterRecord = (index: number): boolean => compare(children[index] ?? record, record) > 0;
+  children.splice(findFirstIndex(children.length, isAfterRecord), 0, record);
 }
 
 /** Returns the children of `parentId` after `changes`, given its `children` before them. */
@@ -50,34 +43,46 @@ export function mergeChildren<Name extends ChildCollectionName>(
   changes: Changes<Name>,
 ): RecordTypes[Name][] {
   if (changes.size === 0) return children;
-  const { getParentId } = RELATIONS[name];
-  const newVersions: RecordTypes[Name][] = [];
+  const { getParentId, compare } = RELATIONS[name];
+  const merged = children.filter((child) => !changes.has(child.id));
   changes.forEach((record) => {
-    if (record !== undefined && getParentId(record) === parentId) newVersions.push(record);
+    if (record !== undefined && getParentId(record) === parentId)
+      insertChild(merged, record, compare);
   });
-  return replaceChildren(name, children, changes, newVersions);
+  return merged;
 }
 
-/** Groups the new record versions in `changes` by parent id. A parent that only loses a child has an empty list. */
-export function groupChangesByParent<Name extends ChildCollectionName>(
+/** Returns `previousIndex` after `changes`. It copies only the lists that they touch, each once. */
+export function updateChildIndex<Name extends ChildCollectionName>(
   name: Name,
+  previousIndex: ChildIndex<Name>,
   previousRecordsById: Record<string, RecordTypes[Name]>,
   changes: Changes<Name>,
 ): ChildIndex<Name> {
-  const { getParentId } = RELATIONS[name];
-  const recordsByParentId: ChildIndex<Name> = new Map();
+  const { getParentId, compare } = RELATIONS[name];
+  const index = new Map(previousIndex);
 
-  function getOrCreateGroup(record: RecordTypes[Name]): RecordTypes[Name][] {
-    const parentId = getParentId(record);
-    const group = recordsByParentId.get(parentId) ?? [];
-    recordsByParentId.set(parentId, group);
-    return group;
+  /** The first call for `parentId` replaces its list with a copy that lacks the changed records. */
+  function getMutableChildren(parentId: string): RecordTypes[Name][] | undefined {
+    const children = index.get(parentId);
+    if (children === undefined || children !== previousIndex.get(parentId)) return children;
+    const unchangedChildren = children.filter((child) => !changes.has(child.id));
+    index.set(parentId, unchangedChildren);
+    return unchangedChildren;
   }
 
   changes.forEach((record, id) => {
     const previousRecord = previousRecordsById[id];
-    if (previousRecord !== undefined) getOrCreateGroup(previousRecord);
-    if (record !== undefined) getOrCreateGroup(record).push(record);
+    if (previousRecord !== undefined) {
+      const previousParentId = getParentId(previousRecord);
+      if (getMutableChildren(previousParentId)?.length === 0) index.delete(previousParentId);
+    }
+    if (record !== undefined) {
+      const parentId = getParentId(record);
+      const siblings = getMutableChildren(parentId);
+      if (siblings === undefined) index.set(parentId, [record]);
+      else insertChild(siblings, record, compare);
+    }
   });
-  return recordsByParentId;
+  return index;
 }

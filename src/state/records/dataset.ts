@@ -36,9 +36,7 @@ export function createDataset(collections: Collections): Dataset {
     evidenceItems: createChildIndex('evidenceItems', collections.evidenceItems),
     discrepancies: createChildIndex('discrepancies', collections.discrepancies),
   };
-  for (const name of CHILD_COLLECTION_NAMES) {
-    indexes[name].forEach((_children, parentId) => assertParentExists(collections, name, parentId));
-  }
+  for (const name of CHILD_COLLECTION_NAMES) assertParentsExist(collections, name, indexes[name]);
   const dataset: Dataset = {
     collections,
     indexes,
@@ -59,15 +57,18 @@ export function sumStoredClaim({ indexes }: Dataset, claim: Claim): ClaimTotals 
   return sumClaim(claim, indexes.invoiceLines.get(claim.id), indexes.timelineEvents.get(claim.id));
 }
 
-export function assertParentExists(
+export function assertParentsExist(
   collections: Collections,
   name: ChildCollectionName,
-  parentId: string,
+  index: ReadonlyMap<string, unknown>,
 ): void {
   const { parentName } = RELATIONS[name];
-  if (collections[parentName][parentId] === undefined) {
-    throw new Error(`a record in ${name} references ${parentId}, which ${parentName} lacks`);
-  }
+  const parentsById = collections[parentName];
+  index.forEach((_children, parentId) => {
+    if (parentsById[parentId] === undefined) {
+      throw new Error(`a record in ${name} references ${parentId}, which ${parentName} lacks`);
+    }
+  });
 }
 
 export function getPolicyRecords(dataset: Dataset, policyId: string): PolicyRecords | undefined {

@@ -1,8 +1,6 @@
 import { type Atom, atom } from 'jotai/vanilla';
 
-import { compareClaims } from '../../domain/reconciliation/compareClaims';
 import type { CollectionName, RecordTypes } from '../../domain/records/collections';
-import { sortInPlace } from '../../domain/sortInPlace';
 import { compareText } from '../../domain/text/compareText';
 import { createAtomFamily } from './createAtomFamily';
 import { listChildren } from './dataset';
@@ -62,14 +60,6 @@ export const policyRulesAtom = createAtomFamily((get, policyId) =>
 export const petPolicyRulesAtom = createAtomFamily((get, petId) =>
   get(allPolicyRulesAtom).filter((policy) => policy.petId === petId),
 );
-
-/** The claims on all of a pet's policies, latest treatment first. */
-export const petClaimsAtom = createAtomFamily((get, petId) => {
-  const claims = get(petPolicyRulesAtom(petId)).flatMap((policy) =>
-    get(policyClaimsAtom(policy.id)),
-  );
-  return sortInPlace(claims, compareClaims).reverse();
-});
 
 function createRecordAtomFamily<Name extends CollectionName>(
   name: Name,

@@ -22,7 +22,7 @@ export function updateReconciliations(
         : previousReconciliations?.get(claim.id);
       return previousTotals ?? sumStoredClaim(next, claim);
     });
-    next.reconciliations.set(policyId, reconcileTotals(policy, totals, previousReconciliations));
+    next.reconciliations.set(policyId, reconcileTotals(policy, totals));
   }
 }
 

@@ -4,7 +4,7 @@ import { getNewestSnapshotRevision } from '../../storage/snapshots/snapshotFiles
 import { writeAllData, writeChangedData } from '../../storage/writeStoredData';
 import { deleteDroppedAttachments } from '../attachments/deleteDroppedAttachments';
 import type { CommandContext } from '../commandContext';
-import { listDiscrepancyUpdates } from '../discrepancies/listDiscrepancyUpdates';
+import { updatePolicyHistory } from '../discrepancies/updatePolicyHistory';
 import { applyChanges } from '../records/applyChanges';
 import type { Dataset } from '../records/dataset';
 import { type CommittedState, committedStateAtom } from '../records/datasetAtom';
@@ -80,13 +80,15 @@ function writeChanges(
 function stageDiscrepancyUpdates(transaction: Transaction, staging: Staging): Dataset {
   const previous = staging.baseDataset;
   const next = getStagedDataset(staging);
-  const rowChanges = createRecordChanges();
+  const { discrepancies } = staging.changes;
+  let hasUpdatedRows = false;
   next.reconciliations.forEach((reconciliations, policyId) => {
     if (reconciliations === previous.reconciliations.get(policyId)) return;
-    for (const row of listDiscrepancyUpdates(transaction, policyId, previous, next)) {
-      rowChanges.discrepancies.set(row.id, row);
-      staging.changes.discrepancies.set(row.id, row);
-    }
+    updatePolicyHistory(transaction, policyId, { previous, next }, (row) => {
+      discrepancies.set(row.id, row);
+      hasUpdatedRows = true;
+    });
   });
-  return hasRecordChanges(rowChanges) ? applyChanges(next, rowChanges) : next;
+  // `next` already has the rows that the command staged, and applying them again has no effect.
+  return hasUpdatedRows ? applyChanges(next, { ...createRecordChanges(), discrepancies }) : next;
 }

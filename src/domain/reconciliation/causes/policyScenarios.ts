@@ -1,11 +1,10 @@
 import type { Policy } from '../../records/policy';
-import { calculatePayout, type Payout } from '../calculatePayout';
+import { calculateInOrder } from '../calculateInOrder';
+import { calculatePayout, calculateSteps, type Payout } from '../calculatePayout';
 import type { ClaimTotals } from '../claimTotals';
 import { compareClaims } from '../compareClaims';
 import { isSameDeductibleScope } from '../deductibleScope';
-import { getConditionKey } from '../getConditionKey';
 import { getAnniversary, getPolicyYearIndex } from '../policyYearRange';
-import { reconcileTotals } from '../reconcileClaims';
 import type { Reconciliation } from '../reconciliation';
 import type { Scenario } from './differenceCause';
 import { setCalculationOrder, setRate } from './policyEdits';
@@ -27,23 +26,29 @@ export function listPrecedingClaims(
     allTerms.some((terms) => terms.annualLimitCents !== undefined);
   const yearIndex = getPolicyYearIndex(policy.startDate, target.claim.treatmentDate);
   const firstDate = hasLifetimeScope ? '' : getAnniversary(policy.startDate, yearIndex);
-  const conditionKey = getConditionKey(target.claim.condition);
   return reconciliations.filter(
-    ({ claim }) =>
+    ({ claim, conditionKey }) =>
+      (hasSharedScope || conditionKey === target.conditionKey) &&
       claim.treatmentDate >= firstDate &&
-      (hasSharedScope || getConditionKey(claim.condition) === conditionKey) &&
       compareClaims(claim, target.claim) < 0,
   );
 }
 
+/** Returns the payout of `target` under `policy`, and whether a limit reduced it or an earlier one. */
 function rerunPolicy(
   policy: Policy,
   precedingClaims: readonly ClaimTotals[],
   target: Reconciliation,
-): Payout {
-  const payout = reconcileTotals(policy, [...precedingClaims, target]).get(target.claim.id);
-  if (payout === undefined) throw new Error(`claim ${target.claim.id} was not reconciled`);
-  return payout;
+): { payout: Payout; isLimitReached: boolean } {
+  let payout: Payout = target;
+  let isLimitReached = false;
+  calculateInOrder(policy, precedingClaims.concat(target), (totals, terms, remainders) => {
+    if (totals === target) payout = calculatePayout({ ...target, ...remainders, terms });
+    const steps = calculateSteps(totals, terms, remainders);
+    isLimitReached ||= steps.expectedCents < steps.reimbursableCents;
+    return steps;
+  });
+  return { payout, isLimitReached };
 }
 
 export function assumeOtherOrder(
@@ -53,10 +58,9 @@ export function assumeOtherOrder(
 ): Scenario {
   const calculationOrder =
     target.terms.calculationOrder === 'deductibleFirst' ? 'rateFirst' : 'deductibleFirst';
-  return {
-    assumption: { kind: 'calculationOrder', calculationOrder },
-    payout: rerunPolicy(setCalculationOrder(policy, calculationOrder), precedingClaims, target),
-  };
+  const changedPolicy = setCalculationOrder(policy, calculationOrder);
+  const { payout } = rerunPolicy(changedPolicy, precedingClaims, target);
+  return { assumption: { kind: 'calculationOrder', calculationOrder }, payout };
 }
 
 export function assumeDraftsTookNoDeductible(
@@ -72,12 +76,10 @@ export function assumeDraftsTookNoDeductible(
   if (![...drafts].some((draft) => draft.deductibleAppliedCents > 0)) return [];
 
   const changedClaims = precedingClaims.map((totals) =>
-    drafts.has(totals)
-      ? { ...totals, claim: { ...totals.claim, isDeductibleWaived: true } }
-      : totals,
+    drafts.has(totals) ? { ...totals, isDeductibleWaived: true } : totals,
   );
   const draftClaims = [...drafts].map(({ claim }) => claim);
-  const payout = rerunPolicy(policy, changedClaims, target);
+  const { payout } = rerunPolicy(policy, changedClaims, target);
   return [{ assumption: { kind: 'draftClaim', draftClaims }, payout }];
 }
 
@@ -104,11 +106,8 @@ function isIndependentOfEarlierRates(
   if (target.terms.calculationOrder === 'rateFirst') ratesPct.push(Math.min(...COMMON_RATES_PCT));
   return ratesPct.every((ratePct) => {
     const changedPolicy = setRate(policy, target.claim, ratePct);
-    const payouts = [...reconcileTotals(changedPolicy, [...precedingClaims, target]).values()];
-    return (
-      payouts.at(-1)?.deductibleRemainingCents === target.deductibleRemainingCents &&
-      payouts.every((payout) => payout.expectedCents === payout.reimbursableCents)
-    );
+    const { payout, isLimitReached } = rerunPolicy(changedPolicy, precedingClaims, target);
+    return payout.deductibleRemainingCents === target.deductibleRemainingCents && !isLimitReached;
   });
 }
 
@@ -129,7 +128,7 @@ export function findOtherRate(
     const claimPayout = calculatePayout({ ...target, terms: { ...target.terms, ratePct } });
     if (isIndependent && !isMatch(claimPayout)) continue;
     const changedPolicy = setRate(policy, target.claim, ratePct);
-    const policyPayout = rerunPolicy(changedPolicy, precedingClaims, target);
+    const policyPayout = rerunPolicy(changedPolicy, precedingClaims, target).payout;
     const isPolicyWide = isMatch(policyPayout);
     const payout = isPolicyWide ? policyPayout : claimPayout;
     if (isMatch(payout)) {
