@@ -26,6 +26,15 @@ export function validatePolicy(
   );
 }
 
+/** Whether `validatePolicy` accepts the same claims for both policies. */
+export function hasSameClaimRequirements(first: Policy, second: Policy): boolean {
+  return (
+    first.startDate === second.startDate &&
+    first.endDate === second.endDate &&
+    isConditionRequired(first) === isConditionRequired(second)
+  );
+}
+
 /** Returns the error for a term change that cannot start on `effectiveDate`. */
 export function validateEffectiveDate(
   policy: Policy,

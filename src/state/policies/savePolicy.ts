@@ -7,13 +7,16 @@ import {
   TERMS_EDIT_REQUIRED_MESSAGE,
   type TermsEdit,
 } from '../../domain/policies/termsEdit';
-import { validateEffectiveDate, validatePolicy } from '../../domain/policies/validatePolicy';
+import {
+  hasSameClaimRequirements,
+  validateEffectiveDate,
+  validatePolicy,
+} from '../../domain/policies/validatePolicy';
 import type { Policy } from '../../domain/records/policy';
 import { trimToUndefined } from '../../domain/text/trimToUndefined';
 import type { CommandContext } from '../commandContext';
 import { type CommandResult, RECORD_NOT_FOUND, rejectInput, SUCCESS } from '../commandResult';
 import { checkFreeLimit } from '../entitlement/checkFreeLimit';
-import { hasSameRules } from '../records/policyRules';
 import { runTransaction } from '../transaction/runTransaction';
 
 export type PolicyInput = Omit<Policy, 'termChanges'>;
@@ -38,8 +41,9 @@ export function savePolicy(
     const claims = transaction.listChildren('claims', input.id);
 
     const policy = applyInput(storedPolicy, input, termsEdit ?? { kind: 'correction' });
-    // Each claim was checked against the stored rules when it or the policy was last saved.
-    const claimsToCheck = hasSameRules(storedPolicy, policy) ? [] : claims;
+    // Each claim was checked against the stored policy when it or the policy was last saved.
+    const claimsToCheck =
+      storedPolicy && hasSameClaimRequirements(storedPolicy, policy) ? [] : claims;
     const effectiveDate = termsEdit?.effectiveDate;
     const error =
       (effectiveDate === undefined
