@@ -7,8 +7,8 @@ import { Text } from '../../components/Text';
 import { FIGURES_DISCLAIMER } from '../../domain/format/disclaimers';
 import { isDisputedLine } from '../../domain/reconciliation/lineTotals';
 import type { RouteParameters } from '../../navigation/routes';
-import { differenceCausesAtom } from '../../state/reconciliation/explanationAtoms';
 import { claimBundleAtom } from '../../state/records/reconciliationAtoms';
+import { useExplanation } from '../common/useExplanation';
 import { CallActions } from './CallActions';
 import { CallFigures } from './CallFigures';
 import { CallIdentifiers } from './CallIdentifiers';
@@ -18,10 +18,11 @@ import { LastContact } from './LastContact';
 
 export function CallNotesScreen({ claimId }: RouteParameters['callNotes']): ReactElement | null {
   const bundle = useAtomValue(claimBundleAtom(claimId));
-  const causes = useAtomValue(differenceCausesAtom(claimId));
-  if (bundle === undefined) return null;
+  const explanation = useExplanation(claimId);
+  if (bundle === undefined || explanation === undefined) return null;
 
-  const { policy, lines, events, reconciliation } = bundle;
+  const { policy, lines, events } = bundle;
+  const { reconciliation, causes } = explanation;
   const { currency } = policy;
   const disputedLines = lines.filter(isDisputedLine);
   return (

@@ -64,3 +64,12 @@ test('lists only the claims of the selected status', async () => {
   expect(screen.getByText('Limping')).toBeOnTheScreen();
   expect(screen.queryByText('Upset stomach')).toBeNull();
 });
+
+test('lists only the claims with an open difference', async () => {
+  await openPetDetail();
+
+  await pressControl('Difference 1');
+
+  expect(screen.getByText('Upset stomach')).toBeOnTheScreen();
+  expect(screen.queryByText('Limping')).toBeNull();
+});

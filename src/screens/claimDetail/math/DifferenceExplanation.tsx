@@ -1,4 +1,3 @@
-import { useAtomValue } from 'jotai/react';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Phone from 'lucide-react-native/icons/phone';
@@ -12,12 +11,14 @@ import { describeNoMatch } from '../../../domain/reconciliation/causes/describeN
 import type { DifferenceCause } from '../../../domain/reconciliation/causes/differenceCause';
 import { getCorrectionOffer } from '../../../domain/reconciliation/causes/getCorrectionOffer';
 import { useNavigation } from '../../../navigation/useNavigation';
-import { differenceCausesAtom } from '../../../state/reconciliation/explanationAtoms';
 import { FormulaBox } from '../../common/FormulaBox';
+import { useExplanation } from '../../common/useExplanation';
 import { useFigureFormat } from '../../common/useFigureFormat';
 import type { FigureProps } from './figureProps';
 import { InsightCard } from './InsightCard';
 import { useCorrection } from './useCorrection';
+
+type DifferenceExplanationProps = { claimId: string; currency: string };
 
 type ExplanationCardProps = FigureProps & { callButton: ReactNode };
 
@@ -94,10 +95,16 @@ function NoMatchCard({ reconciliation, currency, callButton }: ExplanationCardPr
 }
 
 /** A card for each cause of a flagged claim's difference, or one that says that none matches. */
-export function DifferenceExplanation(props: FigureProps): ReactElement {
-  const claimId = props.reconciliation.claim.id;
-  const causes = useAtomValue(differenceCausesAtom(claimId));
+export function DifferenceExplanation({
+  claimId,
+  currency,
+}: DifferenceExplanationProps): ReactElement | null {
+  const explanation = useExplanation(claimId);
   const navigation = useNavigation();
+  if (explanation === undefined) return null;
+
+  const { reconciliation, causes } = explanation;
+  const figureProps = { reconciliation, currency };
   const callButton = (
     <Button
       label="Prepare a call"
@@ -108,13 +115,13 @@ export function DifferenceExplanation(props: FigureProps): ReactElement {
     />
   );
 
-  if (causes.length === 0) return <NoMatchCard {...props} callButton={callButton} />;
+  if (causes.length === 0) return <NoMatchCard {...figureProps} callButton={callButton} />;
   return (
     <>
       {causes.map((cause, index) => (
         <CauseCard
           key={index}
-          {...props}
+          {...figureProps}
           cause={cause}
           callButton={index === 0 ? callButton : null}
         />

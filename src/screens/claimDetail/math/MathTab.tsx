@@ -53,7 +53,7 @@ export function MathTab({ claimId }: { claimId: string }): ReactElement | null {
     <ClaimTabLayout footer={<PinnedDisclaimer />}>
       {getClaimOutcome(reconciliation) !== 'paidBeforeLines' && <BillBreakdownCard {...figures} />}
       {reconciliation.isFlagged ? (
-        <DifferenceExplanation {...figures} />
+        <DifferenceExplanation claimId={claimId} currency={policy.currency} />
       ) : (
         <MatchCard {...figures} />
       )}
