@@ -8,7 +8,7 @@ import { build, preview } from 'vite';
 import { launchChromium } from '../../scripts/chromium/launchChromium.mts';
 import { type Capture, captureScene } from './captureScene';
 import type { Scene } from './scene';
-import { VARIANTS } from './variants';
+import { type Variant, VARIANTS } from './variants';
 import { writeContactSheets } from './writeContactSheets';
 
 const CONCURRENT_SCENE_COUNT = 3;
@@ -22,6 +22,12 @@ const { values: options } = parseArgs({
   },
 });
 
+function findVariant(variantName: string): Variant {
+  const variant = VARIANTS.find(({ name }) => name === variantName);
+  if (variant === undefined) throw new Error(`--variants has the unknown name ${variantName}`);
+  return variant;
+}
+
 async function loadScenes(): Promise<Scene[]> {
   const scenesDirectory = path.join(__dirname, 'scenes');
   const allScenes: Scene[] = [];
@@ -33,7 +39,7 @@ async function loadScenes(): Promise<Scene[]> {
 }
 
 async function captureScreenshots(): Promise<void> {
-  const variants = VARIANTS.filter(({ name }) => options.variants.split(',').includes(name));
+  const variants = options.variants.split(',').map(findVariant);
   const viteConfig = {
     configFile: path.join(__dirname, '../vite.config.mts'),
     logLevel: 'error',
